@@ -1,0 +1,52 @@
+// The RTK Query client that the generated endpoints are injected into.
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+  type FetchBaseQueryMeta,
+} from '@reduxjs/toolkit/query/react';
+import type { Services } from '../services/types';
+
+/** The thunks' `extra` argument. */
+export interface ThunkExtra {
+  services: Services;
+  getToken: () => string | null;
+  onUnauthorized: () => void;
+}
+
+/** A connection that stalls for this long is treated as offline. */
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Cached data older than this is shown at once and refetched behind it. */
+const STALE_AFTER_SECONDS = 30;
+
+const sendRequest: BaseQueryFn<
+  string | FetchArgs,
+  unknown,
+  FetchBaseQueryError,
+  object,
+  FetchBaseQueryMeta
+> = async (request, api, options) => {
+  const { services, getToken, onUnauthorized } = api.extra as ThunkExtra;
+  const token = getToken();
+  const result = await fetchBaseQuery({
+    baseUrl: services.apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    prepareHeaders: (headers) => {
+      if (token) headers.set('Authorization', `Bearer ${token}`);
+    },
+  })(request, api, options);
+
+  // A late 401 for an earlier token must not end the current session.
+  if (result.error?.status === 401 && token !== null && token === getToken()) onUnauthorized();
+  return result;
+};
+
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
+  endpoints: () => ({}),
+});

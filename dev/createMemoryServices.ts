@@ -1,0 +1,34 @@
+// In-memory services for tests and benchmarks. They import nothing native, so plain Node runs them.
+import { randomUUID } from 'node:crypto';
+import type { KeyValueStorage, Services } from '../services/types';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getString: (key) => values.get(key),
+    set: (key, value) => void values.set(key, value),
+    remove: (key) => void values.delete(key),
+  };
+}
+
+export function createMemoryServices(overrides: Partial<Services> = {}): Services {
+  let token: string | null = null;
+  return {
+    apiUrl: 'http://127.0.0.1',
+    now: Date.now,
+    createId: randomUUID,
+    storage: createMemoryStorage(),
+    tokenStorage: {
+      readToken: () => token,
+      writeToken: async (nextToken) => {
+        token = nextToken;
+      },
+    },
+    connectivity: { subscribe: () => () => {} },
+    appActivity: { subscribe: () => () => {} },
+    files: { readUploadPart: async (uri) => new Blob([uri]) },
+    imageCache: { prefetch: async () => true },
+    systemSettings: { open: async () => {} },
+    ...overrides,
+  };
+}

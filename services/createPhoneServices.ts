@@ -1,0 +1,24 @@
+// The services that need no custom native module, so they run in a release build and in Expo Go alike.
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { openSettings } from 'expo-linking';
+import { appActivity } from './appActivity';
+import { createConnectivity } from './connectivity';
+import { imageCache } from './imageCache';
+import { tokenStorage } from './tokenStorage';
+import type { Services } from './types';
+
+export function createPhoneServices(apiUrl: string): Omit<Services, 'storage'> {
+  return {
+    apiUrl,
+    now: Date.now,
+    createId: randomUUID,
+    tokenStorage,
+    connectivity: createConnectivity(apiUrl),
+    appActivity,
+    // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
+    files: { readUploadPart: async (uri) => new File(uri) },
+    imageCache,
+    systemSettings: { open: openSettings },
+  };
+}

@@ -1,0 +1,51 @@
+// The device capabilities that an entry point hands to the app. Types only, so plain Node can import it.
+
+export type Unsubscribe = () => void;
+
+/** Synchronous storage: a value is durable when `set` returns. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
+
+export interface TokenStorage {
+  readToken(): string | null;
+  writeToken(token: string | null): Promise<void>;
+}
+
+export interface Connectivity {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppActivity {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Files {
+  /** Returns the local file at `uri` as a part that `FormData` accepts. */
+  readUploadPart(uri: string): Promise<Blob>;
+}
+
+export interface ImageCache {
+  /** Stores the images on disk for offline use. Resolves to whether every one was stored. */
+  prefetch(urls: string[]): Promise<boolean>;
+}
+
+export interface SystemSettings {
+  open(): Promise<void>;
+}
+
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+  now: () => number;
+  createId: () => string;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  connectivity: Connectivity;
+  appActivity: AppActivity;
+  files: Files;
+  imageCache: ImageCache;
+  systemSettings: SystemSettings;
+}

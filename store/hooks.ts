@@ -1,0 +1,6 @@
+// React Redux hooks typed for this store.
+import { useDispatch, useSelector } from 'react-redux';
+import type { AppDispatch, RootState } from './rootReducer';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,0 +1,38 @@
+// Choices that belong to the device and survive a restart.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { endSession } from './session';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export interface PreferencesState {
+  appearance: Appearance;
+  recentSearches: string[];
+}
+
+export const defaultPreferences: PreferencesState = { appearance: 'system', recentSearches: [] };
+
+const MAX_RECENT_SEARCH_COUNT = 8;
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: defaultPreferences,
+  reducers: {
+    updatePreferences: (state, { payload }: PayloadAction<Partial<PreferencesState>>) => ({
+      ...state,
+      ...payload,
+    }),
+    recordSearch(state, { payload: query }: PayloadAction<string>) {
+      const otherSearches = state.recentSearches.filter(
+        (search) => search.toLowerCase() !== query.toLowerCase(),
+      );
+      state.recentSearches = [query, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT);
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(endSession, (state) => ({ ...defaultPreferences, appearance: state.appearance }));
+  },
+  selectors: { selectPreferences: (state) => state },
+});
+
+export const { updatePreferences, recordSearch } = preferencesSlice.actions;
+export const { selectPreferences } = preferencesSlice.selectors;

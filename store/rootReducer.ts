@@ -1,0 +1,18 @@
+// The shape of the app's state, and the types derived from it.
+import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { baseApi, type ThunkExtra } from '../api/baseApi';
+import { connectivitySlice } from './connectivity';
+import { preferencesSlice } from './preferences';
+import { sessionSlice } from './session';
+
+export const rootReducer = combineSlices(baseApi, sessionSlice, preferencesSlice, connectivitySlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+
+export interface AppStore {
+  getState: () => RootState;
+  dispatch: AppDispatch;
+  subscribe: (listener: () => void) => () => void;
+}
