@@ -1,0 +1,13 @@
+// Time as a dependency: every stored timestamp and due time comes from a Clock.
+export interface Clock {
+  now(): Date;
+}
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export function addMilliseconds(date: Date, milliseconds: number): Date {
+  return new Date(date.getTime() + milliseconds);
+}

@@ -1,0 +1,69 @@
+// Mounts the modules' routes, for serving and for the OpenAPI description.
+import { randomUUID } from 'node:crypto';
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { routePath } from 'hono/route';
+import type { Dependencies } from './dependencies.ts';
+import type { Route } from './http/define-route.ts';
+import type { AppEnvironment } from './http/environment.ts';
+import { ApiError, createValidationError } from './http/errors.ts';
+import { handleError } from './http/handle-error.ts';
+import { healthRoutes } from './http/health-routes.ts';
+import { LIMITS } from './limits.ts';
+
+export type App = OpenAPIHono<AppEnvironment>;
+
+const ROUTES_BY_TAG: Record<string, Route[]> = {
+  health: healthRoutes,
+};
+
+function createRouter(): App {
+  const router = new OpenAPIHono<AppEnvironment>({
+    defaultHook(result) {
+      if (result.success) return;
+      const { issues } = result.error;
+      throw createValidationError(
+        Object.fromEntries(
+          issues.slice(0, 20).map(({ path, message }) => [path.join('.') || result.target, message]),
+        ),
+      );
+    },
+  });
+  for (const [tag, routes] of Object.entries(ROUTES_BY_TAG)) {
+    for (const mountRoute of routes) mountRoute(router, tag);
+  }
+  return router;
+}
+
+export function createApp(dependencies: Dependencies): App {
+  const app = new OpenAPIHono<AppEnvironment>();
+  app.use(async (context, next) => {
+    const startTime = performance.now();
+    const requestId = randomUUID();
+    context.set('dependencies', dependencies);
+    context.set('requestId', requestId);
+    context.header('X-Content-Type-Options', 'nosniff');
+    await next();
+    // The route's pattern is logged in place of the URL, which can hold search text and handles.
+    dependencies.logger.info({
+      requestId,
+      method: context.req.method,
+      route: routePath(context),
+      status: context.res.status,
+      userId: context.var.user?.id,
+      durationMs: Math.round(performance.now() - startTime),
+    });
+  });
+  app.onError(handleError);
+  app.notFound((context) => handleError(new ApiError('not_found', 'No route matches this request'), context));
+  app.route('/', createRouter());
+  return app;
+}
+
+export function createOpenApiDocument() {
+  const router = createRouter();
+  router.openAPIRegistry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
+  return router.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: { title: 'Lanyard API', version: '1.0.0', 'x-limits': LIMITS },
+  });
+}

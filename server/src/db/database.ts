@@ -1,0 +1,60 @@
+// Opens the PostgreSQL connection pool and brings the schema up to date.
+import { fileURLToPath } from 'node:url';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import pg from 'pg';
+import { createQueueLogger } from '../jobs/queue-logger.ts';
+import type { Logger } from '../logger.ts';
+import { StartupError } from '../startup-error.ts';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** The database or a transaction. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATION_LOCK_ID = 1;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a plan takes longer than running any of this server's queries.
+    options: '-c jit=off',
+  });
+  // Without these listeners, a connection that PostgreSQL closes would end the process.
+  const logConnectionError = (error: Error) => logger.warn({ error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+export function createConnectionError(databaseUrl: string, cause: unknown): StartupError {
+  const { host, pathname } = new URL(databaseUrl);
+  const reason = cause instanceof Error ? cause.message || ('code' in cause && cause.code) : cause;
+  return new StartupError(
+    `Cannot connect to PostgreSQL at ${host}${pathname} (${String(reason)}). Start it, or correct DATABASE_URL.`,
+  );
+}
+
+/** Safe to run from several processes at once: an advisory lock serializes them. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: unknown) => {
+    throw createConnectionError(databaseUrl, error);
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrateJobQueue({ connectionString: databaseUrl, logger: createQueueLogger(logger) });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,20 @@
+// Small helpers for writing queries and reading their results.
+import { DrizzleQueryError, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import pg from 'pg';
+
+/** Like `inArray` for UUIDs, with one array parameter, so the list may have any length. */
+export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Returns the row of a statement that always produces one, such as an insert. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected one row, received none');
+  return row;
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError && cause.code === '23505' && cause.constraint === constraintName;
+}

@@ -1,0 +1,16 @@
+// Everything that routes, operations and jobs receive from an entry point.
+import type { Mailer } from './adapters/mailer.ts';
+import type { MediaStore } from './adapters/media-store.ts';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import type { Database } from './db/database.ts';
+import type { Logger } from './logger.ts';
+
+export interface Dependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  mediaStore: MediaStore;
+  mailer: Mailer;
+}

@@ -1,0 +1,73 @@
+// The API's closed set of error codes, and the error that operations throw.
+import { z } from '@hono/zod-openapi';
+
+const STATUS_BY_ERROR_CODE = {
+  validation_failed: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  profile_required: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  code_incorrect: 400,
+  code_expired: 400,
+  code_attempts_exceeded: 400,
+  handle_taken: 409,
+  email_unavailable: 503,
+
+  image_corrupt: 400,
+  image_too_large: 413,
+  image_unsupported: 415,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+export const errorCodeSchema = z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]).openapi('ErrorCode');
+
+export const errorResponseSchema = z
+  .object({
+    error: z.object({
+      code: errorCodeSchema,
+      message: z.string(),
+      fields: z.record(z.string(), z.string()).optional(),
+      retryAfterSeconds: z.int().optional(),
+      requestId: z.string(),
+    }),
+  })
+  .openapi('ErrorResponse');
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+interface ErrorDetails {
+  /** A message for each invalid input field, keyed by its dotted path. */
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+export class ApiError extends Error {
+  readonly status: (typeof STATUS_BY_ERROR_CODE)[ErrorCode];
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+    this.status = STATUS_BY_ERROR_CODE[code];
+  }
+}
+
+export function createValidationError(fields: Record<string, string>): ApiError {
+  const problems = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
+  return new ApiError('validation_failed', problems.join('; '), { fields });
+}
+
+/** Returns `value`, or throws not_found with `description`, such as `Pin ${pinId}`. */
+export function requireFound<Value>(value: Value | null | undefined, description: string): Value {
+  if (value === undefined || value === null) throw new ApiError('not_found', `${description} does not exist`);
+  return value;
+}

@@ -1,0 +1,64 @@
+import { z } from '@hono/zod-openapi';
+import { expect, test } from 'vitest';
+import { pins } from '../modules/catalog/tables.ts';
+import { createPin } from '../testing/fixtures.ts';
+import { createTestClient } from '../testing/test-client.ts';
+import { startTestServer } from '../testing/test-server.ts';
+import { createKeyset } from './pagination.ts';
+import { consumeRateLimit } from './rate-limit.ts';
+
+const server = await startTestServer();
+
+test('the health check answers 200 when the database is reachable', async () => {
+  expect((await server.guest.get('/health')).status).toBe(200);
+});
+
+test('an unknown route answers in the error shape', async () => {
+  const { error } = await server.guest.get('/unknown');
+  expect(error?.code).toBe('not_found');
+  expect(z.uuid().safeParse(error?.requestId).success).toBe(true);
+});
+
+test('an unknown token is refused on a route that guests may call', async () => {
+  const { error } = await createTestClient(server.url, 'unknown').get('/health');
+  expect(error?.code).toBe('unauthorized');
+});
+
+test('a rate limit admits exactly its count of concurrent calls', async () => {
+  const limit = { name: 'test', maxCount: 5, windowSeconds: 60 };
+  const results = await Promise.allSettled(
+    Array.from({ length: 20 }, () => consumeRateLimit(server.database, limit, 'subject')),
+  );
+  expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(5);
+});
+
+test('keyset pages cover rows with equal timestamps exactly once', async () => {
+  const createdPins = await Promise.all(Array.from({ length: 5 }, () => createPin(server)));
+  const listedIds: string[] = [];
+  let cursor: string | undefined;
+  do {
+    const keyset = createKeyset({ limit: 2, cursor }, 'desc', [
+      [pins.createdAt, 'timestamptz'],
+      [pins.id, 'uuid'],
+    ]);
+    const page = keyset.createPage(
+      await server.database
+        .select({ id: pins.id, sortKey: keyset.sortKey })
+        .from(pins)
+        .where(keyset.where)
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit),
+    );
+    listedIds.push(...page.items.map((item) => item.id));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  expect(listedIds.toSorted()).toEqual(createdPins.map((pin) => pin.id).toSorted());
+});
+
+test('running the due jobs deletes expired rate limits', async () => {
+  const limit = { name: 'expiring', maxCount: 1, windowSeconds: 60 };
+  await consumeRateLimit(server.database, limit, 'subject');
+  server.clock.advance(3_600_000);
+  await server.runDueJobs();
+  await expect(consumeRateLimit(server.database, limit, 'subject')).resolves.toBeUndefined();
+});

@@ -1,0 +1,5 @@
+// Every background job of the server.
+import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
+import type { Job } from './define-job.ts';
+
+export const JOBS: Job[] = [deleteExpiredRateLimitsJob];

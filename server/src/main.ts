@@ -1,0 +1,36 @@
+// The production entry point: validates the configuration, creates the adapters and serves the API.
+import { createSmtpMailer } from './adapters/mailer.ts';
+import { createDiskMediaStore } from './adapters/media-store.ts';
+import { systemClock } from './clock.ts';
+import { parseConfig, productionConfigSchema, readEnvironment } from './config.ts';
+import { createApp } from './create-app.ts';
+import { migrateDatabase, openDatabase } from './db/database.ts';
+import type { Dependencies } from './dependencies.ts';
+import { listenForHttp } from './http/http-server.ts';
+import { startJobRunner } from './jobs/job-runner.ts';
+import { createLogger } from './logger.ts';
+import { registerShutdown } from './shutdown.ts';
+import { runEntryPoint } from './startup-error.ts';
+
+await runEntryPoint(async () => {
+  const config = parseConfig(productionConfigSchema, readEnvironment());
+  const logger = createLogger(config.LOG_LEVEL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    database,
+    clock: systemClock,
+    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  };
+
+  const jobRunner = await startJobRunner(dependencies);
+  const httpServer = await listenForHttp(config.PORT);
+  httpServer.serve(createApp(dependencies));
+  logger.info({ port: httpServer.port }, 'Listening');
+
+  registerShutdown(logger, [httpServer.close, () => jobRunner.stop(), () => database.$client.end()]);
+});

@@ -1,0 +1,25 @@
+// Finds the user that a session token belongs to.
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { type UserRow, users } from '../users/tables.ts';
+import { hashSecret } from './hash-secret.ts';
+import { sessions } from './tables.ts';
+
+export interface SessionUser extends Pick<UserRow, 'id' | 'role' | 'handle' | 'country'> {
+  sessionId: string;
+}
+
+export async function findSessionUser(executor: Executor, token: string): Promise<SessionUser | null> {
+  const [user] = await executor
+    .select({
+      id: users.id,
+      role: users.role,
+      handle: users.handle,
+      country: users.country,
+      sessionId: sessions.id,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, hashSecret(token)), isNull(users.deletedAt)));
+  return user ?? null;
+}

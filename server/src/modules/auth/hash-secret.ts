@@ -1,0 +1,6 @@
+// The one-way hash under which session tokens and sign-in codes are stored.
+import { createHash } from 'node:crypto';
+
+export function hashSecret(secret: string): string {
+  return createHash('sha256').update(secret).digest('base64url');
+}

@@ -1,0 +1,30 @@
+// Accounts. The profile columns are null until profile setup is complete.
+import { sql } from 'drizzle-orm';
+import { check, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { idColumn, timestampColumn } from '../../db/columns.ts';
+
+export const roleEnum = pgEnum('role', ['collector', 'moderator']);
+
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text().unique(),
+    role: roleEnum().notNull().default('collector'),
+    handle: text().unique(),
+    displayName: text(),
+    avatarUrl: text(),
+    bio: text().notNull().default(''),
+    country: text(),
+    createdAt: timestampColumn().notNull(),
+    deletedAt: timestampColumn(),
+  },
+  (table) => [
+    check(
+      'users_profile_complete',
+      sql`${table.handle} is null or (${table.displayName} is not null and ${table.country} is not null)`,
+    ),
+  ],
+);
+
+export type UserRow = typeof users.$inferSelect;
