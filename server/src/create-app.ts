@@ -9,11 +9,19 @@ import { ApiError, createValidationError } from './http/errors.ts';
 import { handleError } from './http/handle-error.ts';
 import { healthRoutes } from './http/health-routes.ts';
 import { LIMITS } from './limits.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { catalogRoutes } from './modules/catalog/routes.ts';
+import { mediaRoutes } from './modules/media/routes.ts';
+import { userRoutes } from './modules/users/routes.ts';
 
 export type App = OpenAPIHono<AppEnvironment>;
 
 const ROUTES_BY_TAG: Record<string, Route[]> = {
   health: healthRoutes,
+  auth: authRoutes,
+  users: userRoutes,
+  media: mediaRoutes,
+  catalog: catalogRoutes,
 };
 
 function createRouter(): App {

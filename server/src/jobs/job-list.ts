@@ -1,5 +1,6 @@
 // Every background job of the server.
 import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
+import { deleteExpiredEmailCodesJob } from '../modules/auth/email-codes.ts';
 import type { Job } from './define-job.ts';
 
-export const JOBS: Job[] = [deleteExpiredRateLimitsJob];
+export const JOBS: Job[] = [deleteExpiredRateLimitsJob, deleteExpiredEmailCodesJob];

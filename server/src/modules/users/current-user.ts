@@ -1,0 +1,35 @@
+// Creates and reads an account, as its owner sees it.
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
+import type { CurrentUser } from './schemas.ts';
+import { type UserRow, users } from './tables.ts';
+
+export function toCurrentUser({
+  id,
+  email,
+  role,
+  handle,
+  displayName,
+  avatarUrl,
+  bio,
+  country,
+}: UserRow): CurrentUser {
+  const profile = handle && displayName && country ? { handle, displayName, avatarUrl, bio, country } : null;
+  return { id, email, role, profile };
+}
+
+export async function getCurrentUser(executor: Executor, userId: string): Promise<CurrentUser> {
+  return toCurrentUser(getOnlyRow(await executor.select().from(users).where(eq(users.id, userId))));
+}
+
+/** `email` must be verified. */
+export async function findOrCreateUser(executor: Executor, email: string, now: Date): Promise<UserRow> {
+  return getOnlyRow(
+    await executor
+      .insert(users)
+      .values({ email, createdAt: now })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning(),
+  );
+}
