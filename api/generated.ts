@@ -1,5 +1,11 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["health"] as const;
+export const addTagTypes = [
+  "health",
+  "auth",
+  "users",
+  "media",
+  "catalog",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -10,12 +16,249 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      requestEmailCode: build.mutation<
+        RequestEmailCodeApiResponse,
+        RequestEmailCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email-codes`,
+          method: "POST",
+          body: queryArg.emailCodeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      createSession: build.mutation<
+        CreateSessionApiResponse,
+        CreateSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/sessions`,
+          method: "POST",
+          body: queryArg.emailCredentials,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/sessions/current`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
+      }),
+      getCurrentUser: build.query<
+        GetCurrentUserApiResponse,
+        GetCurrentUserApiArg
+      >({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+      saveProfile: build.mutation<SaveProfileApiResponse, SaveProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/me/profile`,
+          method: "PUT",
+          body: queryArg.profileInput,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      getHandleAvailability: build.query<
+        GetHandleAvailabilityApiResponse,
+        GetHandleAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/handles/${encodeURIComponent(String(queryArg.handle))}`,
+        }),
+        providesTags: ["users"],
+      }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["media"],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.directory))}/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ["media"],
+      }),
+      listPins: build.query<ListPinsApiResponse, ListPinsApiArg>({
+        query: (queryArg) => ({
+          url: `/pins`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+            seriesId: queryArg.seriesId,
+            setId: queryArg.setId,
+            characterId: queryArg.characterId,
+            year: queryArg.year,
+            editionType: queryArg.editionType,
+            maxEditionSize: queryArg.maxEditionSize,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      getPin: build.query<GetPinApiResponse, GetPinApiArg>({
+        query: (queryArg) => ({
+          url: `/pins/${encodeURIComponent(String(queryArg.pinId))}`,
+        }),
+        providesTags: ["catalog"],
+      }),
+      listSets: build.query<ListSetsApiResponse, ListSetsApiArg>({
+        query: (queryArg) => ({
+          url: `/sets`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+            seriesId: queryArg.seriesId,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      getSet: build.query<GetSetApiResponse, GetSetApiArg>({
+        query: (queryArg) => ({
+          url: `/sets/${encodeURIComponent(String(queryArg.setId))}`,
+        }),
+        providesTags: ["catalog"],
+      }),
+      listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
+        query: (queryArg) => ({
+          url: `/series`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      getSeries: build.query<GetSeriesApiResponse, GetSeriesApiArg>({
+        query: (queryArg) => ({
+          url: `/series/${encodeURIComponent(String(queryArg.seriesId))}`,
+        }),
+        providesTags: ["catalog"],
+      }),
+      listCharacters: build.query<
+        ListCharactersApiResponse,
+        ListCharactersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/characters`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      getCharacter: build.query<GetCharacterApiResponse, GetCharacterApiArg>({
+        query: (queryArg) => ({
+          url: `/characters/${encodeURIComponent(String(queryArg.characterId))}`,
+        }),
+        providesTags: ["catalog"],
+      }),
+      listReleaseYears: build.query<
+        ListReleaseYearsApiResponse,
+        ListReleaseYearsApiArg
+      >({
+        query: () => ({ url: `/catalog/years` }),
+        providesTags: ["catalog"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = /** status 200 Success */ Health;
 export type GetHealthApiArg = void;
+export type RequestEmailCodeApiResponse =
+  /** status 200 Success */ EmailCodeReceipt;
+export type RequestEmailCodeApiArg = {
+  emailCodeRequest: EmailCodeRequest;
+};
+export type CreateSessionApiResponse = /** status 200 Success */ Session;
+export type CreateSessionApiArg = {
+  emailCredentials: EmailCredentials;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 Success */ CurrentUser;
+export type GetCurrentUserApiArg = void;
+export type SaveProfileApiResponse = /** status 200 Success */ CurrentUser;
+export type SaveProfileApiArg = {
+  profileInput: ProfileInput;
+};
+export type GetHandleAvailabilityApiResponse =
+  /** status 200 Success */ HandleAvailability;
+export type GetHandleAvailabilityApiArg = {
+  handle: string;
+};
+export type UploadMediaApiResponse = /** status 200 Success */ Upload;
+export type UploadMediaApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaApiResponse = /** status 200 Success */ string;
+export type GetMediaApiArg = {
+  directory: "catalog" | "uploads";
+  fileName: string;
+};
+export type ListPinsApiResponse = /** status 200 Success */ PinPage;
+export type ListPinsApiArg = {
+  limit?: number;
+  cursor?: string;
+  query?: string;
+  seriesId?: string;
+  setId?: string;
+  characterId?: string;
+  year?: number;
+  editionType?: EditionType;
+  maxEditionSize?: number;
+  sort?: PinSort;
+};
+export type GetPinApiResponse = /** status 200 Success */ Pin;
+export type GetPinApiArg = {
+  pinId: string;
+};
+export type ListSetsApiResponse = /** status 200 Success */ PinSetPage;
+export type ListSetsApiArg = {
+  limit?: number;
+  cursor?: string;
+  query?: string;
+  seriesId?: string;
+};
+export type GetSetApiResponse = /** status 200 Success */ PinSet;
+export type GetSetApiArg = {
+  setId: string;
+};
+export type ListSeriesApiResponse = /** status 200 Success */ SeriesPage;
+export type ListSeriesApiArg = {
+  limit?: number;
+  cursor?: string;
+  query?: string;
+};
+export type GetSeriesApiResponse = /** status 200 Success */ Series;
+export type GetSeriesApiArg = {
+  seriesId: string;
+};
+export type ListCharactersApiResponse = /** status 200 Success */ CharacterPage;
+export type ListCharactersApiArg = {
+  limit?: number;
+  cursor?: string;
+  query?: string;
+};
+export type GetCharacterApiResponse = /** status 200 Success */ Character;
+export type GetCharacterApiArg = {
+  characterId: string;
+};
+export type ListReleaseYearsApiResponse =
+  /** status 200 Success */ ReleaseYearPage;
+export type ListReleaseYearsApiArg = void;
 export type Health = {
   status: "ok";
 };
@@ -49,4 +292,143 @@ export type ErrorResponse = {
     requestId: string;
   };
 };
-export const { useGetHealthQuery } = injectedRtkApi;
+export type EmailCodeReceipt = {
+  resendAfterSeconds: number;
+};
+export type EmailCodeRequest = {
+  email: string;
+};
+export type Role = "collector" | "moderator";
+export type Profile = {
+  handle: string;
+  displayName: string;
+  avatarUrl: string | null;
+  bio: string;
+  country: string;
+};
+export type CurrentUser = {
+  id: string;
+  email: string | null;
+  role: Role;
+  profile: Profile | null;
+};
+export type Session = {
+  token: string;
+  user: CurrentUser;
+};
+export type EmailCredentials = {
+  email: string;
+  code: string;
+};
+export type ProfileInput = {
+  handle: string;
+  displayName: string;
+  avatarUrl?: string | null;
+  bio?: string;
+  country: string;
+};
+export type HandleAvailability = {
+  isAvailable: boolean;
+  suggestions: string[];
+};
+export type Upload = {
+  url: string;
+  thumbnailUrl: string;
+};
+export type EditionType = "open" | "limited" | "limited_release" | "unknown";
+export type PinSetReference = {
+  id: string;
+  name: string;
+  pinCount: number;
+};
+export type NamedReference = {
+  id: string;
+  name: string;
+};
+export type MarketValue = {
+  medianCents: number;
+  lowCents: number;
+  highCents: number;
+  currency: string;
+  sampleCount: number;
+};
+export type Pin = {
+  id: string;
+  externalId: string | null;
+  name: string;
+  imageUrls: string[];
+  thumbnailUrl: string | null;
+  greyscaleThumbnailUrl: string | null;
+  isImageOpaque: boolean;
+  /** 2026, 2026-01 or 2026-01-08 */
+  releaseDate: string | null;
+  editionType: EditionType;
+  editionSize: number | null;
+  origin: string | null;
+  description: string | null;
+  set: PinSetReference | null;
+  series: NamedReference | null;
+  characters: NamedReference[];
+  marketValue: MarketValue | null;
+};
+export type PinPage = {
+  items: Pin[];
+  nextCursor: string | null;
+};
+export type PinSort = "newest" | "oldest" | "name" | "value";
+export type PinSet = {
+  id: string;
+  name: string;
+  pinCount: number;
+  previewPins: Pin[];
+  series: NamedReference | null;
+  year: number | null;
+};
+export type PinSetPage = {
+  items: PinSet[];
+  nextCursor: string | null;
+};
+export type Series = {
+  id: string;
+  name: string;
+  pinCount: number;
+  previewPins: Pin[];
+};
+export type SeriesPage = {
+  items: Series[];
+  nextCursor: string | null;
+};
+export type Character = {
+  id: string;
+  name: string;
+  pinCount: number;
+  previewPins: Pin[];
+};
+export type CharacterPage = {
+  items: Character[];
+  nextCursor: string | null;
+};
+export type ReleaseYearPage = {
+  items: number[];
+  nextCursor: string | null;
+};
+export const {
+  useGetHealthQuery,
+  useRequestEmailCodeMutation,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useGetCurrentUserQuery,
+  useSaveProfileMutation,
+  useGetHandleAvailabilityQuery,
+  useUploadMediaMutation,
+  useGetMediaQuery,
+  useListPinsQuery,
+  useGetPinQuery,
+  useListSetsQuery,
+  useGetSetQuery,
+  useListSeriesQuery,
+  useGetSeriesQuery,
+  useListCharactersQuery,
+  useGetCharacterQuery,
+  useListReleaseYearsQuery,
+} = injectedRtkApi;
