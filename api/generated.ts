@@ -5,6 +5,7 @@ export const addTagTypes = [
   "users",
   "media",
   "catalog",
+  "sync",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -169,6 +170,25 @@ const injectedRtkApi = api
         query: () => ({ url: `/catalog/years` }),
         providesTags: ["catalog"],
       }),
+      pushMutations: build.mutation<
+        PushMutationsApiResponse,
+        PushMutationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/push`,
+          method: "POST",
+          body: queryArg.pushRequest,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullChanges: build.mutation<PullChangesApiResponse, PullChangesApiArg>({
+        query: (queryArg) => ({
+          url: `/sync/pull`,
+          method: "POST",
+          body: queryArg.pullRequest,
+        }),
+        invalidatesTags: ["sync"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -259,6 +279,14 @@ export type GetCharacterApiArg = {
 export type ListReleaseYearsApiResponse =
   /** status 200 Success */ ReleaseYearPage;
 export type ListReleaseYearsApiArg = void;
+export type PushMutationsApiResponse = /** status 200 Success */ PushResult;
+export type PushMutationsApiArg = {
+  pushRequest: PushRequest;
+};
+export type PullChangesApiResponse = /** status 200 Success */ PullResult;
+export type PullChangesApiArg = {
+  pullRequest: PullRequest;
+};
 export type Health = {
   status: "ok";
 };
@@ -412,6 +440,152 @@ export type ReleaseYearPage = {
   items: number[];
   nextCursor: string | null;
 };
+export type RejectionCode =
+  | "pin_not_found"
+  | "board_not_found"
+  | "units_reserved"
+  | "quantity_limit"
+  | "owned_limit"
+  | "wish_limit"
+  | "board_limit"
+  | "board_full";
+export type Condition = "new" | "like_new" | "used" | "damaged";
+export type OwnedRow = {
+  pinId: string;
+  condition: Condition;
+  quantity: number;
+  tradeQuantity: number;
+  reservedQuantity: number;
+  note: string | null;
+  isHidden: boolean;
+  addedAt: number;
+};
+export type WishPriority = "grail" | "high" | "normal";
+export type CollectionEntry = {
+  pinId: string;
+  rows: OwnedRow[];
+  wish: {
+    priority: WishPriority;
+    createdAt: number;
+  } | null;
+};
+export type BoardBackground = "cork" | "navy" | "green" | "plum";
+export type Board = {
+  name: string;
+  isPublic: boolean;
+  background: BoardBackground;
+  id: string;
+  createdAt: number;
+  pinIds: string[];
+};
+export type CollectionChanges = {
+  entries: CollectionEntry[];
+  boards: Board[];
+  deletedBoardIds: string[];
+};
+export type PushResult = {
+  results: {
+    mutationId: string;
+    rejectionCode: RejectionCode | null;
+  }[];
+  changes: CollectionChanges;
+  serverTime: number;
+};
+export type CollectionEdit =
+  | {
+      type: "changeQuantity";
+      pinId: string;
+      condition: Condition;
+      delta: number;
+      /** Restored units keep the date on which they were added */
+      isUndo?: boolean;
+    }
+  | {
+      type: "changeCondition";
+      pinId: string;
+      condition: Condition;
+      targetCondition: Condition;
+      quantity: number;
+    }
+  | {
+      type: "setTradeQuantity";
+      pinId: string;
+      condition: Condition;
+      tradeQuantity: number;
+    }
+  | {
+      type: "setNote";
+      pinId: string;
+      condition: Condition;
+      note: string | null;
+    }
+  | {
+      type: "setHidden";
+      pinId: string;
+      isHidden: boolean;
+    }
+  | {
+      type: "setWish";
+      pinId: string;
+      priority: WishPriority | null;
+    }
+  | {
+      type: "createBoard";
+      boardId: string;
+      fields: {
+        name: string;
+        isPublic: boolean;
+        background: BoardBackground;
+      };
+    }
+  | {
+      type: "updateBoard";
+      boardId: string;
+      fields: {
+        name?: string;
+        isPublic?: boolean;
+        background?: BoardBackground;
+      };
+    }
+  | {
+      type: "deleteBoard";
+      boardId: string;
+    }
+  | {
+      type: "addBoardPins";
+      boardId: string;
+      pinIds: string[];
+    }
+  | {
+      type: "removeBoardPins";
+      boardId: string;
+      pinIds: string[];
+    }
+  | {
+      type: "reorderBoard";
+      boardId: string;
+      pinIds: string[];
+    };
+export type CollectionMutation = {
+  id: string;
+  editedAt: number;
+  edit: CollectionEdit;
+};
+export type PushRequest = {
+  mutations: CollectionMutation[];
+};
+export type PullResult = {
+  /** The device must discard its cache before it applies this page */
+  isReset: boolean;
+  changes: CollectionChanges;
+  pins: Pin[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: number;
+};
+export type PullRequest = {
+  cursor: string | null;
+};
 export const {
   useGetHealthQuery,
   useRequestEmailCodeMutation,
@@ -431,4 +605,6 @@ export const {
   useListCharactersQuery,
   useGetCharacterQuery,
   useListReleaseYearsQuery,
+  usePushMutationsMutation,
+  usePullChangesMutation,
 } = injectedRtkApi;

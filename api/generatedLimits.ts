@@ -16,4 +16,12 @@ export const LIMITS = {
   catalogNameLength: 300,
   catalogDescriptionLength: 5000,
   priceCents: 10000000,
+  ownedQuantity: 999,
+  ownedNoteLength: 500,
+  ownedRowCount: 50000,
+  wishItemCount: 50000,
+  boardCount: 200,
+  boardNameLength: 40,
+  boardPinCount: 500,
+  pushMutationCount: 100,
 } as const;

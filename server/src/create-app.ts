@@ -13,6 +13,7 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { catalogRoutes } from './modules/catalog/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
+import { syncRoutes } from './modules/sync/routes.ts';
 
 export type App = OpenAPIHono<AppEnvironment>;
 
@@ -22,6 +23,7 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   users: userRoutes,
   media: mediaRoutes,
   catalog: catalogRoutes,
+  sync: syncRoutes,
 };
 
 function createRouter(): App {

@@ -18,4 +18,13 @@ export const LIMITS = {
   catalogNameLength: 300,
   catalogDescriptionLength: 5_000,
   priceCents: 10_000_000,
+
+  ownedQuantity: 999,
+  ownedNoteLength: 500,
+  ownedRowCount: 50_000,
+  wishItemCount: 50_000,
+  boardCount: 200,
+  boardNameLength: 40,
+  boardPinCount: 500,
+  pushMutationCount: 100,
 } as const;

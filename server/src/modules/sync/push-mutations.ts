@@ -1,0 +1,77 @@
+// Applies a device's queued mutations in one transaction and returns the rows that they affected.
+import { and, eq } from 'drizzle-orm';
+import { isAnyId } from '../../db/queries.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { pins } from '../catalog/tables.ts';
+import { applyEdit } from '../collection/apply-edit.ts';
+import {
+  type CollectionWriter,
+  EditRejectedError,
+  writeCollection,
+} from '../collection/collection-writer.ts';
+import { loadChanges } from '../collection/load-changes.ts';
+import type { RejectionCode } from '../collection/schemas.ts';
+import type { CollectionMutation, PushResult } from './schemas.ts';
+import { syncMutations } from './tables.ts';
+
+async function findCatalogPinIds({ transaction }: CollectionWriter, mutations: CollectionMutation[]) {
+  const pinIds = mutations.flatMap(({ edit }) => ('pinId' in edit ? edit.pinId : []));
+  const rows = await transaction.select({ id: pins.id }).from(pins).where(isAnyId(pins.id, pinIds));
+  return new Set(rows.map((row) => row.id));
+}
+
+async function findOutcomes({ transaction, userId }: CollectionWriter, mutations: CollectionMutation[]) {
+  const mutationIds = mutations.map((mutation) => mutation.id);
+  const rows = await transaction
+    .select()
+    .from(syncMutations)
+    .where(and(eq(syncMutations.userId, userId), isAnyId(syncMutations.mutationId, mutationIds)));
+  return new Map(rows.map((row) => [row.mutationId, row.rejectionCode]));
+}
+
+async function tryMutation(
+  writer: CollectionWriter,
+  { edit, editedAt }: CollectionMutation,
+  now: Date,
+): Promise<RejectionCode | null> {
+  try {
+    // An edit dated in the future would otherwise win against every edit until then.
+    await applyEdit(writer, edit, new Date(Math.min(editedAt, now.getTime())));
+    return null;
+  } catch (error) {
+    if (error instanceof EditRejectedError) return error.code;
+    throw error;
+  }
+}
+
+export function pushMutations(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  userId: string,
+  mutations: CollectionMutation[],
+): Promise<PushResult> {
+  return database.transaction((transaction) =>
+    writeCollection(transaction, userId, async (writer) => {
+      const now = clock.now();
+      const catalogPinIds = await findCatalogPinIds(writer, mutations);
+      const outcomes = await findOutcomes(writer, mutations);
+
+      for (const mutation of mutations) {
+        if (outcomes.has(mutation.id)) continue;
+        const isPinUnknown = 'pinId' in mutation.edit && !catalogPinIds.has(mutation.edit.pinId);
+        outcomes.set(mutation.id, isPinUnknown ? 'pin_not_found' : await tryMutation(writer, mutation, now));
+      }
+
+      const results = [...outcomes].map(([mutationId, rejectionCode]) => ({ mutationId, rejectionCode }));
+      await transaction
+        .insert(syncMutations)
+        .values(results.map((result) => ({ ...result, userId, receivedAt: now })))
+        .onConflictDoNothing();
+
+      // A repeated mutation changes nothing, but its device still needs the rows that it names.
+      const pinIds = new Set([...catalogPinIds, ...writer.changedPinIds]);
+      const boardIds = mutations.flatMap(({ edit }) => ('boardId' in edit ? edit.boardId : []));
+      const changes = await loadChanges(transaction, userId, [...pinIds], boardIds);
+      return { results, changes, serverTime: now.getTime() };
+    }),
+  );
+}

@@ -1,0 +1,28 @@
+// The two routes through which a device keeps its collection in step with the server.
+import { defineRoute } from '../../http/define-route.ts';
+import { pullChanges } from './pull-changes.ts';
+import { pushMutations } from './push-mutations.ts';
+import { pullRequestSchema, pullResultSchema, pushRequestSchema, pushResultSchema } from './schemas.ts';
+
+export const syncRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/sync/push',
+    operationId: 'pushMutations',
+    summary: 'Apply queued edits to my collection, wishlist and boards',
+    access: 'collector',
+    body: pushRequestSchema,
+    response: pushResultSchema,
+    handle: (dependencies, { user, body }) => pushMutations(dependencies, user.id, body.mutations),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/sync/pull',
+    operationId: 'pullChanges',
+    summary: 'Get the changes to my collection, and to its catalog pins, after a cursor',
+    access: 'collector',
+    body: pullRequestSchema,
+    response: pullResultSchema,
+    handle: (dependencies, { user, body }) => pullChanges(dependencies, user.id, body.cursor),
+  }),
+];

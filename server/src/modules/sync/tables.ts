@@ -1,0 +1,18 @@
+// The outcome of every mutation received, so that a repeated mutation changes nothing and gets the same answer.
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { timestampColumn } from '../../db/columns.ts';
+import type { RejectionCode } from '../collection/schemas.ts';
+import { users } from '../users/tables.ts';
+
+export const syncMutations = pgTable(
+  'sync_mutations',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    mutationId: uuid().notNull(),
+    rejectionCode: text().$type<RejectionCode>(),
+    receivedAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.mutationId] })],
+);
