@@ -14,6 +14,7 @@ export interface ThunkExtra {
   services: Services;
   getToken: () => string | null;
   onUnauthorized: () => void;
+  syncCollection: () => Promise<boolean>;
 }
 
 /** A connection that stalls for this long is treated as offline. */

@@ -8,6 +8,7 @@ export function createMemoryStorage(): KeyValueStorage {
     getString: (key) => values.get(key),
     set: (key, value) => void values.set(key, value),
     remove: (key) => void values.delete(key),
+    getAllKeys: () => [...values.keys()],
   };
 }
 

@@ -7,6 +7,7 @@ export interface KeyValueStorage {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
   remove(key: string): void;
+  getAllKeys(): string[];
 }
 
 export interface TokenStorage {

@@ -6,6 +6,7 @@ import { selectIsOnline, setIsOnline } from './connectivity';
 import { persistDeviceState, readDeviceState } from './deviceState';
 import { rootReducer } from './rootReducer';
 import { expireSession, selectToken } from './session';
+import { connectCollection } from './sync/connectCollection';
 import { watchState } from './watchState';
 
 export function createStore(services: Services) {
@@ -13,6 +14,7 @@ export function createStore(services: Services) {
     services,
     getToken: () => selectToken(store.getState()),
     onUnauthorized: () => void store.dispatch(expireSession()),
+    syncCollection: () => syncOpenAccount(),
   };
 
   const store = configureStore({
@@ -34,6 +36,7 @@ export function createStore(services: Services) {
     store.dispatch(isOnline ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline()),
   );
   services.connectivity.subscribe((isOnline) => store.dispatch(setIsOnline(isOnline)));
+  const syncOpenAccount: ThunkExtra['syncCollection'] = connectCollection(store, services);
 
   return store;
 }

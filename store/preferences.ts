@@ -1,15 +1,30 @@
 // Choices that belong to the device and survive a restart.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PinSort } from './collection/pinLists';
+import type { Condition } from './collection/types';
 import { endSession } from './session';
 
 export type Appearance = 'system' | 'light' | 'dark';
+export type CollectionSegment = 'owned' | 'boards' | 'wishlist' | 'forTrade' | 'missing';
 
 export interface PreferencesState {
   appearance: Appearance;
   recentSearches: string[];
+  /** The last choices in the Add to collection sheet. */
+  lastCondition: Condition;
+  lastBoardIds: string[];
+  collectionSegment: CollectionSegment;
+  collectionSort: PinSort;
 }
 
-export const defaultPreferences: PreferencesState = { appearance: 'system', recentSearches: [] };
+export const defaultPreferences: PreferencesState = {
+  appearance: 'system',
+  recentSearches: [],
+  lastCondition: 'new',
+  lastBoardIds: [],
+  collectionSegment: 'owned',
+  collectionSort: 'recent',
+};
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 

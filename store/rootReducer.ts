@@ -1,11 +1,20 @@
 // The shape of the app's state, and the types derived from it.
 import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi, type ThunkExtra } from '../api/baseApi';
+import { collectionReducer } from './collection/collectionReducer';
 import { connectivitySlice } from './connectivity';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
+import { syncSlice } from './sync/syncSlice';
 
-export const rootReducer = combineSlices(baseApi, sessionSlice, preferencesSlice, connectivitySlice);
+export const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  preferencesSlice,
+  connectivitySlice,
+  syncSlice,
+  { collection: collectionReducer },
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

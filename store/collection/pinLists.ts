@@ -1,0 +1,110 @@
+// Sorted and filtered lists of pin ids for the Collection tab, kept up to date one pin at a time.
+import { createTextMatcher, normalizeSearchText } from '../../utils/searchText';
+import { SortedIndex, toDescendingKey } from '../../utils/sortedIndex';
+import { getLatestAddedAt, getOwnedQuantity, getTradeQuantity, listOwnedRows } from './entries';
+import {
+  createIncrementalSelector,
+  getPinRecord,
+  type CollectionRoot,
+  type PinRecord,
+} from './incrementalSelector';
+import type { Condition, Pin, WishPriority } from './types';
+
+export type PinSort = 'recent' | 'name' | 'set' | 'release' | 'value';
+
+/** `unlisted` is a cached pin that is neither owned nor wished for. */
+export type PinScope = 'owned' | 'forTrade' | 'wished' | 'unlisted' | WishPriority;
+
+export interface PinFilters {
+  setId?: string;
+  seriesId?: string;
+  characterId?: string;
+  condition?: Condition;
+  editionType?: Pin['editionType'];
+  hasDuplicates?: boolean;
+}
+
+export interface PinListOptions {
+  scope: PinScope;
+  sort: PinSort;
+  filters?: PinFilters;
+  query?: string;
+}
+
+const searchTextByPin = new WeakMap<Pin, string>();
+const LAST_SORT_KEY = '\uffff';
+
+function getSearchText(pin: Pin): string {
+  const cachedText = searchTextByPin.get(pin);
+  if (cachedText !== undefined) return cachedText;
+  const characterNames = pin.characters.map((character) => character.name);
+  const text = normalizeSearchText(
+    [pin.name, pin.externalId, pin.set?.name, pin.series?.name, ...characterNames].join(' '),
+  );
+  searchTextByPin.set(pin, text);
+  return text;
+}
+
+function isInScope({ entry }: PinRecord, scope: PinScope): boolean {
+  switch (scope) {
+    case 'owned':
+      return getOwnedQuantity(entry) > 0;
+    case 'forTrade':
+      return getTradeQuantity(entry) > 0;
+    case 'wished':
+      return Boolean(entry?.wish);
+    case 'unlisted':
+      return !entry?.wish && getOwnedQuantity(entry) === 0;
+    default:
+      return entry?.wish?.priority === scope;
+  }
+}
+
+function matchesFilters({ pin, entry }: PinRecord, filters: PinFilters): boolean {
+  const { setId, seriesId, characterId, condition, editionType, hasDuplicates } = filters;
+  return (
+    (!setId || pin.set?.id === setId) &&
+    (!seriesId || pin.series?.id === seriesId) &&
+    (!characterId || pin.characters.some((character) => character.id === characterId)) &&
+    (!condition || listOwnedRows(entry).some((row) => row.condition === condition)) &&
+    (!editionType || pin.editionType === editionType) &&
+    (!hasDuplicates || getOwnedQuantity(entry) > 1)
+  );
+}
+
+function getSortKey({ pin, entry }: PinRecord, { scope, sort }: PinListOptions): string {
+  switch (sort) {
+    case 'recent': {
+      const isOwnedList = scope === 'owned' || scope === 'forTrade';
+      return toDescendingKey(isOwnedList ? getLatestAddedAt(entry) : (entry?.wish?.createdAt ?? 0));
+    }
+    case 'name':
+      return normalizeSearchText(pin.name);
+    case 'set':
+      return normalizeSearchText(`${pin.set?.name ?? LAST_SORT_KEY}\t${pin.name}`);
+    case 'release':
+      return toDescendingKey(Number((pin.releaseDate ?? '').replaceAll('-', '').padEnd(8, '0')));
+    case 'value':
+      return toDescendingKey(pin.marketValue?.medianCents ?? 0);
+  }
+}
+
+/** The selector's result keeps its identity until a pin enters, leaves or moves in the list. */
+export function createPinListSelector(options: PinListOptions): (state: CollectionRoot) => readonly string[] {
+  const { scope, filters, query } = options;
+  const matchesQuery = query ? createTextMatcher(query) : undefined;
+  const index = new SortedIndex();
+
+  const isListed = (record: PinRecord) =>
+    isInScope(record, scope) &&
+    (!filters || matchesFilters(record, filters)) &&
+    (!matchesQuery || matchesQuery(getSearchText(record.pin)));
+
+  return createIncrementalSelector((changedPinIds, source) => {
+    index.update(changedPinIds, (pinId) => {
+      const record = getPinRecord(source, pinId);
+      return record && isListed(record) ? getSortKey(record, options) : null;
+    });
+    return index.ids;
+  });
+}

@@ -1,0 +1,112 @@
+// Turns a collector's changes to owned pins and wishes into edits, with the edits that undo them.
+import { getValue } from '../../utils/shardedMap';
+import { planAddToBoard } from './boardPlans';
+import { combinePlans, type EditPlan } from './commitEdits';
+import { findRow, listOwnedRows } from './entries';
+import type { CollectionData, CollectionEdit, Condition, OwnedRow, WishPriority } from './types';
+
+export interface CopyAddition {
+  pinId: string;
+  condition: Condition;
+  quantity: number;
+  boardIds?: readonly string[];
+}
+
+export type CopyValues = Pick<OwnedRow, 'condition' | 'quantity' | 'tradeQuantity' | 'note' | 'isHidden'>;
+
+export function planSetWish(data: CollectionData, pinId: string, priority: WishPriority | null): EditPlan {
+  const previousPriority = getValue(data.entries, pinId)?.wish?.priority ?? null;
+  if (priority === previousPriority) return combinePlans([]);
+  return {
+    edits: [{ type: 'setWish', pinId, priority }],
+    undoEdits: [{ type: 'setWish', pinId, priority: previousPriority }],
+  };
+}
+
+/** Pins that are already wished for keep their priority. */
+export function planAddWishes(data: CollectionData, pinIds: readonly string[]): EditPlan {
+  const newIds = pinIds.filter((pinId) => !getValue(data.entries, pinId)?.wish);
+  return combinePlans(newIds.map((pinId) => planSetWish(data, pinId, 'normal')));
+}
+
+/** Adding a wished-for pin removes it from the wishlist. */
+export function planAddCopies(data: CollectionData, addition: CopyAddition): EditPlan {
+  const { pinId, condition, quantity, boardIds = [] } = addition;
+  const boards = boardIds.flatMap((boardId) => getValue(data.boards, boardId) ?? []);
+  return combinePlans([
+    {
+      edits: [{ type: 'changeQuantity', pinId, condition, delta: quantity }],
+      undoEdits: [{ type: 'changeQuantity', pinId, condition, delta: -quantity }],
+    },
+    planSetWish(data, pinId, null),
+    ...boards.map((board) => planAddToBoard(data, board, [pinId])),
+  ]);
+}
+
+export function planSetTradeQuantity(row: OwnedRow, tradeQuantity: number): EditPlan {
+  if (tradeQuantity === row.tradeQuantity) return combinePlans([]);
+  const { pinId, condition } = row;
+  return {
+    edits: [{ type: 'setTradeQuantity', pinId, condition, tradeQuantity }],
+    undoEdits: [{ type: 'setTradeQuantity', pinId, condition, tradeQuantity: row.tradeQuantity }],
+  };
+}
+
+export function planRemoveRow({ pinId, condition, quantity, tradeQuantity }: OwnedRow): EditPlan {
+  const undoEdits: CollectionEdit[] = [
+    { type: 'changeQuantity', pinId, condition, delta: quantity, isUndo: true },
+  ];
+  if (tradeQuantity > 0) undoEdits.push({ type: 'setTradeQuantity', pinId, condition, tradeQuantity });
+  return { edits: [{ type: 'changeQuantity', pinId, condition, delta: -quantity }], undoEdits };
+}
+
+function listRowsOfPins(data: CollectionData, pinIds: readonly string[]): OwnedRow[] {
+  return pinIds.flatMap((pinId) => listOwnedRows(getValue(data.entries, pinId)));
+}
+
+export function planRemovePins(data: CollectionData, pinIds: readonly string[]): EditPlan {
+  return combinePlans(listRowsOfPins(data, pinIds).map(planRemoveRow));
+}
+
+/** Offers one unit of each pin that has none for trade yet. */
+export function planMarkForTrade(data: CollectionData, pinIds: readonly string[]): EditPlan {
+  return combinePlans(
+    pinIds.flatMap((pinId) => {
+      const rows = listRowsOfPins(data, [pinId]);
+      const isOffered = rows.some((row) => row.tradeQuantity > 0);
+      return isOffered ? [] : rows.slice(0, 1).map((row) => planSetTradeQuantity(row, 1));
+    }),
+  );
+}
+
+export function planStopTrading(data: CollectionData, pinIds: readonly string[]): EditPlan {
+  return combinePlans(listRowsOfPins(data, pinIds).map((row) => planSetTradeQuantity(row, 0)));
+}
+
+/** Lists the edits for only the fields in which `values` differs from `row`, the row as the collector saw it. */
+export function listCopyEdits(data: CollectionData, row: OwnedRow, values: CopyValues): CollectionEdit[] {
+  const { pinId, condition } = row;
+  const { quantity, tradeQuantity, isHidden, condition: targetCondition } = values;
+  const edits: CollectionEdit[] = [];
+
+  if (quantity !== row.quantity) {
+    edits.push({ type: 'changeQuantity', pinId, condition, delta: quantity - row.quantity });
+  }
+  if (tradeQuantity !== row.tradeQuantity)
+    edits.push({ type: 'setTradeQuantity', pinId, condition, tradeQuantity });
+  if (isHidden !== row.isHidden) edits.push({ type: 'setHidden', pinId, isHidden });
+  if (values.note !== row.note) edits.push({ type: 'setNote', pinId, condition, note: values.note });
+
+  if (targetCondition !== condition) {
+    edits.push({ type: 'changeCondition', pinId, condition, targetCondition, quantity });
+    const note = getMovedNote(findRow(getValue(data.entries, pinId), targetCondition), values.note);
+    edits.push({ type: 'setNote', pinId, condition: targetCondition, note });
+  }
+  return edits;
+}
+
+/** Units that join an owned row add their note to that row's note. */
+export function getMovedNote(targetRow: OwnedRow | undefined, note: string | null): string | null {
+  const targetNote = targetRow && targetRow.quantity > 0 ? targetRow.note : null;
+  return [...new Set([targetNote, note])].filter(Boolean).join('\n') || null;
+}

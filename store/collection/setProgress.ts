@@ -1,0 +1,121 @@
+// Progress in each cached set: which pins it has, which are missing, and which sets are nearly complete.
+import { getValue } from '../../utils/shardedMap';
+import { SortedIndex } from '../../utils/sortedIndex';
+import { getOwnedQuantity } from './entries';
+import { createIncrementalSelector, type CollectionRoot, type PinSource } from './incrementalSelector';
+import type { Pin, PinSetReference } from './types';
+
+export interface SetProgress {
+  set: PinSetReference;
+  /** The set's cached pins, by catalog number. */
+  pins: Pin[];
+  ownedPins: Pin[];
+  missingPins: Pin[];
+}
+
+export interface SetOverview {
+  /** Sets with both owned and missing pins, by name. */
+  startedSetIds: readonly string[];
+  /** Sets that are at least half owned, fewest missing pins first. */
+  almostCompleteSetIds: readonly string[];
+  completeSetCount: number;
+  /** Missing pins in the started sets. */
+  missingPinCount: number;
+}
+
+const NO_PINS: Pin[] = [];
+const COUNT_KEY_LENGTH = 6;
+
+const pinIdsBySetId = new Map<string, Set<string>>();
+const progressBySetId = new Map<string, SetProgress>();
+const startedSets = new SortedIndex();
+const almostCompleteSets = new SortedIndex();
+const counts = { completeSetCount: 0, missingPinCount: 0 };
+
+export function isSetComplete({ set, ownedPins }: SetProgress): boolean {
+  return ownedPins.length > 0 && ownedPins.length >= set.pinCount;
+}
+
+function isSetStarted(progress: SetProgress | undefined): progress is SetProgress {
+  return progress !== undefined && progress.ownedPins.length > 0 && !isSetComplete(progress);
+}
+
+function compareCatalogNumbers(first: Pin, second: Pin): number {
+  const firstKey = first.externalId ?? first.name;
+  const secondKey = second.externalId ?? second.name;
+  return firstKey.length - secondKey.length || (firstKey < secondKey ? -1 : 1);
+}
+
+function computeProgress(setId: string, source: PinSource): SetProgress | undefined {
+  const pins = Array.from(pinIdsBySetId.get(setId) ?? [], (pinId) => getValue(source.pins, pinId))
+    .filter((pin) => pin !== undefined)
+    .sort(compareCatalogNumbers);
+  const set = pins[0]?.set;
+  if (!set) return undefined;
+
+  const progress: SetProgress = { set, pins, ownedPins: [], missingPins: [] };
+  for (const pin of pins) {
+    const isOwned = getOwnedQuantity(getValue(source.entries, pin.id)) > 0;
+    (isOwned ? progress.ownedPins : progress.missingPins).push(pin);
+  }
+  return progress;
+}
+
+function addToCounts(progress: SetProgress | undefined, sign: 1 | -1): void {
+  if (progress && isSetComplete(progress)) counts.completeSetCount += sign;
+  if (isSetStarted(progress)) counts.missingPinCount += sign * progress.missingPins.length;
+}
+
+function getStartedKey(setId: string): string | null {
+  const progress = progressBySetId.get(setId);
+  return isSetStarted(progress) ? progress.set.name.toLowerCase() : null;
+}
+
+function getAlmostCompleteKey(setId: string): string | null {
+  const progress = progressBySetId.get(setId);
+  if (!isSetStarted(progress) || progress.ownedPins.length * 2 < progress.set.pinCount) return null;
+  const missingCount = progress.set.pinCount - progress.ownedPins.length;
+  return String(missingCount).padStart(COUNT_KEY_LENGTH, '0') + progress.set.name;
+}
+
+export const selectSetOverview = createIncrementalSelector((changedPinIds, after, before): SetOverview => {
+  const changedSetIds = new Set<string>();
+  for (const pinId of changedPinIds) {
+    const previousSetId = getValue(before.pins, pinId)?.set?.id;
+    const setId = getValue(after.pins, pinId)?.set?.id;
+    if (previousSetId) {
+      pinIdsBySetId.get(previousSetId)?.delete(pinId);
+      changedSetIds.add(previousSetId);
+    }
+    if (setId) {
+      pinIdsBySetId.set(setId, (pinIdsBySetId.get(setId) ?? new Set<string>()).add(pinId));
+      changedSetIds.add(setId);
+    }
+  }
+
+  for (const setId of changedSetIds) {
+    const progress = computeProgress(setId, after);
+    addToCounts(progressBySetId.get(setId), -1);
+    addToCounts(progress, 1);
+    if (progress) progressBySetId.set(setId, progress);
+    else progressBySetId.delete(setId);
+  }
+
+  startedSets.update([...changedSetIds], getStartedKey);
+  almostCompleteSets.update([...changedSetIds], getAlmostCompleteKey);
+  return { ...counts, startedSetIds: startedSets.ids, almostCompleteSetIds: almostCompleteSets.ids };
+});
+
+/** The result keeps its identity until a pin of that set changes. */
+export function selectSetProgress(state: CollectionRoot, setId: string): SetProgress | undefined {
+  selectSetOverview(state);
+  return progressBySetId.get(setId);
+}
+
+export function selectCachedSetPins(state: CollectionRoot, setId: string): Pin[] {
+  return selectSetProgress(state, setId)?.pins ?? NO_PINS;
+}
+
+export function selectAlmostCompleteSetIds(state: CollectionRoot): readonly string[] {
+  return selectSetOverview(state).almostCompleteSetIds;
+}

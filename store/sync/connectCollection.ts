@@ -1,0 +1,29 @@
+// Opens the signed-in account's collection, closes it when the account changes, and offers the sync thunk.
+import type { Services } from '../../services/types';
+import { eraseCollection } from '../collection/collectionStorage';
+import type { AppStore, AppThunk } from '../rootReducer';
+import { selectAccountId, selectSession } from '../session';
+import { watchState } from '../watchState';
+import { AccountSync } from './AccountSync';
+
+/** Returns the function that syncs the open account. */
+export function connectCollection(store: AppStore, services: Services): () => Promise<boolean> {
+  let accountSync: AccountSync | undefined;
+
+  function openAccount(accountId: string | null, previousAccountId: string | null): void {
+    accountSync?.close();
+    // An expired session keeps its queue for the account's next sign-in; signing out leaves nothing behind.
+    const isSignedOut = accountId === null && !selectSession(store.getState()).hasExpired;
+    if (previousAccountId !== null && isSignedOut) eraseCollection(services.storage, previousAccountId);
+    accountSync = accountId === null ? undefined : new AccountSync(store, services, accountId);
+  }
+
+  watchState(store, selectAccountId, openAccount);
+  openAccount(selectAccountId(store.getState()), null);
+  return async () => accountSync?.sync() ?? false;
+}
+
+/** Pushes the queue and pulls changes now. Resolves to whether both succeeded. */
+export function syncCollection(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, extra) => extra.syncCollection();
+}
