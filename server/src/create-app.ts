@@ -26,7 +26,7 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   sync: syncRoutes,
 };
 
-function createRouter(): App {
+function createRouter(routesByTag: Record<string, Route[]>): App {
   const router = new OpenAPIHono<AppEnvironment>({
     defaultHook(result) {
       if (result.success) return;
@@ -38,13 +38,14 @@ function createRouter(): App {
       );
     },
   });
-  for (const [tag, routes] of Object.entries(ROUTES_BY_TAG)) {
+  for (const [tag, routes] of Object.entries(routesByTag)) {
     for (const mountRoute of routes) mountRoute(router, tag);
   }
   return router;
 }
 
-export function createApp(dependencies: Dependencies): App {
+/** `extraRoutes` are served like the others, and are not part of the API description. */
+export function createApp(dependencies: Dependencies, extraRoutes: Route[] = []): App {
   const app = new OpenAPIHono<AppEnvironment>();
   app.use(async (context, next) => {
     const startTime = performance.now();
@@ -65,12 +66,12 @@ export function createApp(dependencies: Dependencies): App {
   });
   app.onError(handleError);
   app.notFound((context) => handleError(new ApiError('not_found', 'No route matches this request'), context));
-  app.route('/', createRouter());
+  app.route('/', createRouter({ ...ROUTES_BY_TAG, extra: extraRoutes }));
   return app;
 }
 
 export function createOpenApiDocument() {
-  const router = createRouter();
+  const router = createRouter(ROUTES_BY_TAG);
   router.openAPIRegistry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
   return router.getOpenAPI31Document({
     openapi: '3.1.0',

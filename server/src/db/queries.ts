@@ -1,10 +1,22 @@
 // Small helpers for writing queries and reading their results.
 import { DrizzleQueryError, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 /** Like `inArray` for UUIDs, with one array parameter, so the list may have any length. */
 export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** The `set` of a multi-row upsert, which takes `columns` from each proposed row. */
+export function createUpsertSet<Table extends PgTable>(
+  _table: Table,
+  columns: (keyof Table['$inferSelect'] & string)[],
+): Record<string, SQL> {
+  return Object.fromEntries(
+    columns.map((column) => [column, sql`excluded.${sql.identifier(toSnakeCase(column))}`]),
+  );
 }
 
 /** Returns the row of a statement that always produces one, such as an insert. */

@@ -1,0 +1,77 @@
+// The development entry point: the real API, with stand-ins for outside services and with sample data.
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { createSmtpMailer } from '../src/adapters/mailer.ts';
+import { createDiskMediaStore } from '../src/adapters/media-store.ts';
+import { configSchema, parseConfig, readEnvironment } from '../src/config.ts';
+import { createApp } from '../src/create-app.ts';
+import { migrateDatabase, openDatabase } from '../src/db/database.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import type { AppEnvironment } from '../src/http/environment.ts';
+import { listenForHttp } from '../src/http/http-server.ts';
+import { startJobRunner } from '../src/jobs/job-runner.ts';
+import { createLogger } from '../src/logger.ts';
+import { registerShutdown } from '../src/shutdown.ts';
+import { runEntryPoint, StartupError } from '../src/startup-error.ts';
+import { createAdjustableClock } from './adjustable-clock.ts';
+import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databases.ts';
+import { createDevRoutes } from './dev-routes.ts';
+import { loadSampleData } from './load-sample-data.ts';
+import { startMailInbox } from './mail-inbox.ts';
+
+const DEFAULT_ENVIRONMENT = {
+  DATABASE_URL: DEFAULT_DATABASE_URL,
+  MEDIA_DIRECTORY: '.data/media',
+  LOG_LEVEL: 'warn',
+};
+
+await runEntryPoint(async () => {
+  const environment = readEnvironment();
+  if (environment.NODE_ENV === 'production') {
+    throw new StartupError(
+      'The development server has test logins and does not run with NODE_ENV=production.',
+    );
+  }
+  const { PORT } = parseConfig(configSchema.pick({ PORT: true }), environment);
+  const httpServer = await listenForHttp(PORT);
+  const url = `http://localhost:${httpServer.port}`;
+  const config = parseConfig(configSchema, { ...DEFAULT_ENVIRONMENT, PUBLIC_URL: url, ...environment });
+  const logger = createLogger(config.LOG_LEVEL);
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+
+  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const clock = createAdjustableClock();
+  const inbox = await startMailInbox();
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    database,
+    clock,
+    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
+  };
+  if (environment.SAMPLE_DATA !== 'false') {
+    console.log('Loading the sample data');
+    await loadSampleData(dependencies);
+  }
+
+  const jobRunner = await startJobRunner(dependencies);
+  const api = createApp(dependencies, createDevRoutes(clock));
+  // The browser preview is served from another origin; the phone app needs no CORS.
+  httpServer.serve(
+    new Hono<AppEnvironment>()
+      .use(cors({ exposeHeaders: ['Date', 'Retry-After'] }))
+      .all('*', ({ req, env }) => api.fetch(req.raw, env)),
+  );
+
+  const shutDown = registerShutdown(logger, [
+    httpServer.close,
+    () => jobRunner.stop(),
+    inbox.close,
+    () => database.$client.end(),
+  ]);
+  process.on('disconnect', shutDown);
+  console.log(`API:        ${url}\nMail inbox: ${inbox.inboxUrl}`);
+  process.send?.({ url, inboxUrl: inbox.inboxUrl });
+});
