@@ -69,4 +69,10 @@ export default defineConfig(
       message: 'The matcher is independent of HTTP and the database.',
     }),
   },
+  {
+    // Numeric loops read typed arrays at indexes that are in range by construction.
+    files: ['src/matcher/**', 'dev/sample-catalog/**', 'bench/scan/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  { files: ['**/*.mjs'], extends: [typescriptEslint.configs.disableTypeChecked] },
 );

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Dependencies } from '../src/dependencies.ts';
 import { importCatalog } from '../src/modules/catalog/import/import-catalog.ts';
 import { readCatalogFile } from '../src/modules/catalog/import/read-catalog-file.ts';
+import { indexCatalogImages } from '../src/modules/scans/index-catalog-images.ts';
 import { SAMPLE_CATALOG_FILE, SAMPLE_IMAGE_DIRECTORY } from './sample-catalog/paths.ts';
 import { findOrCreateCollector, SAMPLE_COLLECTORS } from './sample-collectors.ts';
 
@@ -13,6 +14,7 @@ async function loadSampleCatalog(dependencies: Dependencies): Promise<void> {
   const report = await importCatalog(dependencies, file.rows, { imageDirectory: SAMPLE_IMAGE_DIRECTORY });
   const [problem] = [...file.skippedRows, ...report.imageProblems];
   if (problem) throw new Error(`Sample catalog, row ${problem.rowNumber}: ${problem.message}`);
+  await indexCatalogImages(dependencies);
 }
 
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {

@@ -11,6 +11,7 @@ import type { AppEnvironment } from '../src/http/environment.ts';
 import { listenForHttp } from '../src/http/http-server.ts';
 import { startJobRunner } from '../src/jobs/job-runner.ts';
 import { createLogger } from '../src/logger.ts';
+import { startMatcher } from '../src/modules/scans/start-matcher.ts';
 import { registerShutdown } from '../src/shutdown.ts';
 import { runEntryPoint, StartupError } from '../src/startup-error.ts';
 import { createAdjustableClock } from './adjustable-clock.ts';
@@ -49,6 +50,7 @@ await runEntryPoint(async () => {
     database,
     clock,
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
   };
   if (environment.SAMPLE_DATA !== 'false') {
@@ -69,6 +71,7 @@ await runEntryPoint(async () => {
     httpServer.close,
     () => jobRunner.stop(),
     inbox.close,
+    () => dependencies.matcher.close(),
     () => database.$client.end(),
   ]);
   process.on('disconnect', shutDown);

@@ -1,5 +1,6 @@
 // Reads and validates the configuration from the environment and server/.env.
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 import { StartupError } from './startup-error.ts';
 
@@ -28,6 +29,7 @@ export const storageConfigSchema = z.object({
 export const configSchema = storageConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  SCAN_THREAD_COUNT: z.coerce.number().int().min(1).default(Math.min(4, availableParallelism())),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 

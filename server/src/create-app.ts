@@ -14,6 +14,7 @@ import { catalogRoutes } from './modules/catalog/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
+import { scanRoutes } from './modules/scans/routes.ts';
 
 export type App = OpenAPIHono<AppEnvironment>;
 
@@ -24,6 +25,7 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   media: mediaRoutes,
   catalog: catalogRoutes,
   sync: syncRoutes,
+  scans: scanRoutes,
 };
 
 function createRouter(routesByTag: Record<string, Route[]>): App {

@@ -5,6 +5,7 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { Logger } from './logger.ts';
+import type { Matcher } from './matcher/matcher.ts';
 
 export interface Dependencies {
   config: Config;
@@ -13,4 +14,5 @@ export interface Dependencies {
   database: Database;
   mediaStore: MediaStore;
   mailer: Mailer;
+  matcher: Matcher;
 }

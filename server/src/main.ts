@@ -9,6 +9,7 @@ import type { Dependencies } from './dependencies.ts';
 import { listenForHttp } from './http/http-server.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { createLogger } from './logger.ts';
+import { startMatcher } from './modules/scans/start-matcher.ts';
 import { registerShutdown } from './shutdown.ts';
 import { runEntryPoint } from './startup-error.ts';
 
@@ -24,6 +25,7 @@ await runEntryPoint(async () => {
     database,
     clock: systemClock,
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   };
 
@@ -32,5 +34,10 @@ await runEntryPoint(async () => {
   httpServer.serve(createApp(dependencies));
   logger.info({ port: httpServer.port }, 'Listening');
 
-  registerShutdown(logger, [httpServer.close, () => jobRunner.stop(), () => database.$client.end()]);
+  registerShutdown(logger, [
+    httpServer.close,
+    () => jobRunner.stop(),
+    () => dependencies.matcher.close(),
+    () => database.$client.end(),
+  ]);
 });

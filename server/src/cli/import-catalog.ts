@@ -12,6 +12,7 @@ import { createLogger } from '../logger.ts';
 import { importCatalog, type ImportReport } from '../modules/catalog/import/import-catalog.ts';
 import type { ParseOptions } from '../modules/catalog/import/parse-catalog-row.ts';
 import { type CatalogFile, readCatalogFile } from '../modules/catalog/import/read-catalog-file.ts';
+import { indexCatalogImages } from '../modules/scans/index-catalog-images.ts';
 import { TableError } from '../spreadsheet/errors.ts';
 import { DATE_ORDERS } from '../spreadsheet/parse-date.ts';
 import { runEntryPoint, StartupError } from '../startup-error.ts';
@@ -73,6 +74,7 @@ await runEntryPoint(async () => {
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const dependencies = {
     database,
+    logger,
     clock: systemClock,
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
   };
@@ -88,6 +90,18 @@ await runEntryPoint(async () => {
     progressBar.stop();
     printReport(file, report, isDryRun);
     if (file.rows.length === 0) process.exitCode = 1;
+    if (isDryRun) return;
+
+    console.log('Indexing the images for the scanner');
+    progressBar.start(1, 0);
+    const { indexedCount, failedCount } = await indexCatalogImages(dependencies, {
+      onProgress(processedCount, totalCount) {
+        progressBar.setTotal(totalCount);
+        progressBar.update(processedCount);
+      },
+    });
+    progressBar.stop();
+    console.log(`${indexedCount} images indexed, ${failedCount} failed`);
   } finally {
     progressBar.stop();
     await database.$client.end();

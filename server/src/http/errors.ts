@@ -22,6 +22,7 @@ const STATUS_BY_ERROR_CODE = {
   image_corrupt: 400,
   image_too_large: 413,
   image_unsupported: 415,
+  scanner_busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -12,10 +12,12 @@ export const healthRoutes = [
     summary: 'Check that the server is ready',
     access: 'guest',
     response: z.object({ status: z.literal('ok') }).openapi('Health'),
-    async handle({ database }) {
+    async handle({ database, matcher }) {
       await database.execute(sql`select 1`).catch(() => {
         throw new ApiError('service_unavailable', 'The database is unreachable');
       });
+      if (!matcher.isReady())
+        throw new ApiError('service_unavailable', "The matcher's index is still loading");
       return { status: 'ok' as const };
     },
   }),

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.ts';
+import { createFixedScoreMatcher } from '../../dev/fixed-score-matcher.ts';
 import type { Email } from '../adapters/mailer.ts';
 import { createDiskMediaStore } from '../adapters/media-store.ts';
 import { addMilliseconds } from '../clock.ts';
@@ -54,6 +55,7 @@ export async function startTestServer(environment: Environment = {}) {
     database,
     clock,
     mediaStore: createDiskMediaStore(mediaDirectory),
+    matcher: createFixedScoreMatcher(database),
     mailer: { send: (email) => Promise.resolve(void sentEmails.push(email)) },
   };
   httpServer.serve(createApp(dependencies));

@@ -1,0 +1,63 @@
+// Turns the evidence for each candidate into one calibrated score for each pin.
+import type { Match } from '../matcher.ts';
+import type { Evidence } from './verify-candidate.ts';
+
+export interface VerifiedImage {
+  pinId: string;
+  evidence: Evidence;
+}
+
+export interface ScoreModel {
+  bias: number;
+  weights: Partial<Record<keyof Evidence, number>>;
+}
+
+const SCORE_MODEL: ScoreModel = {
+  bias: -9,
+  weights: {
+    logVotes: 1.5,
+    fineCorrelation: 6,
+    photoCenterCorrelation: 8,
+    colorCorrelation: 3,
+    distortion: -4,
+  },
+};
+
+/** Probabilities and the scores shown for them, with straight lines in between. */
+const SCORE_CURVE = [
+  { probability: 0, score: 0 },
+  { probability: 0.02, score: 0.4 },
+  { probability: 0.5, score: 0.6 },
+  { probability: 0.9, score: 0.8 },
+  { probability: 1, score: 0.99 },
+];
+
+export function computeLogit({ bias, weights }: ScoreModel, evidence: Evidence): number {
+  return Object.entries(weights).reduce(
+    (sum, [name, weight]) => sum + weight * evidence[name as keyof Evidence],
+    bias,
+  );
+}
+
+function convertToScore(probability: number): number {
+  const index = Math.max(
+    1,
+    SCORE_CURVE.findIndex((point) => point.probability >= probability),
+  );
+  const [lower, upper] = [SCORE_CURVE[index - 1]!, SCORE_CURVE[index]!];
+  const share = (probability - lower.probability) / (upper.probability - lower.probability);
+  return lower.score + share * (upper.score - lower.score);
+}
+
+/** A softmax over the pins, each represented by its best image, and "none of them", whose logit is 0. */
+export function scoreMatches(images: VerifiedImage[], model = SCORE_MODEL): Match[] {
+  const oddsByPin = new Map<string, number>();
+  for (const { pinId, evidence } of images) {
+    const odds = Math.exp(computeLogit(model, evidence));
+    if (odds > (oddsByPin.get(pinId) ?? 0)) oddsByPin.set(pinId, odds);
+  }
+  const totalOdds = [...oddsByPin.values()].reduce((sum, odds) => sum + odds, 1);
+  return [...oddsByPin]
+    .map(([pinId, odds]) => ({ pinId, score: convertToScore(odds / totalOdds) }))
+    .sort((first, second) => second.score - first.score);
+}
