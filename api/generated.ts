@@ -6,6 +6,7 @@ export const addTagTypes = [
   "media",
   "catalog",
   "sync",
+  "scans",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -189,6 +190,36 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sync"],
       }),
+      createScan: build.mutation<CreateScanApiResponse, CreateScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["scans"],
+      }),
+      listScans: build.query<ListScansApiResponse, ListScansApiArg>({
+        query: (queryArg) => ({
+          url: `/scans`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["scans"],
+      }),
+      getScan: build.query<GetScanApiResponse, GetScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}`,
+        }),
+        providesTags: ["scans"],
+      }),
+      getScanImage: build.query<GetScanImageApiResponse, GetScanImageApiArg>({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}/image`,
+        }),
+        providesTags: ["scans"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -287,6 +318,25 @@ export type PullChangesApiResponse = /** status 200 Success */ PullResult;
 export type PullChangesApiArg = {
   pullRequest: PullRequest;
 };
+export type CreateScanApiResponse = /** status 200 Success */ Scan;
+export type CreateScanApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type ListScansApiResponse = /** status 200 Success */ ScanPage;
+export type ListScansApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetScanApiResponse = /** status 200 Success */ Scan;
+export type GetScanApiArg = {
+  scanId: string;
+};
+export type GetScanImageApiResponse = /** status 200 Success */ string;
+export type GetScanImageApiArg = {
+  scanId: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -308,7 +358,8 @@ export type ErrorCode =
   | "email_unavailable"
   | "image_corrupt"
   | "image_too_large"
-  | "image_unsupported";
+  | "image_unsupported"
+  | "scanner_busy";
 export type ErrorResponse = {
   error: {
     code: ErrorCode;
@@ -586,6 +637,22 @@ export type PullResult = {
 export type PullRequest = {
   cursor: string | null;
 };
+export type ScanMatch = {
+  pinId: string;
+  score: number;
+  pin: Pin;
+};
+export type Scan = {
+  id: string;
+  /** Needs the owner's token. Null once deleted. */
+  imageUrl: string | null;
+  createdAt: string;
+  matches: ScanMatch[];
+};
+export type ScanPage = {
+  items: Scan[];
+  nextCursor: string | null;
+};
 export const {
   useGetHealthQuery,
   useRequestEmailCodeMutation,
@@ -607,4 +674,8 @@ export const {
   useListReleaseYearsQuery,
   usePushMutationsMutation,
   usePullChangesMutation,
+  useCreateScanMutation,
+  useListScansQuery,
+  useGetScanQuery,
+  useGetScanImageQuery,
 } = injectedRtkApi;
