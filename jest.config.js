@@ -1,3 +1,6 @@
+// A zone west of UTC exposes calendar dates that are mistaken for instants.
+process.env.TZ = 'America/Los_Angeles';
+
 // Packages that publish untranspiled ES modules.
 const esmPackages = [
   'react-native',

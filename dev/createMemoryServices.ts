@@ -28,6 +28,11 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     connectivity: { subscribe: () => () => {} },
     appActivity: { subscribe: () => () => {} },
     files: { readUploadPart: async (uri) => new Blob([uri]) },
+    photos: {
+      pickFromGallery: async () => ['file:///gallery.jpg'],
+      takeWithSystemCamera: async () => ['file:///camera.jpg'],
+      convertToJpeg: async (uri, { maxDimension }) => ({ uri, width: maxDimension, height: maxDimension }),
+    },
     imageCache: { prefetch: async () => true },
     systemSettings: { open: async () => {} },
     ...overrides,

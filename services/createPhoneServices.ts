@@ -5,6 +5,7 @@ import { openSettings } from 'expo-linking';
 import { appActivity } from './appActivity';
 import { createConnectivity } from './connectivity';
 import { imageCache } from './imageCache';
+import { photos } from './photos';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -18,6 +19,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'storage'> {
     appActivity,
     // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
     files: { readUploadPart: async (uri) => new File(uri) },
+    photos,
     imageCache,
     systemSettings: { open: openSettings },
   };

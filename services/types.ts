@@ -28,6 +28,26 @@ export interface Files {
   readUploadPart(uri: string): Promise<Blob>;
 }
 
+export interface Photo {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface CropRectangle {
+  originX: number;
+  originY: number;
+  width: number;
+  height: number;
+}
+
+/** The pickers resolve to local URIs, or to none where the collector cancels. */
+export interface Photos {
+  pickFromGallery(maxCount: number): Promise<string[]>;
+  takeWithSystemCamera(): Promise<string[] | 'denied'>;
+  convertToJpeg(uri: string, options: { maxDimension: number; crop?: CropRectangle }): Promise<Photo>;
+}
+
 export interface ImageCache {
   /** Stores the images on disk for offline use. Resolves to whether every one was stored. */
   prefetch(urls: string[]): Promise<boolean>;
@@ -47,6 +67,7 @@ export interface Services {
   connectivity: Connectivity;
   appActivity: AppActivity;
   files: Files;
+  photos: Photos;
   imageCache: ImageCache;
   systemSettings: SystemSettings;
 }

@@ -1,0 +1,63 @@
+// The app's providers. Those above TamaguiProvider are also visible to sheets, which render in its portal host.
+import { NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { TamaguiProvider } from 'tamagui';
+import { AccountGate } from './components/AccountGate';
+import { ToastHost } from './components/ToastHost';
+import { ToastProvider } from './components/ToastProvider';
+import { FONT_ASSETS } from './constants/fonts';
+import { useAppearance } from './hooks/useAppearance';
+import { ServicesContext } from './hooks/useServices';
+import { createLinking } from './navigation/linking';
+import { createNavigationTheme } from './navigation/navigationTheme';
+import { RootStack } from './navigation/RootStack';
+import type { Services } from './services/types';
+import { createStore } from './store/createStore';
+import { tamaguiConfig } from './tamagui.config';
+
+function ThemedApp() {
+  const themeName = useAppearance();
+  const [linking] = useState(createLinking);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={createNavigationTheme(themeName)}
+      documentTitle={{ enabled: false }}
+      onReady={() => void hideSplashScreen()}
+    >
+      <ToastProvider>
+        <AccountGate>
+          <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+            <RootStack />
+            <ToastHost />
+          </TamaguiProvider>
+        </AccountGate>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  const [store] = useState(() => createStore(services));
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemedApp />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,27 @@
+// The avatar in a tab's header. It opens the collector's own screen, or Sign-in for a guest.
+import { useNavigation } from '@react-navigation/native';
+import { useAppSelector } from '../store/hooks';
+import { selectProfile } from '../store/session';
+import { Avatar } from './Avatar';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+export function AccountButton() {
+  const navigation = useNavigation();
+  const profile = useAppSelector(selectProfile);
+  if (!profile) {
+    return (
+      <IconButton
+        icon="person-outline"
+        label="Sign in"
+        variant="selected"
+        onPress={() => navigation.navigate('Auth')}
+      />
+    );
+  }
+  return (
+    <Touchable label="Profile and settings" onPress={() => navigation.navigate('Settings')}>
+      <Avatar collector={profile} tone="selected" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,39 @@
+// A pill for a filter or one choice among a few. It is 36 high inside a 44-point touch target.
+import { XStack } from 'tamagui';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Pick<TouchableProps, 'label' | 'onPress' | 'isSelected' | 'role' | 'disabled'> {
+  icon?: IconName;
+  /** Shows a chevron: the chip opens a sheet of choices. */
+  opensSheet?: boolean;
+}
+
+const MAX_CHIP_WIDTH = 240;
+
+export function Chip({ icon, opensSheet = false, ...touchableProps }: ChipProps) {
+  const { label, isSelected } = touchableProps;
+  const color = isSelected ? '$onSelected' : '$text';
+  return (
+    <Touchable minHeight="$touch" justifyContent="center" {...touchableProps}>
+      <XStack
+        alignItems="center"
+        gap="$xs"
+        minHeight="$chip"
+        maxWidth={MAX_CHIP_WIDTH}
+        paddingHorizontal={14}
+        borderRadius="$pill"
+        borderWidth={1}
+        borderColor={isSelected ? '$selected' : '$border'}
+        backgroundColor={isSelected ? '$selected' : '$surface'}
+      >
+        {icon && <Icon name={icon} size="small" color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
+          {label}
+        </Text>
+        {opensSheet && <Icon name="chevron-down" size="tiny" color={color} />}
+      </XStack>
+    </Touchable>
+  );
+}

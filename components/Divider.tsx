@@ -1,0 +1,4 @@
+// A hairline between rows or sections.
+import { styled, View } from 'tamagui';
+
+export const Divider = styled(View, { height: 1, backgroundColor: '$border' });

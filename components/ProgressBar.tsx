@@ -1,0 +1,34 @@
+// A bar that springs to `value` out of `max`, and turns green when it is full.
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { View } from 'tamagui';
+import { RADIUS } from '../constants/theme';
+import { useColor } from '../hooks/useColor';
+
+interface ProgressBarProps {
+  label: string;
+  value: number;
+  max: number;
+}
+
+export function ProgressBar({ label, value, max }: ProgressBarProps) {
+  const percent = max > 0 ? Math.min(100, (value / max) * 100) : 0;
+  const backgroundColor = useColor(percent === 100 ? '$success' : '$progress');
+  const fillStyle = useAnimatedStyle(() => ({
+    width: withSpring(`${percent}%`, { overshootClamping: true }),
+  }));
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      height={8}
+      overflow="hidden"
+      borderRadius="$pill"
+      backgroundColor="$border"
+    >
+      <Animated.View style={[{ height: '100%', borderRadius: RADIUS.pill, backgroundColor }, fillStyle]} />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+// The row of text tabs under a screen's title. The selected one is a peach pill and scrolls into view.
+import { useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { View } from 'tamagui';
+import { SPACE } from '../constants/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface SegmentsProps<Value> {
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** How much of the preceding segments stays visible beside the selected one. */
+const LEADING_WIDTH = 120;
+
+export function Segments<Value extends string>({ segments, value, onChange }: SegmentsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetByValue = useRef(new Map<Value, number>());
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, (offsetByValue.current.get(value) ?? 0) - LEADING_WIDTH) });
+  }, [value]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ paddingHorizontal: SPACE.md }}
+    >
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        const label = segment.count === undefined ? segment.label : `${segment.label} · ${segment.count}`;
+        return (
+          <View
+            key={segment.value}
+            onLayout={({ nativeEvent }) =>
+              void offsetByValue.current.set(segment.value, nativeEvent.layout.x)
+            }
+          >
+            <Touchable
+              role="tab"
+              label={label}
+              isSelected={isSelected}
+              onPress={() => onChange(segment.value)}
+              minHeight="$touch"
+              justifyContent="center"
+            >
+              <View
+                minHeight="$chip"
+                justifyContent="center"
+                paddingHorizontal={11}
+                borderRadius="$pill"
+                backgroundColor={isSelected ? '$selected' : 'transparent'}
+              >
+                <Text
+                  variant="label"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={isSelected ? '$onSelected' : '$textSecondary'}
+                >
+                  {label}
+                </Text>
+              </View>
+            </Touchable>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,62 @@
+// The layout inside a Sheet: a header, a body that scrolls when it must, and a footer for the main action.
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+import { SPACE } from '../constants/theme';
+import { Text } from './Text';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function SheetHeader({ title, subtitle, leading, trailing }: SheetHeaderProps) {
+  return (
+    <XStack alignItems="center" gap="$md" minHeight="$touch" paddingHorizontal="$lg" marginBottom="$sm">
+      {leading}
+      <YStack flex={1}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" secondary numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </YStack>
+      {trailing}
+    </XStack>
+  );
+}
+
+interface SheetContentProps extends SheetHeaderProps {
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetContent({ footer, children, ...headerProps }: SheetContentProps) {
+  return (
+    <>
+      <SheetHeader {...headerProps} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={{
+          gap: SPACE.lg,
+          paddingHorizontal: SPACE.lg,
+          paddingTop: SPACE.xs,
+          paddingBottom: SPACE.lg,
+        }}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <YStack gap="$sm" paddingHorizontal="$lg" paddingBottom="$md">
+          {footer}
+        </YStack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+// The phone's real services, with stand-ins for the native modules that Expo Go lacks.
+import Constants from 'expo-constants';
+import { Directory, File, Paths } from 'expo-file-system';
+import { createPhoneServices } from '../services/createPhoneServices';
+import type { KeyValueStorage } from '../services/types';
+import type { DevEnvironment } from './DevApp';
+import { getDevApiUrl } from './devApiUrl';
+
+/** Stands in for MMKV with one file per key. */
+function createFileStorage(): KeyValueStorage {
+  const directory = new Directory(Paths.document, 'storage');
+  directory.create({ idempotent: true });
+  const getFile = (key: string) => new File(directory, key.replace(/\W/g, '_'));
+  return {
+    getString: (key) => (getFile(key).exists ? getFile(key).textSync() : undefined),
+    set: (key, value) => getFile(key).write(value),
+    remove(key) {
+      if (getFile(key).exists) getFile(key).delete();
+    },
+  };
+}
+
+export function createExpoGoServices(): DevEnvironment {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const services = { ...createPhoneServices(getDevApiUrl(hostname)), storage: createFileStorage() };
+  return { services, showsTestLogins: true };
+}

@@ -1,0 +1,44 @@
+// Browser stand-ins for the phone's services.
+import { randomUUID } from 'expo-crypto';
+import { appActivity } from '../../services/appActivity';
+import { imageCache } from '../../services/imageCache';
+import { photos } from '../../services/photos';
+import type { Connectivity, Services } from '../../services/types';
+import { PREVIEW_STORAGE_KEYS } from './storageKeys';
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+export function createPreviewServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    now: () => Date.now(),
+    createId: randomUUID,
+    storage: {
+      getString: (key) => localStorage.getItem(key) ?? undefined,
+      set: (key, value) => localStorage.setItem(key, value),
+      remove: (key) => localStorage.removeItem(key),
+    },
+    tokenStorage: {
+      readToken: () => localStorage.getItem(PREVIEW_STORAGE_KEYS.token) || null,
+      writeToken: async (token) => localStorage.setItem(PREVIEW_STORAGE_KEYS.token, token ?? ''),
+    },
+    connectivity,
+    appActivity,
+    files: { readUploadPart: async (uri) => (await fetch(uri)).blob() },
+    photos,
+    imageCache,
+    systemSettings: {
+      open: async () =>
+        window.alert('On a phone this opens Settings. Here, use the site settings in the address bar.'),
+    },
+  };
+}

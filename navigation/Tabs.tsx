@@ -1,0 +1,35 @@
+// The five tabs. After a short absence the app reopens on the tab that the collector left.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../hooks/useServices';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { readInitialTab, saveTabVisit } from './tabRestoration';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function Tabs() {
+  const { storage, appActivity, now } = useServices();
+  const [initialTab] = useState(() => readInitialTab(storage, now()));
+  const focusedTab = useRef(initialTab);
+
+  useEffect(
+    () =>
+      appActivity.subscribe((isForeground) => {
+        if (!isForeground) saveTabVisit(storage, { tabName: focusedTab.current, leftAt: now() });
+      }),
+    [appActivity, storage, now],
+  );
+
+  return (
+    <Tab.Navigator
+      initialRouteName={initialTab}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => (focusedTab.current = route.name) })}
+    >
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+// Maps links such as lanyard://pins/ID to routes.
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { RootParamList } from './types';
+
+export function createLinking(): LinkingOptions<RootParamList> {
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      // A link from a cold start still has the tabs under it to go back to.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Discover: 'discover',
+            Collection: 'collection',
+            Scan: 'scan',
+            Market: 'market',
+            Community: 'community',
+          },
+        },
+        Search: 'search',
+        NewReleases: 'new-releases',
+        Browse: 'browse',
+        PinDetail: 'pins/:pinId',
+        SetDetail: 'sets/:setId',
+        SeriesDetail: 'series/:seriesId',
+        CharacterDetail: 'characters/:characterId',
+        RecentScans: 'scans',
+        ScanDetail: 'scans/:scanId',
+        Settings: 'settings',
+      },
+    },
+  };
+}

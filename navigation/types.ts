@@ -1,0 +1,50 @@
+// The routes and their parameters. Any layer may import this file.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+  Discover: undefined;
+  Collection: undefined;
+  Scan: undefined;
+  Market: undefined;
+  Community: undefined;
+};
+
+export type AuthParamList = {
+  SignIn: undefined;
+  EmailSignIn: undefined;
+  VerifyCode: { email: string; resendAfterSeconds: number };
+  ProfileSetup: undefined;
+};
+
+export type RootParamList = {
+  Auth: NavigatorScreenParams<AuthParamList> | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  Search: { query?: string } | undefined;
+  NewReleases: undefined;
+  Browse: { kind?: 'sets' | 'series' | 'characters' | 'progress' } | undefined;
+  PinDetail: { pinId: string };
+  SetDetail: { setId: string };
+  SeriesDetail: { seriesId: string };
+  CharacterDetail: { characterId: string };
+
+  RecentScans: undefined;
+  ScanDetail: { scanId: string };
+
+  Settings: undefined;
+  EditProfile: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;
+export type AuthScreenProps<Name extends keyof AuthParamList> = StackScreenProps<AuthParamList, Name>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppParamList {}
+  }
+}
