@@ -59,6 +59,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/require-await': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // tsc reports these, and faster.
       'import/namespace': 'off',

@@ -1,14 +1,14 @@
 // The base of every control: a pressable box with Tamagui style props, a role, a label and pressed feedback.
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
-import { useStyle, type StackStyle } from 'tamagui';
+import { useStyle, type ViewStyle as StyleProps } from 'tamagui';
 
 type ForwardedProps = Pick<
   PressableProps,
   'role' | 'hitSlop' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction' | 'testID'
 >;
 
-export interface TouchableProps extends ForwardedProps, Omit<StackStyle, keyof ForwardedProps> {
+export interface TouchableProps extends ForwardedProps, Omit<StyleProps, keyof ForwardedProps> {
   /** What a screen reader announces. */
   label: string;
   onPress: () => void;

@@ -10,10 +10,11 @@ import { getDevApiUrl } from './devApiUrl';
 function createFileStorage(): KeyValueStorage {
   const directory = new Directory(Paths.document, 'storage');
   directory.create({ idempotent: true });
-  const getFile = (key: string) => new File(directory, key.replace(/\W/g, '_'));
+  const getFile = (key: string) => new File(directory, btoa(key).replaceAll('/', '_'));
   return {
     getString: (key) => (getFile(key).exists ? getFile(key).textSync() : undefined),
     set: (key, value) => getFile(key).write(value),
+    getAllKeys: () => directory.list().map(({ name }) => atob(name.replaceAll('_', '/'))),
     remove(key) {
       if (getFile(key).exists) getFile(key).delete();
     },

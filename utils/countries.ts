@@ -1,6 +1,6 @@
 // Country names by ISO 3166-1 alpha-2 code. Hermes has no Intl.DisplayNames, so the names ship with the app.
 import { getCountryDataList } from 'countries-list';
-import { containsEveryWord, normalizeSearchText, splitSearchWords } from './searchText';
+import { createTextMatcher, normalizeSearchText } from './searchText';
 
 export interface Country {
   code: string;
@@ -9,7 +9,7 @@ export interface Country {
 
 const COUNTRIES = getCountryDataList()
   .map(({ iso2, iso3, name, native, alias = [] }) => ({
-    code: iso2 as string,
+    code: iso2,
     name,
     searchText: normalizeSearchText([name, native, iso3, ...alias].join(' ')),
   }))
@@ -25,8 +25,8 @@ export function getCountryName(code: string): string {
 
 /** Matches English and native names. The country with `selectedCode` comes first, the rest alphabetically. */
 export function searchCountries(query: string, selectedCode: string | null = null): Country[] {
-  const words = splitSearchWords(query);
-  const matches = COUNTRIES.filter((country) => containsEveryWord(country.searchText, words));
+  const isMatch = createTextMatcher(query);
+  const matches = COUNTRIES.filter((country) => isMatch(country.searchText));
   return [
     ...matches.filter(({ code }) => code === selectedCode),
     ...matches.filter(({ code }) => code !== selectedCode),

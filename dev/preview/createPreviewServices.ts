@@ -26,6 +26,7 @@ export function createPreviewServices(apiUrl: string): Services {
       getString: (key) => localStorage.getItem(key) ?? undefined,
       set: (key, value) => localStorage.setItem(key, value),
       remove: (key) => localStorage.removeItem(key),
+      getAllKeys: () => Object.keys(localStorage),
     },
     tokenStorage: {
       readToken: () => localStorage.getItem(PREVIEW_STORAGE_KEYS.token) || null,
