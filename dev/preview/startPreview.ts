@@ -12,6 +12,7 @@ const PHONE_STYLES = `
   input:focus, textarea:focus { outline: none; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   body { user-select: none; -webkit-font-smoothing: antialiased; }
+  button { text-align: left; }
   img { -webkit-user-drag: none; }`;
 
 /** An iframe, so that the app measures the phone's size as its window. */
