@@ -4,7 +4,9 @@ import type { Dependencies } from '../src/dependencies.ts';
 import { importCatalog } from '../src/modules/catalog/import/import-catalog.ts';
 import { readCatalogFile } from '../src/modules/catalog/import/read-catalog-file.ts';
 import { indexCatalogImages } from '../src/modules/scans/index-catalog-images.ts';
+import { loadSampleCollection } from './load-sample-collection.ts';
 import { SAMPLE_CATALOG_FILE, SAMPLE_IMAGE_DIRECTORY } from './sample-catalog/paths.ts';
+import { SAMPLE_COLLECTIONS } from './sample-collections.ts';
 import { findOrCreateCollector, SAMPLE_COLLECTORS } from './sample-collectors.ts';
 
 async function loadSampleCatalog(dependencies: Dependencies): Promise<void> {
@@ -19,5 +21,9 @@ async function loadSampleCatalog(dependencies: Dependencies): Promise<void> {
 
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {
   await loadSampleCatalog(dependencies);
-  for (const { handle } of SAMPLE_COLLECTORS) await findOrCreateCollector(dependencies, handle);
+  for (const { handle } of SAMPLE_COLLECTORS) {
+    const userId = await findOrCreateCollector(dependencies, handle);
+    const collection = SAMPLE_COLLECTIONS[handle];
+    if (collection) await loadSampleCollection(dependencies, userId, collection);
+  }
 }
