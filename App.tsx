@@ -9,6 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { TamaguiProvider } from 'tamagui';
 import { AccountGate } from './components/AccountGate';
+import { PinActionsProvider } from './components/collection/PinActionsProvider';
+import { PinSheetHost } from './components/collection/PinSheetHost';
 import { ToastHost } from './components/ToastHost';
 import { ToastProvider } from './components/ToastProvider';
 import { FONT_ASSETS } from './constants/fonts';
@@ -33,10 +35,13 @@ function ThemedApp() {
     >
       <ToastProvider>
         <AccountGate>
-          <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-            <RootStack />
-            <ToastHost />
-          </TamaguiProvider>
+          <PinActionsProvider>
+            <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+              <RootStack />
+              <PinSheetHost />
+              <ToastHost />
+            </TamaguiProvider>
+          </PinActionsProvider>
         </AccountGate>
       </ToastProvider>
     </NavigationContainer>

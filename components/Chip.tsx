@@ -4,7 +4,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'label' | 'onPress' | 'isSelected' | 'role' | 'disabled'> {
+interface ChipProps extends Pick<
+  TouchableProps,
+  'label' | 'onPress' | 'isSelected' | 'role' | 'disabled' | 'accessibilityHint'
+> {
   icon?: IconName;
   /** Shows a chevron: the chip opens a sheet of choices. */
   opensSheet?: boolean;

@@ -34,6 +34,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       convertToJpeg: async (uri, { maxDimension }) => ({ uri, width: maxDimension, height: maxDimension }),
     },
     imageCache: { prefetch: async () => true },
+    sharing: { shareViewAsPicture: async () => {} },
     systemSettings: { open: async () => {} },
     ...overrides,
   };

@@ -6,6 +6,7 @@ import { appActivity } from './appActivity';
 import { createConnectivity } from './connectivity';
 import { imageCache } from './imageCache';
 import { photos } from './photos';
+import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -21,6 +22,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'storage'> {
     files: { readUploadPart: async (uri) => new File(uri) },
     photos,
     imageCache,
+    sharing,
     systemSettings: { open: openSettings },
   };
 }

@@ -1,4 +1,6 @@
 // The device capabilities that an entry point hands to the app. Types only, so plain Node can import it.
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -53,6 +55,11 @@ export interface ImageCache {
   prefetch(urls: string[]): Promise<boolean>;
 }
 
+export interface Sharing {
+  /** Opens the share sheet with a picture of the mounted view. */
+  shareViewAsPicture(viewRef: RefObject<View | null>, title: string): Promise<void>;
+}
+
 export interface SystemSettings {
   open(): Promise<void>;
 }
@@ -69,5 +76,6 @@ export interface Services {
   files: Files;
   photos: Photos;
   imageCache: ImageCache;
+  sharing: Sharing;
   systemSettings: SystemSettings;
 }

@@ -1,9 +1,10 @@
 // Browser stand-ins for the phone's services.
 import { randomUUID } from 'expo-crypto';
+import { captureRef } from 'react-native-view-shot';
 import { appActivity } from '../../services/appActivity';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
-import type { Connectivity, Services } from '../../services/types';
+import type { Connectivity, Services, Sharing } from '../../services/types';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 const connectivity: Connectivity = {
@@ -14,6 +15,14 @@ const connectivity: Connectivity = {
     window.addEventListener('offline', reportState, { signal: controller.signal });
     reportState();
     return () => controller.abort();
+  },
+};
+
+/** A browser has no share sheet for files, so the picture is downloaded. */
+const sharing: Sharing = {
+  async shareViewAsPicture(viewRef, title) {
+    const href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
+    Object.assign(document.createElement('a'), { href, download: `${title}.png` }).click();
   },
 };
 
@@ -37,6 +46,7 @@ export function createPreviewServices(apiUrl: string): Services {
     files: { readUploadPart: async (uri) => (await fetch(uri)).blob() },
     photos,
     imageCache,
+    sharing,
     systemSettings: {
       open: async () =>
         window.alert('On a phone this opens Settings. Here, use the site settings in the address bar.'),

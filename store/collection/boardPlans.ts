@@ -10,8 +10,8 @@ export function listVisiblePinIds(entries: CollectionData['entries'], board: Boa
   return board.pinIds.filter((pinId) => getOwnedQuantity(getValue(entries, pinId)) > 0);
 }
 
-export function getFreeSlotCount(entries: CollectionData['entries'], board: Board): number {
-  return LIMITS.boardPinCount - listVisiblePinIds(entries, board).length;
+export function canFitOnBoard({ entries }: CollectionData, board: Board, pinIds: readonly string[]): boolean {
+  return new Set([...listVisiblePinIds(entries, board), ...pinIds]).size <= LIMITS.boardPinCount;
 }
 
 export function planRemoveFromBoard(board: Board, pinIds: string[]): EditPlan {
@@ -49,16 +49,4 @@ export function planAddToBoard(
       undoEdits: [{ type: 'removeBoardPins', boardId: board.id, pinIds: newIds }, ...unhideEdits],
     },
   ]);
-}
-
-/** Puts the visible pins in the order `orderedPinIds`; the others keep their indexes. */
-export function createReorderEdit(board: Board, orderedPinIds: readonly string[]): CollectionEdit {
-  const memberIds = new Set(board.pinIds);
-  const movedIds = orderedPinIds.filter((pinId) => memberIds.has(pinId));
-  const movedIdSet = new Set(movedIds);
-  let nextIndex = 0;
-  const pinIds = board.pinIds.map((pinId) =>
-    movedIdSet.has(pinId) ? (movedIds[nextIndex++] ?? pinId) : pinId,
-  );
-  return { type: 'reorderBoard', boardId: board.id, pinIds };
 }

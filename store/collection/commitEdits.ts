@@ -11,6 +11,10 @@ export interface EditPlan {
   undoEdits: CollectionEdit[];
 }
 
+interface CommittedPlan extends EditPlan {
+  accountId: string | null;
+}
+
 export function combinePlans(plans: readonly EditPlan[]): EditPlan {
   return {
     edits: plans.flatMap((plan) => plan.edits),
@@ -44,10 +48,18 @@ export function commitEdits(edits: readonly CollectionEdit[], pins: readonly Pin
 export function commitPlan(
   createPlan: (data: CollectionData) => EditPlan,
   pins: readonly Pin[] = [],
-): AppThunk<EditPlan> {
+): AppThunk<CommittedPlan> {
   return (dispatch, getState) => {
-    const plan = createPlan(getState().collection.current);
+    const { current, accountId } = getState().collection;
+    const plan = createPlan(current);
     dispatch(commitEdits(plan.edits, pins));
-    return plan;
+    return { ...plan, accountId };
+  };
+}
+
+/** Does nothing once the account that committed `plan` has signed out. */
+export function undoPlan(plan: CommittedPlan): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().collection.accountId === plan.accountId) dispatch(commitEdits(plan.undoEdits));
   };
 }

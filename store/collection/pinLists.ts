@@ -1,5 +1,6 @@
 // Sorted and filtered lists of pin ids for the Collection tab, kept up to date one pin at a time.
 import { createTextMatcher, normalizeSearchText } from '../../utils/searchText';
+import { getValue, listValues } from '../../utils/shardedMap';
 import { SortedIndex, toDescendingKey } from '../../utils/sortedIndex';
 import { getLatestAddedAt, getOwnedQuantity, getTradeQuantity, listOwnedRows } from './entries';
 import {
@@ -15,10 +16,15 @@ export type PinSort = 'recent' | 'name' | 'set' | 'release' | 'value';
 /** `unlisted` is a cached pin that is neither owned nor wished for. */
 export type PinScope = 'owned' | 'forTrade' | 'wished' | 'unlisted' | WishPriority;
 
-export interface PinFilters {
-  setId?: string;
-  seriesId?: string;
-  characterId?: string;
+export type GroupKind = 'set' | 'series' | 'character';
+
+export interface PinGroup {
+  id: string;
+  name: string;
+  pinCount: number;
+}
+
+export interface PinFilters extends Partial<Record<GroupKind, PinGroup>> {
   condition?: Condition;
   editionType?: Pin['editionType'];
   hasDuplicates?: boolean;
@@ -61,11 +67,11 @@ function isInScope({ entry }: PinRecord, scope: PinScope): boolean {
 }
 
 function matchesFilters({ pin, entry }: PinRecord, filters: PinFilters): boolean {
-  const { setId, seriesId, characterId, condition, editionType, hasDuplicates } = filters;
+  const { set, series, character, condition, editionType, hasDuplicates } = filters;
   return (
-    (!setId || pin.set?.id === setId) &&
-    (!seriesId || pin.series?.id === seriesId) &&
-    (!characterId || pin.characters.some((character) => character.id === characterId)) &&
+    (!set || pin.set?.id === set.id) &&
+    (!series || pin.series?.id === series.id) &&
+    (!character || pin.characters.some(({ id }) => id === character.id)) &&
     (!condition || listOwnedRows(entry).some((row) => row.condition === condition)) &&
     (!editionType || pin.editionType === editionType) &&
     (!hasDuplicates || getOwnedQuantity(entry) > 1)
@@ -107,4 +113,19 @@ export function createPinListSelector(options: PinListOptions): (state: Collecti
     });
     return index.ids;
   });
+}
+
+/** Lists, by name, the sets, series or characters of the pins in `scope`, with the number of those pins in each. */
+export function listPinGroups({ collection }: CollectionRoot, scope: PinScope, kind: GroupKind): PinGroup[] {
+  const groupsById = new Map<string, PinGroup>();
+  for (const entry of listValues(collection.current.entries)) {
+    const pin = getValue(collection.pins, entry.pinId);
+    if (!pin || !isInScope({ pin, entry }, scope)) continue;
+    for (const group of kind === 'character' ? pin.characters : [pin[kind]]) {
+      if (group)
+        groupsById.set(group.id, { ...group, pinCount: (groupsById.get(group.id)?.pinCount ?? 0) + 1 });
+    }
+  }
+  const { compare } = new Intl.Collator();
+  return [...groupsById.values()].sort((first, second) => compare(first.name, second.name));
 }

@@ -1,6 +1,6 @@
 // Turns a collector's changes to owned pins and wishes into edits, with the edits that undo them.
 import { getValue } from '../../utils/shardedMap';
-import { planAddToBoard } from './boardPlans';
+import { canFitOnBoard, planAddToBoard } from './boardPlans';
 import { combinePlans, type EditPlan } from './commitEdits';
 import { findRow, listOwnedRows } from './entries';
 import type { CollectionData, CollectionEdit, Condition, OwnedRow, WishPriority } from './types';
@@ -32,7 +32,9 @@ export function planAddWishes(data: CollectionData, pinIds: readonly string[]): 
 /** Adding a wished-for pin removes it from the wishlist. */
 export function planAddCopies(data: CollectionData, addition: CopyAddition): EditPlan {
   const { pinId, condition, quantity, boardIds = [] } = addition;
-  const boards = boardIds.flatMap((boardId) => getValue(data.boards, boardId) ?? []);
+  const boards = boardIds
+    .flatMap((boardId) => getValue(data.boards, boardId) ?? [])
+    .filter((board) => canFitOnBoard(data, board, [pinId]));
   return combinePlans([
     {
       edits: [{ type: 'changeQuantity', pinId, condition, delta: quantity }],
@@ -83,26 +85,54 @@ export function planStopTrading(data: CollectionData, pinIds: readonly string[])
   return combinePlans(listRowsOfPins(data, pinIds).map((row) => planSetTradeQuantity(row, 0)));
 }
 
-/** Lists the edits for only the fields in which `values` differs from `row`, the row as the collector saw it. */
-export function listCopyEdits(data: CollectionData, row: OwnedRow, values: CopyValues): CollectionEdit[] {
+function planIfChanged(isChanged: boolean, edit: CollectionEdit, ...undoEdits: CollectionEdit[]): EditPlan {
+  return isChanged ? { edits: [edit], undoEdits } : combinePlans([]);
+}
+
+function planSetNote(
+  { pinId, condition }: Pick<OwnedRow, 'pinId' | 'condition'>,
+  previousNote: string | null,
+  note: string | null,
+): EditPlan {
+  const edit = { type: 'setNote', pinId, condition } as const;
+  return planIfChanged(note !== previousNote, { ...edit, note }, { ...edit, note: previousNote });
+}
+
+/** Changes only the fields in which `values` differs from `row`, the row as the collector saw it. */
+export function planEditCopy(data: CollectionData, row: OwnedRow, values: CopyValues): EditPlan {
   const { pinId, condition } = row;
-  const { quantity, tradeQuantity, isHidden, condition: targetCondition } = values;
-  const edits: CollectionEdit[] = [];
+  const { quantity, isHidden, note, condition: targetCondition } = values;
+  const delta = quantity - row.quantity;
+  const quantityEdit = { type: 'changeQuantity', pinId, condition } as const;
+  const fieldPlans = [
+    // Before a fall in quantity, so that Undo restores the units before it offers them again.
+    planSetTradeQuantity(row, delta < 0 ? values.tradeQuantity : row.tradeQuantity),
+    planIfChanged(delta !== 0, { ...quantityEdit, delta }, { ...quantityEdit, delta: -delta }),
+    planSetTradeQuantity(row, delta < 0 ? row.tradeQuantity : values.tradeQuantity),
+    planIfChanged(
+      isHidden !== row.isHidden,
+      { type: 'setHidden', pinId, isHidden },
+      { type: 'setHidden', pinId, isHidden: row.isHidden },
+    ),
+    planSetNote(row, row.note, note),
+  ];
+  if (targetCondition === condition) return combinePlans(fieldPlans);
 
-  if (quantity !== row.quantity) {
-    edits.push({ type: 'changeQuantity', pinId, condition, delta: quantity - row.quantity });
-  }
-  if (tradeQuantity !== row.tradeQuantity)
-    edits.push({ type: 'setTradeQuantity', pinId, condition, tradeQuantity });
-  if (isHidden !== row.isHidden) edits.push({ type: 'setHidden', pinId, isHidden });
-  if (values.note !== row.note) edits.push({ type: 'setNote', pinId, condition, note: values.note });
-
-  if (targetCondition !== condition) {
-    edits.push({ type: 'changeCondition', pinId, condition, targetCondition, quantity });
-    const note = getMovedNote(findRow(getValue(data.entries, pinId), targetCondition), values.note);
-    edits.push({ type: 'setNote', pinId, condition: targetCondition, note });
-  }
-  return edits;
+  const target = { pinId, condition: targetCondition };
+  const targetRow = findRow(getValue(data.entries, pinId), targetCondition);
+  const movePlan: EditPlan = {
+    edits: [{ type: 'changeCondition', pinId, condition, targetCondition, quantity }],
+    undoEdits: [
+      { type: 'changeCondition', ...target, targetCondition: condition, quantity },
+      { type: 'setTradeQuantity', ...target, tradeQuantity: targetRow?.tradeQuantity ?? 0 },
+      { type: 'setTradeQuantity', pinId, condition, tradeQuantity: values.tradeQuantity },
+    ],
+  };
+  return combinePlans([
+    ...fieldPlans,
+    movePlan,
+    planSetNote(target, targetRow?.note ?? null, getMovedNote(targetRow, note)),
+  ]);
 }
 
 /** Units that join an owned row add their note to that row's note. */

@@ -53,10 +53,25 @@ export function selectBoard({ collection }: CollectionRoot, boardId: string): Bo
   return getValue(collection.current.boards, boardId);
 }
 
+/** The board's pins that are still owned, in order. Compare results with `shallowEqual`. */
+export const selectBoardPinIds = createSelector(
+  [({ collection }: CollectionRoot) => collection.current.entries, selectBoard],
+  (entries, board) => (board ? listVisiblePinIds(entries, board) : []),
+);
+
+export function selectBoardPinCount(state: CollectionRoot, boardId: string): number {
+  return selectBoardPinIds(state, boardId).length;
+}
+
 /** Returns a new array each time; compare results with `shallowEqual`. */
-export function selectBoardPinIds(state: CollectionRoot, boardId: string): string[] {
-  const board = selectBoard(state, boardId);
-  return board ? listVisiblePinIds(state.collection.current.entries, board) : [];
+export function selectBoardPins(state: CollectionRoot, boardId: string, maxCount: number): Pin[] {
+  return selectBoardPinIds(state, boardId)
+    .slice(0, maxCount)
+    .flatMap((pinId) => selectCachedPin(state, pinId) ?? []);
+}
+
+export function selectBoardCoverPin(state: CollectionRoot, boardId: string): Pin | undefined {
+  return selectBoardPins(state, boardId, 1)[0];
 }
 
 export function selectPendingEditCount({ collection }: CollectionRoot): number {
