@@ -1,5 +1,7 @@
 // Every route of the app. Detail screens are pushed over the tabs.
 import { createStackNavigator } from '@react-navigation/stack';
+import { BoardPinPickerScreen } from '../screens/collection/BoardPinPickerScreen';
+import { BoardScreen } from '../screens/collection/BoardScreen';
 import { useGetCurrentUserQuery } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
 import { selectAccountId, selectSession } from '../store/session';
@@ -22,6 +24,8 @@ export function RootStack() {
       {canBrowse && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Board" component={BoardScreen} />
+          <Stack.Screen name="BoardPinPicker" component={BoardPinPickerScreen} />
         </Stack.Group>
       )}
       {!hasAccount && (

@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../hooks/useServices';
+import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { readInitialTab, saveTabVisit } from './tabRestoration';
 import { TabBar } from './TabBar';
@@ -30,6 +31,7 @@ export function Tabs() {
       screenListeners={({ route }) => ({ focus: () => (focusedTab.current = route.name) })}
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Collection" component={CollectionScreen} />
     </Tab.Navigator>
   );
 }

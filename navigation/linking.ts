@@ -26,6 +26,8 @@ export function createLinking(): LinkingOptions<RootParamList> {
         SetDetail: 'sets/:setId',
         SeriesDetail: 'series/:seriesId',
         CharacterDetail: 'characters/:characterId',
+        Board: 'collection/boards/:boardId',
+        BoardPinPicker: 'collection/boards/:boardId/:mode',
         RecentScans: 'scans',
         ScanDetail: 'scans/:scanId',
         Settings: 'settings',

@@ -29,6 +29,9 @@ export type RootParamList = {
   SeriesDetail: { seriesId: string };
   CharacterDetail: { characterId: string };
 
+  Board: { boardId: string };
+  BoardPinPicker: { boardId: string; mode: 'add' | 'remove' };
+
   RecentScans: undefined;
   ScanDetail: { scanId: string };
 

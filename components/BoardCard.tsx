@@ -1,0 +1,76 @@
+// A board in a two-column grid: its first pins on its background, its name, visibility and size.
+import { View, XStack } from 'tamagui';
+import type { Board } from '../api/generated';
+import { BOARD_COLORS } from '../constants/theme';
+import { formatBoardCaption } from '../utils/collectionLabels';
+import { BoardSurface } from './BoardSurface';
+import { Icon } from './Icon';
+import { PinImage, type PinPicture } from './PinImage';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BoardCardProps {
+  board: Pick<Board, 'name' | 'isPublic' | 'background'>;
+  pinCount: number;
+  previewPins: readonly PinPicture[];
+  onPress: () => void;
+}
+
+/** Pins on a real board never sit quite straight. */
+const PIN_ROTATIONS = ['-6deg', '4deg', '3deg', '-4deg'];
+export const BOARD_PREVIEW_PIN_COUNT = PIN_ROTATIONS.length;
+
+export function BoardCaption({ isPublic, text }: { isPublic: boolean; text: string }) {
+  return (
+    <XStack alignItems="center" gap="$xs">
+      <Icon name={isPublic ? 'earth' : 'lock-closed'} size="tiny" color="$textSecondary" />
+      <Text variant="caption" secondary flexShrink={1}>
+        {text}
+      </Text>
+    </XStack>
+  );
+}
+
+export function BoardCard({ board, pinCount, previewPins, onPress }: BoardCardProps) {
+  const caption = formatBoardCaption(board, pinCount);
+  return (
+    <Touchable
+      label={`${board.name}, ${caption}`}
+      onPress={onPress}
+      paddingHorizontal="$xxs"
+      paddingBottom="$lg"
+    >
+      <BoardSurface
+        material={board.background}
+        aspectRatio={1}
+        flexDirection="row"
+        flexWrap="wrap"
+        padding="$sm"
+        borderRadius="$card"
+      >
+        {PIN_ROTATIONS.map((rotation, index) => {
+          const pin = previewPins[index];
+          return (
+            <View key={rotation} width="50%" height="50%" padding={pin ? '$xs' : '$md'}>
+              {pin ? (
+                <PinImage pin={pin} isBare rotate={rotation} />
+              ) : (
+                <View
+                  flex={1}
+                  borderRadius="$pill"
+                  borderWidth={1.5}
+                  borderStyle="dashed"
+                  borderColor={BOARD_COLORS[board.background].detail}
+                />
+              )}
+            </View>
+          );
+        })}
+      </BoardSurface>
+      <Text weight="semibold" numberOfLines={1} marginTop="$sm">
+        {board.name}
+      </Text>
+      <BoardCaption isPublic={board.isPublic} text={caption} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,16 @@
+// What a board's screens show without the board: it is still loading, needs sign-in, or does not exist.
+import { NotFoundState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { CollectionGate } from './CollectionGate';
+
+export function BoardUnavailable() {
+  return (
+    <Screen>
+      <StackHeader />
+      <CollectionGate>
+        <NotFoundState subject="board" />
+      </CollectionGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+// A cached pin in a grid, with its quantity and its trade or wish badge. It subscribes to its own pin only.
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'tamagui';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { PinTile } from '../../components/PinTile';
+import { usePinActions } from '../../hooks/usePinActions';
+import { usePinStatus } from '../../hooks/usePinStatus';
+import { selectCachedPin, type PinStatus } from '../../store/collection/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { formatPinCaption } from '../../utils/pinLabels';
+
+interface CollectionTileProps {
+  pinId: string;
+  /** Replaces the caption with what the collector has of the pin. */
+  captionKind?: 'status' | 'trade';
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onToggle?: (pinId: string) => void;
+}
+
+function describeStatus({ ownedQuantity, wishPriority }: PinStatus): string {
+  if (ownedQuantity > 0) return `You own ${ownedQuantity}`;
+  return wishPriority ? 'On your wishlist' : 'Missing';
+}
+
+function SelectionMark({ isSelected }: { isSelected: boolean }) {
+  return (
+    <View borderRadius="$pill" backgroundColor="$surface">
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size="large"
+        color={isSelected ? '$link' : '$textSecondary'}
+      />
+    </View>
+  );
+}
+
+export const CollectionTile = memo(function CollectionTile({
+  pinId,
+  captionKind,
+  isSelected,
+  onToggle,
+}: CollectionTileProps) {
+  const navigation = useNavigation();
+  const { openPinMenu } = usePinActions();
+  const pin = useAppSelector((state) => selectCachedPin(state, pinId));
+  const status = usePinStatus(pinId);
+  if (!pin) return null;
+
+  const { ownedQuantity, tradeQuantity, wishPriority } = status;
+  const statusText = describeStatus(status);
+  const captions = { status: statusText, trade: `${tradeQuantity} of ${ownedQuantity} for trade` };
+  const hasTradeBadge = tradeQuantity > 0 && captionKind !== 'trade';
+  const countBadge =
+    ownedQuantity > 1 ? (
+      <Badge label={`×${ownedQuantity}`} />
+    ) : (
+      wishPriority && <Badge icon="star" tone="warning" />
+    );
+  const isSelecting = isSelected !== undefined;
+  return (
+    <PinTile
+      pin={pin}
+      caption={captionKind ? captions[captionKind] : formatPinCaption(pin)}
+      statusLabel={captionKind ? undefined : statusText + (hasTradeBadge ? ', for trade' : '')}
+      isMissing={ownedQuantity === 0 && captionKind !== 'status'}
+      topLeft={hasTradeBadge && <Badge label="For trade" tone="info" />}
+      topRight={isSelecting ? <SelectionMark isSelected={isSelected} /> : countBadge}
+      role={isSelecting ? 'checkbox' : 'button'}
+      isSelected={isSelected}
+      onPress={() => (isSelecting ? onToggle?.(pinId) : navigation.navigate('PinDetail', { pinId }))}
+      onLongPress={isSelecting ? undefined : () => openPinMenu(pin)}
+    />
+  );
+});

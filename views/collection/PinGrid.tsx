@@ -1,0 +1,41 @@
+// A three-column grid of cached pins, which can be in selection mode.
+import { useCallback, type ComponentProps } from 'react';
+import { List, type ListProps } from '../../components/List';
+import { CollectionTile } from './CollectionTile';
+import type { PinSelection } from './useSelection';
+
+export const GRID_COLUMN_COUNT = 3;
+
+interface PinGridProps extends Pick<ListProps<string>, 'header' | 'empty' | 'onRefresh'> {
+  pinIds: readonly string[];
+  selection: PinSelection;
+  captionKind?: ComponentProps<typeof CollectionTile>['captionKind'];
+}
+
+export function PinGrid({
+  pinIds,
+  selection: { selectedIds, togglePin },
+  captionKind,
+  ...listProps
+}: PinGridProps) {
+  const renderTile = useCallback(
+    (pinId: string) => (
+      <CollectionTile
+        pinId={pinId}
+        captionKind={captionKind}
+        isSelected={selectedIds?.has(pinId)}
+        onToggle={togglePin}
+      />
+    ),
+    [captionKind, selectedIds, togglePin],
+  );
+  return (
+    <List
+      data={pinIds}
+      numColumns={GRID_COLUMN_COUNT}
+      keyExtractor={(pinId) => pinId}
+      renderItem={renderTile}
+      {...listProps}
+    />
+  );
+}

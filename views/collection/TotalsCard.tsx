@@ -1,0 +1,42 @@
+// How many pins the collector owns, how many sets are complete, and what the pins are worth.
+import { YStack } from 'tamagui';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { selectSetOverview } from '../../store/collection/setProgress';
+import { selectCollectionTotals } from '../../store/collection/totals';
+import { useAppSelector } from '../../store/hooks';
+import { formatEstimate, formatNumber } from '../../utils/format';
+
+function Total({ value, label }: { value: string; label: string }) {
+  return (
+    <YStack accessible aria-label={`${value} ${label}`}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="caption" secondary>
+        {label}
+      </Text>
+    </YStack>
+  );
+}
+
+export function TotalsCard() {
+  const { unitCount, valueCents, currency } = useAppSelector(selectCollectionTotals);
+  const completeSetCount = useAppSelector((state) => selectSetOverview(state).completeSetCount);
+  return (
+    <Card
+      flexDirection="row"
+      flexWrap="wrap"
+      justifyContent="space-between"
+      gap="$md"
+      marginHorizontal="$lg"
+      marginVertical="$xs"
+      paddingVertical="$md"
+    >
+      <Total value={formatNumber(unitCount)} label={unitCount === 1 ? 'pin' : 'pins'} />
+      <Total
+        value={formatNumber(completeSetCount)}
+        label={completeSetCount === 1 ? 'set complete' : 'sets complete'}
+      />
+      <Total value={currency ? formatEstimate(valueCents, currency) : '0'} label="est. value" />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+// The empty states that several parts of the collection share.
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+
+export function BrowseCatalogButton() {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Browse the catalog"
+      variant="secondary"
+      onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
+    />
+  );
+}
+
+export function NoPinsState() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState title="Your board is waiting" message="Scan or browse to add your first pin.">
+      <Button
+        label="Scan a pin"
+        icon="scan-outline"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true })}
+      />
+      <BrowseCatalogButton />
+    </EmptyState>
+  );
+}
+
+export function NoFilterMatchesState({ onClear }: { onClear: () => void }) {
+  return (
+    <EmptyState
+      icon="funnel-outline"
+      pin="owl"
+      material="green"
+      title="No pins match"
+      message="Nothing here fits all of these filters."
+    >
+      <Button label="Clear filters" variant="secondary" onPress={onClear} />
+    </EmptyState>
+  );
+}
