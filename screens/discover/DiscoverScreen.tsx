@@ -1,20 +1,46 @@
-// The Discover tab.
-import { usePinPagesInfiniteQuery } from '../../api/catalogPages';
-import { PagedList } from '../../components/PagedList';
-import { PinTile } from '../../components/PinTile';
+// The Discover tab: new releases, sets to finish and the whole catalog, or the pins that match the filters.
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { formatPinCaption } from '../../utils/pinLabels';
+import { AlmostComplete } from '../../views/discover/AlmostComplete';
+import { BrowseShortcuts } from '../../views/discover/BrowseShortcuts';
+import { CatalogFilterBar } from '../../views/discover/CatalogFilterBar';
+import { createFilterArgs, hasFilters, type CatalogFilters } from '../../views/discover/catalogFilters';
+import { CatalogGrid } from '../../views/discover/CatalogGrid';
+import { NewReleases } from '../../views/discover/NewReleases';
+import { NoFilterMatchState } from '../../views/discover/NoFilterMatchState';
+import { SearchLauncher } from '../../views/discover/SearchLauncher';
 
 export function DiscoverScreen() {
+  const [filters, setFilters] = useState<CatalogFilters>({});
+  const args = createFilterArgs(filters);
   return (
     <Screen>
       <TabHeader title="Discover" />
-      <PagedList
-        query={usePinPagesInfiniteQuery({})}
-        numColumns={3}
-        renderItem={(pin) => <PinTile pin={pin} caption={formatPinCaption(pin)} onPress={() => {}} />}
-      />
+      <SearchLauncher />
+      <CatalogFilterBar filters={filters} onChange={setFilters} />
+      {hasFilters(filters) ? (
+        <CatalogGrid
+          key={JSON.stringify(args)}
+          title="Matching pins"
+          args={args}
+          empty={<NoFilterMatchState onClear={() => setFilters({})} />}
+        />
+      ) : (
+        <CatalogGrid
+          title="All pins"
+          args={args}
+          header={
+            <>
+              <NewReleases />
+              <AlmostComplete />
+              <BrowseShortcuts />
+            </>
+          }
+          empty={<EmptyState icon="hourglass-outline" title="The catalog is on its way" message="Pull down to check again." />}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+// One catalog pin. A pin in the device's cache opens offline.
+import { YStack } from 'tamagui';
+import { useGetPinQuery } from '../../api/generated';
+import { AuthenticityNote } from '../../components/AuthenticityNote';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/types';
+import { selectCachedPin } from '../../store/collection/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { MarketValueCard } from '../../views/discover/MarketValueCard';
+import { MyCopies } from '../../views/discover/MyCopies';
+import { PinActionFooter } from '../../views/discover/PinActionFooter';
+import { PinFacts } from '../../views/discover/PinFacts';
+import { PinHero } from '../../views/discover/PinHero';
+import { PinSkeleton } from '../../views/discover/PinSkeleton';
+import { PinSummary } from '../../views/discover/PinSummary';
+import { RestOfSet } from '../../views/discover/RestOfSet';
+
+export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
+  const { pinId } = route.params;
+  const query = useGetPinQuery({ pinId });
+  const cachedPin = useAppSelector((state) => selectCachedPin(state, pinId));
+  const currentData = query.currentData ?? cachedPin;
+  const hasHero = currentData !== undefined;
+  return (
+    <Screen isFullBleed={hasHero}>
+      <StackHeader isFloating={hasHero} />
+      <QueryView query={{ ...query, currentData }} subject="pin" skeleton={<PinSkeleton />}>
+        {(pin) => (
+          <>
+            <ScrollBody isFullBleed onRefresh={query.refetch}>
+              <PinHero pin={pin} />
+              <YStack gap="$md" paddingHorizontal="$lg">
+                <PinSummary pin={pin} />
+                <MarketValueCard value={pin.marketValue} />
+                <MyCopies pinId={pin.id} />
+                <AuthenticityNote />
+                {pin.description && <Text marginVertical="$xs">{pin.description}</Text>}
+                <PinFacts pin={pin} />
+              </YStack>
+              {pin.set && <RestOfSet set={pin.set} pinId={pin.id} />}
+            </ScrollBody>
+            <PinActionFooter pin={pin} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+// A sortable, endless grid of the catalog pins that match a request.
+import { useState, type ReactNode } from 'react';
+import { usePinPagesInfiniteQuery } from '../../api/catalogPages';
+import { generatedApi, type ListPinsApiArg, type Pin, type PinSort } from '../../api/generated';
+import { CatalogPinTile } from '../../components/CatalogPinTile';
+import { OptionSheet } from '../../components/OptionSheet';
+import { PagedList } from '../../components/PagedList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useAppDispatch } from '../../store/hooks';
+import { SORT_CHOICES } from './catalogFilters';
+
+interface CatalogGridProps {
+  title: string;
+  args: ListPinsApiArg;
+  /** The sections above the title. */
+  header?: ReactNode;
+  empty: ReactNode;
+  renderPin?: (pin: Pin) => ReactNode;
+}
+
+const RELEVANCE_CHOICE = { value: undefined, label: 'Best match' };
+
+export function CatalogGrid({ title, args, header, empty, renderPin = (pin) => <CatalogPinTile pin={pin} /> }: CatalogGridProps) {
+  const dispatch = useAppDispatch();
+  const sortSheet = useDisclosure();
+  const [chosenSort, setChosenSort] = useState<PinSort>();
+  const sort = chosenSort ?? (args.query ? undefined : 'newest');
+  const choices = args.query ? [RELEVANCE_CHOICE, ...SORT_CHOICES] : SORT_CHOICES;
+  const sortLabel = choices.find(({ value }) => value === sort)?.label ?? '';
+  const query = usePinPagesInfiniteQuery({ ...args, sort });
+  const hasPins = Boolean(query.data?.pages[0]?.items.length);
+
+  /** The sections in `header` make requests of their own, which a pull refreshes too. */
+  function refreshCatalog() {
+    const request = query.refetch();
+    dispatch(generatedApi.util.invalidateTags(['catalog']));
+    return request;
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        numColumns={3}
+        header={
+          <>
+            {header}
+            {hasPins && <SectionHeader isInset title={title} action={{ label: sortLabel, onPress: sortSheet.open }} />}
+          </>
+        }
+        empty={empty}
+        onRefresh={refreshCatalog}
+        renderItem={renderPin}
+      />
+      <OptionSheet {...sortSheet.sheetProps} title="Sort by" choices={choices} value={sort} onChange={setChosenSort} />
+    </>
+  );
+}

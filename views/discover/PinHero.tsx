@@ -1,0 +1,50 @@
+// The pin's photos at the top of Pin detail, under the status bar.
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'tamagui';
+import type { Pin } from '../../api/generated';
+import { Badge } from '../../components/Badge';
+import { MediaImage } from '../../components/MediaImage';
+import { PhotoPager } from '../../components/PhotoPager';
+import { PinImage } from '../../components/PinImage';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
+import { resolveMediaUrl } from '../../utils/mediaUrl';
+
+const HERO_TO_WINDOW_HEIGHT_RATIO = 0.36;
+const PLACEHOLDER_SIZE = 150;
+
+function useHeroHeight(): number {
+  return useWindowDimensions().height * HERO_TO_WINDOW_HEIGHT_RATIO + useSafeAreaInsets().top;
+}
+
+export function PinHero({ pin }: { pin: Pin }) {
+  const { apiUrl } = useServices();
+  const height = useHeroHeight();
+  const paddingTop = useSafeAreaInsets().top + SIZE.touch;
+  // The thumbnail is already cached, so it shows at once and remains when the device is offline.
+  const placeholder = pin.thumbnailUrl && { uri: resolveMediaUrl(apiUrl, pin.thumbnailUrl) };
+  return (
+    <View backgroundColor="$surfaceMuted" borderBottomLeftRadius="$sheet" borderBottomRightRadius="$sheet" overflow="hidden">
+      {pin.imageUrls.length > 0 ? (
+        <PhotoPager
+          title={pin.name}
+          urls={pin.imageUrls}
+          height={height}
+          renderPhoto={(url, index) => (
+            <View flex={1} paddingTop={paddingTop} paddingBottom={SPACE.xl} paddingHorizontal={SPACE.xxl}>
+              <MediaImage url={url} contentFit="contain" placeholder={index === 0 ? placeholder : null} placeholderContentFit="contain" />
+            </View>
+          )}
+        />
+      ) : (
+        <View height={height} paddingTop={paddingTop} alignItems="center" justifyContent="center" gap="$sm">
+          <PinImage pin={pin} isBare width={PLACEHOLDER_SIZE} />
+          <View>
+            <Badge label="No photo yet" />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+// Looks like the search field, and opens the Search screen.
+import { useNavigation } from '@react-navigation/native';
+import { Icon } from '../../components/Icon';
+import { SEARCH_BOX_STYLE } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+export const SEARCH_PLACEHOLDER = 'Pins, sets, series, characters';
+
+export function SearchLauncher() {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      label="Search the catalog"
+      onPress={() => navigation.navigate('Search')}
+      {...SEARCH_BOX_STYLE}
+      marginHorizontal="$lg"
+      marginVertical="$sm"
+    >
+      <Icon name="search" color="$textSecondary" />
+      <Text variant="large" secondary numberOfLines={1} flex={1}>
+        {SEARCH_PLACEHOLDER}
+      </Text>
+    </Touchable>
+  );
+}
