@@ -20,6 +20,7 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   email_unavailable: 'We couldn’t send the email. Please try again in a moment.',
   handle_taken: 'Someone already has that handle.',
 
+  scanner_busy: 'Lots of collectors are scanning right now. Please try again in a moment.',
   image_corrupt: 'That photo couldn’t be read. Try another one.',
   image_too_large: 'That photo is too large. Try another one.',
   image_unsupported: 'Use a JPEG, PNG or WebP photo.',

@@ -13,7 +13,7 @@ function createUploadQuery(url: string) {
 }
 
 export const uploadApi = generatedApi.enhanceEndpoints({
-  endpoints: { uploadMedia: { query: createUploadQuery('/media') } },
+  endpoints: { uploadMedia: { query: createUploadQuery('/media') }, createScan: { query: createUploadQuery('/scans') } },
 });
 
-export const { useUploadMediaMutation } = uploadApi;
+export const { useUploadMediaMutation, useCreateScanMutation } = uploadApi;
