@@ -32,7 +32,10 @@ export const {
         const pins: Pin[] = [];
         let cursor: string | undefined;
         do {
-          const { data, error } = await sendRequest({ url: '/pins', params: { setId, cursor, limit: LIMITS.pageSize } });
+          const { data, error } = await sendRequest({
+            url: '/pins',
+            params: { setId, cursor, limit: LIMITS.pageSize },
+          });
           if (error) return { error };
           const page = data as PinPage;
           pins.push(...page.items);

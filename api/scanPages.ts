@@ -4,6 +4,8 @@ import { createPagedDefinition, type Cursor } from './paging';
 
 export const { useScanPagesInfiniteQuery } = generatedApi.injectEndpoints({
   endpoints: (build) => ({
-    scanPages: build.infiniteQuery<ScanPage, void, Cursor>(createPagedDefinition('scans', () => ({ url: '/scans' }))),
+    scanPages: build.infiniteQuery<ScanPage, void, Cursor>(
+      createPagedDefinition('scans', () => ({ url: '/scans' })),
+    ),
   }),
 });

@@ -13,7 +13,10 @@ function createUploadQuery(url: string) {
 }
 
 export const uploadApi = generatedApi.enhanceEndpoints({
-  endpoints: { uploadMedia: { query: createUploadQuery('/media') }, createScan: { query: createUploadQuery('/scans') } },
+  endpoints: {
+    uploadMedia: { query: createUploadQuery('/media') },
+    createScan: { query: createUploadQuery('/scans') },
+  },
 });
 
 export const { useUploadMediaMutation, useCreateScanMutation } = uploadApi;

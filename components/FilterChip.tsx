@@ -16,7 +16,12 @@ export function FilterChip<Value>({ label, choices, value, onChange }: FilterChi
   const selectedChoice = choices.find((choice) => choice.value === value);
   return (
     <>
-      <Chip label={selectedChoice?.label ?? label} opensSheet isSelected={value !== undefined} onPress={sheet.open} />
+      <Chip
+        label={selectedChoice?.label ?? label}
+        opensSheet
+        isSelected={value !== undefined}
+        onPress={sheet.open}
+      />
       <OptionSheet
         {...sheet.sheetProps}
         title={label}

@@ -58,7 +58,9 @@ export function GroupFilterChip({ kind, value, onChange }: GroupFilterChipProps)
         title={singular}
         searchLabel={`Search ${plural.toLowerCase()}`}
         trailing={value && <Button label="Clear" variant="link" onPress={() => selectGroup(undefined)} />}
-        renderResults={(query) => <GroupOptions kind={kind} value={value} onChange={selectGroup} query={query} />}
+        renderResults={(query) => (
+          <GroupOptions kind={kind} value={value} onChange={selectGroup} query={query} />
+        )}
       />
     </>
   );

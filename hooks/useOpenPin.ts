@@ -7,7 +7,9 @@ export function useOpenPin(): (pin: Pin) => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   return (pin) => {
-    dispatch(generatedApi.util.upsertQueryEntries([{ endpointName: 'getPin', arg: { pinId: pin.id }, value: pin }]));
+    dispatch(
+      generatedApi.util.upsertQueryEntries([{ endpointName: 'getPin', arg: { pinId: pin.id }, value: pin }]),
+    );
     navigation.dispatch(StackActions.push('PinDetail', { pinId: pin.id }));
   };
 }

@@ -1,13 +1,12 @@
-// Every route of the app. Detail screens are pushed over the tabs.
+// The root stack. Detail screens are pushed over the tabs.
 import { createStackNavigator } from '@react-navigation/stack';
-import { BoardPinPickerScreen } from '../screens/collection/BoardPinPickerScreen';
-import { BoardScreen } from '../screens/collection/BoardScreen';
+import type { ComponentType } from 'react';
 import { useGetCurrentUserQuery } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
 import { selectAccountId, selectSession } from '../store/session';
 import { AuthStack } from './AuthStack';
+import { SCREENS, type ScreenName } from './screens';
 import { STACK_OPTIONS } from './stackOptions';
-import { Tabs } from './Tabs';
 import type { RootParamList } from './types';
 
 const Stack = createStackNavigator<RootParamList>();
@@ -21,13 +20,10 @@ export function RootStack() {
   return (
     // "lastUnhandled" opens a link that arrived before sign-in once its route exists.
     <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
-      {canBrowse && (
-        <Stack.Group>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Board" component={BoardScreen} />
-          <Stack.Screen name="BoardPinPicker" component={BoardPinPickerScreen} />
-        </Stack.Group>
-      )}
+      {canBrowse &&
+        Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name as ScreenName} component={screen as ComponentType} />
+        ))}
       {!hasAccount && (
         // The key changes when someone chooses to browse as a guest, which takes Sign-in off the stack.
         <Stack.Screen name="Auth" component={AuthStack} navigationKey={isGuest ? 'guest' : 'start'} />

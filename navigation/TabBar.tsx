@@ -1,5 +1,6 @@
 // The bottom bar: labelled icons, with a peach pill behind the selected one.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ViewStyle } from 'react-native';
 import { View, XStack } from 'tamagui';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
@@ -16,6 +17,12 @@ const TAB_ICONS = {
   Market: 'pricetags',
   Community: 'people',
 } as const satisfies Record<keyof TabParamList, string>;
+
+/** A screen hides the bar with React Navigation's usual option, `tabBarStyle: { display: 'none' }`. */
+export function isTabBarHidden({ state, descriptors }: BottomTabBarProps): boolean {
+  const options = descriptors[state.routes[state.index]?.key ?? '']?.options;
+  return (options?.tabBarStyle as ViewStyle | undefined)?.display === 'none';
+}
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (

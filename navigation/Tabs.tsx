@@ -4,8 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { readInitialTab, saveTabVisit } from './tabRestoration';
-import { TabBar } from './TabBar';
+import { isTabBarHidden, TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -26,12 +27,13 @@ export function Tabs() {
   return (
     <Tab.Navigator
       initialRouteName={initialTab}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !isTabBarHidden(props) && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({ focus: () => (focusedTab.current = route.name) })}
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Collection" component={CollectionScreen} />
+      <Tab.Screen name="Scan" component={ScanScreen} />
     </Tab.Navigator>
   );
 }

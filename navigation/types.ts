@@ -23,11 +23,13 @@ export type RootParamList = {
 
   Search: { query?: string } | undefined;
   NewReleases: undefined;
-  Browse: { kind?: 'sets' | 'series' | 'characters' | 'progress' } | undefined;
+  AlmostComplete: undefined;
+  Browse: { kind?: 'set' | 'series' | 'character' } | undefined;
   PinDetail: { pinId: string };
   SetDetail: { setId: string };
   SeriesDetail: { seriesId: string };
   CharacterDetail: { characterId: string };
+  PhotoViewer: { title: string; urls: string[]; initialIndex: number };
 
   Board: { boardId: string };
   BoardPinPicker: { boardId: string; mode: 'add' | 'remove' };

@@ -17,7 +17,12 @@ export function AlmostCompleteScreen({ navigation }: ScreenProps<'AlmostComplete
         data={useAppSelector(selectAlmostCompleteSetIds)}
         keyExtractor={(setId) => setId}
         empty={
-          <EmptyState icon="trophy-outline" pin="swirl" title="No set is close yet" message="A set appears here once you own half of it.">
+          <EmptyState
+            icon="trophy-outline"
+            pin="swirl"
+            title="No set is close yet"
+            message="A set appears here once you own half of it."
+          >
             <Button label="Browse sets" variant="secondary" onPress={() => navigation.navigate('Browse')} />
           </EmptyState>
         }

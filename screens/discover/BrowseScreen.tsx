@@ -12,10 +12,15 @@ import { GROUP_LABELS, useGroupPages } from '../../hooks/useGroupPages';
 import type { ScreenProps } from '../../navigation/types';
 import { GroupCard } from '../../views/discover/GroupCard';
 
-const SEGMENTS = (['set', 'series', 'character'] as const).map((value) => ({ value, label: GROUP_LABELS[value].plural }));
+const SEGMENTS = (['set', 'series', 'character'] as const).map((value) => ({
+  value,
+  label: GROUP_LABELS[value].plural,
+}));
 
 export function BrowseScreen({ route }: ScreenProps<'Browse'>) {
-  const [kind, setKind] = useState(SEGMENTS.find(({ value }) => value === route.params?.kind)?.value ?? 'set');
+  const [kind, setKind] = useState(
+    SEGMENTS.find(({ value }) => value === route.params?.kind)?.value ?? 'set',
+  );
   const [text, setText] = useState('');
   const groups = useGroupPages(kind, useDebouncedValue(text.trim()));
   const pluralName = GROUP_LABELS[kind].plural.toLowerCase();
@@ -29,7 +34,15 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>) {
       <PagedList
         key={kind}
         query={groups}
-        empty={<EmptyState icon="search" pin="owl" material="green" title={`No ${pluralName} found`} message="Try another name." />}
+        empty={
+          <EmptyState
+            icon="search"
+            pin="owl"
+            material="green"
+            title={`No ${pluralName} found`}
+            message="Try another name."
+          />
+        }
         renderItem={(group) => <GroupCard kind={kind} group={group} />}
       />
     </Screen>

@@ -13,9 +13,18 @@ export function CharacterDetailScreen({ route }: ScreenProps<'CharacterDetail'>)
   return (
     <Screen>
       <StackHeader />
-      <QueryView query={useGetCharacterQuery({ characterId })} subject="character" skeleton={<GroupSkeleton />}>
+      <QueryView
+        query={useGetCharacterQuery({ characterId })}
+        subject="character"
+        skeleton={<GroupSkeleton />}
+      >
         {(character) => (
-          <CatalogGrid title="Pins" args={{ characterId }} header={<GroupHeader group={character} overline="Character" />} empty={<EmptyGroupState />} />
+          <CatalogGrid
+            title="Pins"
+            args={{ characterId }}
+            header={<GroupHeader group={character} overline="Character" />}
+            empty={<EmptyGroupState />}
+          />
         )}
       </QueryView>
     </Screen>

@@ -38,7 +38,13 @@ export function DiscoverScreen() {
               <BrowseShortcuts />
             </>
           }
-          empty={<EmptyState icon="hourglass-outline" title="The catalog is on its way" message="Pull down to check again." />}
+          empty={
+            <EmptyState
+              icon="hourglass-outline"
+              title="The catalog is on its way"
+              message="Pull down to check again."
+            />
+          }
         />
       )}
     </Screen>

@@ -33,12 +33,21 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
             maxScale={MAX_SCALE}
             onIndexChange={setActiveIndex}
             renderItem={(url) => (
-              <MediaImage url={url} contentFit="contain" style={{ width, height: height * PHOTO_TO_WINDOW_HEIGHT_RATIO }} />
+              <MediaImage
+                url={url}
+                contentFit="contain"
+                style={{ width, height: height * PHOTO_TO_WINDOW_HEIGHT_RATIO }}
+              />
             )}
           />
         </View>
         <ScrollRow
-          contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingTop: SPACE.md, paddingBottom: insets.bottom + SPACE.md }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            justifyContent: 'center',
+            paddingTop: SPACE.md,
+            paddingBottom: insets.bottom + SPACE.md,
+          }}
         >
           {urls.length > 1 &&
             urls.map((url, index) => (

@@ -33,7 +33,13 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
   }
 
   const noMatchState = (
-    <EmptyState icon="search" pin="owl" material="green" title="No pins found" message={`Nothing matches “${query}”. Try fewer words, or scan the pin.`}>
+    <EmptyState
+      icon="search"
+      pin="owl"
+      material="green"
+      title="No pins found"
+      message={`Nothing matches “${query}”. Try fewer words, or scan the pin.`}
+    >
       <Button label="Scan the pin" icon="scan" onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })} />
     </EmptyState>
   );

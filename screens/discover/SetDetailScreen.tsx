@@ -14,7 +14,13 @@ export function SetDetailScreen({ route }: ScreenProps<'SetDetail'>) {
     <Screen>
       <StackHeader />
       <QueryView query={query} subject="set" skeleton={<GroupSkeleton />}>
-        {(pins) => (pins[0]?.set ? <SetContent set={pins[0].set} pins={pins} onRefresh={query.refetch} /> : <NotFoundState subject="set" />)}
+        {(pins) =>
+          pins[0]?.set ? (
+            <SetContent set={pins[0].set} pins={pins} onRefresh={query.refetch} />
+          ) : (
+            <NotFoundState subject="set" />
+          )
+        }
       </QueryView>
     </Screen>
   );

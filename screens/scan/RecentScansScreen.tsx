@@ -27,14 +27,29 @@ export function RecentScansScreen({ navigation }: ScreenProps<'RecentScans'>) {
             </Text>
           }
           empty={
-            <EmptyState icon="scan" pin="carousel" material="navy" title="No scans yet" message="Pins you scan are kept here, so you can add them later.">
-              <Button label="Scan a pin" icon="scan" onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })} />
+            <EmptyState
+              icon="scan"
+              pin="carousel"
+              material="navy"
+              title="No scans yet"
+              message="Pins you scan are kept here, so you can add them later."
+            >
+              <Button
+                label="Scan a pin"
+                icon="scan"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+              />
             </EmptyState>
           }
           renderItem={(scan) => <RecentScanRow scan={scan} />}
         />
       ) : (
-        <GuestState pin="carousel" material="navy" title="Keep your scans" message="Sign in to scan pins and come back to the matches later." />
+        <GuestState
+          pin="carousel"
+          material="navy"
+          title="Keep your scans"
+          message="Sign in to scan pins and come back to the matches later."
+        />
       )}
     </Screen>
   );

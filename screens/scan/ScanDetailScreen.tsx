@@ -17,7 +17,10 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
       <QueryView query={query} subject="scan" skeleton={<RowsSkeleton />}>
         {(scan) => (
           <ScanPanel photoUrl={scan.imageUrl}>
-            <ScanMatches matches={scan.matches} onScanAgain={() => navigation.popTo('Tabs', { screen: 'Scan' })} />
+            <ScanMatches
+              matches={scan.matches}
+              onScanAgain={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+            />
           </ScanPanel>
         )}
       </QueryView>

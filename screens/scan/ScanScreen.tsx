@@ -35,13 +35,20 @@ export function ScanScreen() {
   }, [navigation, hasPhoto]);
 
   const scanPhoto = (nextPhoto: Photo) => requireAccount(() => setPhoto(nextPhoto));
-  const pickPhoto = (source: PhotoSource) => void pickPhotos(source).then(([picked]) => picked && scanPhoto(picked));
+  const pickPhoto = (source: PhotoSource) =>
+    void pickPhotos(source).then(([picked]) => picked && scanPhoto(picked));
   const openRecentScans = () => navigation.navigate('RecentScans');
 
   return (
     <Screen isFullBleed statusBarStyle={permission?.granted || hasPhoto ? 'light' : undefined}>
       {permission?.granted && (
-        <Viewfinder isOnline={isOnline} isCovered={hasPhoto} onPhoto={scanPhoto} onPickPhoto={pickPhoto} onOpenRecentScans={openRecentScans} />
+        <Viewfinder
+          isOnline={isOnline}
+          isCovered={hasPhoto}
+          onPhoto={scanPhoto}
+          onPickPhoto={pickPhoto}
+          onOpenRecentScans={openRecentScans}
+        />
       )}
       {permission?.granted === false && !hasPhoto && (
         <View flex={1} paddingTop={insets.top}>

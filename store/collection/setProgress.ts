@@ -40,7 +40,7 @@ function isSetStarted(progress: SetProgress | undefined): progress is SetProgres
   return progress !== undefined && progress.ownedPins.length > 0 && !isSetComplete(progress);
 }
 
-function compareCatalogNumbers(first: Pin, second: Pin): number {
+export function compareCatalogNumbers(first: Pin, second: Pin): number {
   const firstKey = first.externalId ?? first.name;
   const secondKey = second.externalId ?? second.name;
   return firstKey.length - secondKey.length || (firstKey < secondKey ? -1 : 1);

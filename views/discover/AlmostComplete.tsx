@@ -14,7 +14,10 @@ export function AlmostComplete() {
   if (setIds.length === 0) return null;
   return (
     <YStack paddingHorizontal="$lg">
-      <SectionHeader title="Almost complete" action={{ label: 'See all', onPress: () => navigation.navigate('AlmostComplete') }} />
+      <SectionHeader
+        title="Almost complete"
+        action={{ label: 'See all', onPress: () => navigation.navigate('AlmostComplete') }}
+      />
       {setIds.slice(0, SHOWN_SET_COUNT).map((setId) => (
         <CachedSetCard key={setId} setId={setId} />
       ))}

@@ -15,7 +15,10 @@ export function CatalogFilterBar({ filters, onChange }: CatalogFilterBarProps) {
   const years = useListReleaseYearsQuery().data?.items ?? [];
 
   function bindFilter<Name extends keyof CatalogFilters>(name: Name) {
-    return { value: filters[name], onChange: (value: CatalogFilters[Name]) => onChange({ ...filters, [name]: value }) };
+    return {
+      value: filters[name],
+      onChange: (value: CatalogFilters[Name]) => onChange({ ...filters, [name]: value }),
+    };
   }
 
   return (
@@ -24,7 +27,11 @@ export function CatalogFilterBar({ filters, onChange }: CatalogFilterBarProps) {
       <GroupFilterChip kind="set" {...bindFilter('set')} />
       <GroupFilterChip kind="series" {...bindFilter('series')} />
       <GroupFilterChip kind="character" {...bindFilter('character')} />
-      <FilterChip label="Year" choices={years.map((value) => ({ value, label: String(value) }))} {...bindFilter('year')} />
+      <FilterChip
+        label="Year"
+        choices={years.map((value) => ({ value, label: String(value) }))}
+        {...bindFilter('year')}
+      />
       <FilterChip label="Edition" choices={EDITION_CHOICES} {...bindFilter('editionType')} />
       <FilterChip label="LE size" choices={EDITION_SIZE_CHOICES} {...bindFilter('maxEditionSize')} />
     </ScrollRow>

@@ -21,7 +21,13 @@ interface CatalogGridProps {
 
 const RELEVANCE_CHOICE = { value: undefined, label: 'Best match' };
 
-export function CatalogGrid({ title, args, header, empty, renderPin = (pin) => <CatalogPinTile pin={pin} /> }: CatalogGridProps) {
+export function CatalogGrid({
+  title,
+  args,
+  header,
+  empty,
+  renderPin = (pin) => <CatalogPinTile pin={pin} />,
+}: CatalogGridProps) {
   const dispatch = useAppDispatch();
   const sortSheet = useDisclosure();
   const [chosenSort, setChosenSort] = useState<PinSort>();
@@ -46,14 +52,22 @@ export function CatalogGrid({ title, args, header, empty, renderPin = (pin) => <
         header={
           <>
             {header}
-            {hasPins && <SectionHeader isInset title={title} action={{ label: sortLabel, onPress: sortSheet.open }} />}
+            {hasPins && (
+              <SectionHeader isInset title={title} action={{ label: sortLabel, onPress: sortSheet.open }} />
+            )}
           </>
         }
         empty={empty}
         onRefresh={refreshCatalog}
         renderItem={renderPin}
       />
-      <OptionSheet {...sortSheet.sheetProps} title="Sort by" choices={choices} value={sort} onChange={setChosenSort} />
+      <OptionSheet
+        {...sortSheet.sheetProps}
+        title="Sort by"
+        choices={choices}
+        value={sort}
+        onChange={setChosenSort}
+      />
     </>
   );
 }

@@ -2,5 +2,11 @@
 import { EmptyState } from '../../components/EmptyState';
 
 export function EmptyGroupState() {
-  return <EmptyState icon="hourglass-outline" title="No pins here yet" message="They’ll appear as soon as they’re in the catalog." />;
+  return (
+    <EmptyState
+      icon="hourglass-outline"
+      title="No pins here yet"
+      message="They’ll appear as soon as they’re in the catalog."
+    />
+  );
 }

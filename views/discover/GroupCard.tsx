@@ -28,7 +28,10 @@ interface GroupCardProps {
 export function GroupCard({ kind, group, showsKind = false, onOpen }: GroupCardProps) {
   const navigation = useNavigation();
   const ownedCount = useAppSelector((state) => selectOwnedCount(state, group.id));
-  const count = ownedCount > 0 ? `${formatNumber(ownedCount)} of ${formatNumber(group.pinCount)}` : formatCount(group.pinCount, 'pin');
+  const count =
+    ownedCount > 0
+      ? `${formatNumber(ownedCount)} of ${formatNumber(group.pinCount)}`
+      : formatCount(group.pinCount, 'pin');
   const caption = joinDetails(showsKind && GROUP_LABELS[kind].singular, count);
   return (
     <TouchableCard
@@ -63,5 +66,7 @@ export function GroupCard({ kind, group, showsKind = false, onOpen }: GroupCardP
 /** A set that the collector has started, drawn from the device's cache. */
 export function CachedSetCard({ setId }: { setId: string }) {
   const progress = useAppSelector((state) => selectSetProgress(state, setId));
-  return progress ? <GroupCard kind="set" group={{ ...progress.set, previewPins: progress.ownedPins }} /> : null;
+  return progress ? (
+    <GroupCard kind="set" group={{ ...progress.set, previewPins: progress.ownedPins }} />
+  ) : null;
 }

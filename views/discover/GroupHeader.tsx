@@ -20,7 +20,12 @@ export function GroupHeader({ group, overline, onPressOverline }: GroupHeaderPro
   const ownedCount = useAppSelector((state) => selectOwnedCount(state, group.id));
   const missingCount = group.pinCount - ownedCount;
   const overlineText = (
-    <Text variant="caption" weight="semibold" color={onPressOverline ? '$link' : '$textSecondary'} numberOfLines={1}>
+    <Text
+      variant="caption"
+      weight="semibold"
+      color={onPressOverline ? '$link' : '$textSecondary'}
+      numberOfLines={1}
+    >
       {overline}
     </Text>
   );

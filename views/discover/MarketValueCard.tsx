@@ -18,7 +18,15 @@ function ValueRange({ value }: { value: MarketValue }) {
           {sampleCount > 0 ? `Median of ${formatCount(sampleCount, 'sale')}` : 'Median'}
         </Text>
       </XStack>
-      <View aria-hidden height={8} marginVertical="$sm" paddingRight={MARKER_SIZE} justifyContent="center" borderRadius="$pill" backgroundColor="$selected">
+      <View
+        aria-hidden
+        height={8}
+        marginVertical="$sm"
+        paddingRight={MARKER_SIZE}
+        justifyContent="center"
+        borderRadius="$pill"
+        backgroundColor="$selected"
+      >
         <View
           marginLeft={`${medianPercent}%`}
           width={MARKER_SIZE}

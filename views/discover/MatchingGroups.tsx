@@ -13,7 +13,10 @@ export function MatchingGroups({ query, onOpen }: { query: string; onOpen: () =>
     <YStack paddingHorizontal="$lg" paddingTop="$xs">
       {resultsByKind.map(
         ([kind, { data, isError }]) =>
-          !isError && data?.items.map((group) => <GroupCard key={group.id} kind={kind} group={group} showsKind onOpen={onOpen} />),
+          !isError &&
+          data?.items.map((group) => (
+            <GroupCard key={group.id} kind={kind} group={group} showsKind onOpen={onOpen} />
+          )),
       )}
     </YStack>
   );

@@ -34,7 +34,11 @@ export function NewReleases() {
   if (!isLoading && pins.length === 0) return null;
   return (
     <>
-      <SectionHeader isInset title="New releases" action={{ label: 'See all', onPress: () => navigation.navigate('NewReleases') }} />
+      <SectionHeader
+        isInset
+        title="New releases"
+        action={{ label: 'See all', onPress: () => navigation.navigate('NewReleases') }}
+      />
       {isLoading ? (
         <ReleasesSkeleton />
       ) : (

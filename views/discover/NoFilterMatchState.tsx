@@ -4,7 +4,13 @@ import { EmptyState } from '../../components/EmptyState';
 
 export function NoFilterMatchState({ onClear }: { onClear: () => void }) {
   return (
-    <EmptyState icon="funnel-outline" pin="owl" material="green" title="No pins match" message="Try removing a filter or two.">
+    <EmptyState
+      icon="funnel-outline"
+      pin="owl"
+      material="green"
+      title="No pins match"
+      message="Try removing a filter or two."
+    >
       <Button label="Clear filters" variant="secondary" onPress={onClear} />
     </EmptyState>
   );

@@ -30,7 +30,11 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
           onPress={() => openMarkForTrade(pin)}
         />
       </XStack>
-      <Button icon="add" label={ownedQuantity > 0 ? 'Add another' : 'Add to collection'} onPress={() => openAddToCollection(pin)} />
+      <Button
+        icon="add"
+        label={ownedQuantity > 0 ? 'Add another' : 'Add to collection'}
+        onPress={() => openAddToCollection(pin)}
+      />
     </Footer>
   );
 }

@@ -18,7 +18,13 @@ function Fact({ label, value, isLink = false }: { label: string; value: string; 
       <Text variant="label" weight="regular" secondary marginRight="$md">
         {label}
       </Text>
-      <Text variant="label" weight={isLink ? 'semibold' : 'medium'} color={isLink ? '$link' : '$text'} flex={1} textAlign="right">
+      <Text
+        variant="label"
+        weight={isLink ? 'semibold' : 'medium'}
+        color={isLink ? '$link' : '$text'}
+        flex={1}
+        textAlign="right"
+      >
         {value}
       </Text>
       {isLink && <Icon name="chevron-forward" size="small" color="$link" />}
@@ -30,7 +36,11 @@ function GroupFact({ kind, group }: { kind: GroupKind; group: NamedReference }) 
   const navigation = useNavigation();
   const label = GROUP_LABELS[kind].singular;
   return (
-    <Touchable role="link" label={`${label}, ${group.name}`} onPress={() => navigation.dispatch(createOpenGroupAction(kind, group.id))}>
+    <Touchable
+      role="link"
+      label={`${label}, ${group.name}`}
+      onPress={() => navigation.dispatch(createOpenGroupAction(kind, group.id))}
+    >
       <Fact label={label} value={group.name} isLink />
     </Touchable>
   );

@@ -25,7 +25,12 @@ export function PinHero({ pin }: { pin: Pin }) {
   // The thumbnail is already cached, so it shows at once and remains when the device is offline.
   const placeholder = pin.thumbnailUrl && { uri: resolveMediaUrl(apiUrl, pin.thumbnailUrl) };
   return (
-    <View backgroundColor="$surfaceMuted" borderBottomLeftRadius="$sheet" borderBottomRightRadius="$sheet" overflow="hidden">
+    <View
+      backgroundColor="$surfaceMuted"
+      borderBottomLeftRadius="$sheet"
+      borderBottomRightRadius="$sheet"
+      overflow="hidden"
+    >
       {pin.imageUrls.length > 0 ? (
         <PhotoPager
           title={pin.name}
@@ -33,7 +38,12 @@ export function PinHero({ pin }: { pin: Pin }) {
           height={height}
           renderPhoto={(url, index) => (
             <View flex={1} paddingTop={paddingTop} paddingBottom={SPACE.xl} paddingHorizontal={SPACE.xxl}>
-              <MediaImage url={url} contentFit="contain" placeholder={index === 0 ? placeholder : null} placeholderContentFit="contain" />
+              <MediaImage
+                url={url}
+                contentFit="contain"
+                placeholder={index === 0 ? placeholder : null}
+                placeholderContentFit="contain"
+              />
             </View>
           )}
         />

@@ -19,7 +19,10 @@ export function RestOfSet({ set, pinId }: { set: PinSetReference; pinId: string 
       <SectionHeader
         isInset
         title={`More from ${set.name}`}
-        action={{ label: 'See set', onPress: () => navigation.dispatch(createOpenGroupAction('set', set.id)) }}
+        action={{
+          label: 'See set',
+          onPress: () => navigation.dispatch(createOpenGroupAction('set', set.id)),
+        }}
       />
       <ScrollRow>
         {otherPins.slice(0, MAX_SHOWN_PIN_COUNT).map((pin) => (

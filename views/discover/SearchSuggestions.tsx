@@ -18,7 +18,13 @@ export function SearchSuggestions({ onSelect }: { onSelect: (query: string) => v
         <YStack paddingHorizontal="$lg">
           <SectionHeader title="Recent searches" action={{ label: 'Clear', onPress: clearSearches }} />
           {recentSearches.map((query) => (
-            <ListRow key={query} icon="time-outline" label={query} minHeight="$touch" onPress={() => onSelect(query)} />
+            <ListRow
+              key={query}
+              icon="time-outline"
+              label={query}
+              minHeight="$touch"
+              onPress={() => onSelect(query)}
+            />
           ))}
         </YStack>
       )}

@@ -8,7 +8,10 @@ import { GroupCard } from './GroupCard';
 const PAGE_SIZE = 6;
 
 export function SeriesSets({ seriesId }: { seriesId: string }) {
-  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useSetPagesInfiniteQuery({ seriesId, limit: PAGE_SIZE });
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useSetPagesInfiniteQuery({
+    seriesId,
+    limit: PAGE_SIZE,
+  });
   const sets = data?.pages.flatMap((page) => page.items) ?? [];
   if (sets.length === 0) return null;
   return (
@@ -17,7 +20,14 @@ export function SeriesSets({ seriesId }: { seriesId: string }) {
       {sets.map((set) => (
         <GroupCard key={set.id} kind="set" group={set} />
       ))}
-      {hasNextPage && <Button label="Show more sets" variant="link" isLoading={isFetchingNextPage} onPress={() => void fetchNextPage()} />}
+      {hasNextPage && (
+        <Button
+          label="Show more sets"
+          variant="link"
+          isLoading={isFetchingNextPage}
+          onPress={() => void fetchNextPage()}
+        />
+      )}
     </YStack>
   );
 }

@@ -27,14 +27,20 @@ function WishForMissingFooter({ pins }: { pins: Pin[] }) {
     (state) => pins.filter((pin) => selectPinStatus(state, pin.id).ownedQuantity === 0),
     shallowEqual,
   );
-  const areAllWished = useAppSelector((state) => missingPins.every((pin) => selectPinStatus(state, pin.id).wishPriority));
+  const areAllWished = useAppSelector((state) =>
+    missingPins.every((pin) => selectPinStatus(state, pin.id).wishPriority),
+  );
   if (missingPins.length === 0) return null;
   return (
     <Footer>
       {areAllWished ? (
         <Notice tone="warning" icon="star" message="Every missing pin is on your wishlist." />
       ) : (
-        <Button label="Add missing to wishlist" icon="star-outline" onPress={() => addPinsToWishlist(missingPins)} />
+        <Button
+          label="Add missing to wishlist"
+          icon="star-outline"
+          onPress={() => addPinsToWishlist(missingPins)}
+        />
       )}
     </Footer>
   );
@@ -56,13 +62,18 @@ export function SetContent({ set, pins, onRefresh }: SetContentProps) {
           <GroupHeader
             group={set}
             overline={joinDetails(series?.name ?? 'Set', firstYear)}
-            onPressOverline={series ? () => navigation.dispatch(createOpenGroupAction('series', series.id)) : undefined}
+            onPressOverline={
+              series ? () => navigation.dispatch(createOpenGroupAction('series', series.id)) : undefined
+            }
           />
         }
         footer={
           uncataloguedCount > 0 && (
             <View paddingHorizontal="$lg">
-              <Notice tone="muted" message={`This set has ${formatCount(uncataloguedCount, 'more pin')} that we can’t show yet.`} />
+              <Notice
+                tone="muted"
+                message={`This set has ${formatCount(uncataloguedCount, 'more pin')} that we can’t show yet.`}
+              />
             </View>
           )
         }

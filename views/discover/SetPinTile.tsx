@@ -11,7 +11,13 @@ export function SetPinTile({ pin }: { pin: Pin }) {
   const { ownedQuantity, wishPriority } = usePinStatus(pin.id);
   const { addOneCopy } = usePinActions();
   if (ownedQuantity > 0) {
-    return <CatalogPinTile pin={pin} caption={ownedQuantity > 1 ? `Owned · ${ownedQuantity}` : 'Owned'} statusLabel="" />;
+    return (
+      <CatalogPinTile
+        pin={pin}
+        caption={ownedQuantity > 1 ? `Owned · ${ownedQuantity}` : 'Owned'}
+        statusLabel=""
+      />
+    );
   }
   return (
     <View position="relative">

@@ -13,9 +13,9 @@ export interface CatalogFilters {
   maxEditionSize?: number;
 }
 
-export const EDITION_CHOICES: Choice<EditionType>[] = (['limited', 'limited_release', 'open', 'unknown'] as const).map(
-  (value) => ({ value, label: EDITION_LABELS[value] }),
-);
+export const EDITION_CHOICES: Choice<EditionType>[] = (
+  ['limited', 'limited_release', 'open', 'unknown'] as const
+).map((value) => ({ value, label: EDITION_LABELS[value] }));
 
 export const EDITION_SIZE_CHOICES: Choice<number>[] = [100, 250, 500, 1000, 2000, 5000].map((value) => ({
   value,
@@ -33,6 +33,11 @@ export function hasFilters(filters: CatalogFilters): boolean {
   return Object.values(filters).some((value) => value !== undefined);
 }
 
-export function createFilterArgs({ set, series, character, ...otherFilters }: CatalogFilters): ListPinsApiArg {
+export function createFilterArgs({
+  set,
+  series,
+  character,
+  ...otherFilters
+}: CatalogFilters): ListPinsApiArg {
   return { setId: set?.id, seriesId: series?.id, characterId: character?.id, ...otherFilters };
 }

@@ -7,6 +7,9 @@ import { useAppSelector } from '../../store/hooks';
 export function useSetPins(setId: string) {
   const query = useAllSetPinsQuery({ setId });
   const cachedPins = useAppSelector((state) => selectSetProgress(state, setId)?.pins);
-  const fetchedPins = useMemo(() => query.currentData?.slice().sort(compareCatalogNumbers), [query.currentData]);
+  const fetchedPins = useMemo(
+    () => query.currentData?.slice().sort(compareCatalogNumbers),
+    [query.currentData],
+  );
   return { ...query, currentData: fetchedPins ?? cachedPins };
 }

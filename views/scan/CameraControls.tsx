@@ -13,10 +13,22 @@ interface CameraControlsProps {
 
 const SHUTTER_SIZE = 78;
 
-export function CameraControls({ isOnline, canCapture, onCapture, onPickFromGallery, onOpenRecentScans }: CameraControlsProps) {
+export function CameraControls({
+  isOnline,
+  canCapture,
+  onCapture,
+  onPickFromGallery,
+  onOpenRecentScans,
+}: CameraControlsProps) {
   return (
     <XStack alignItems="center" justifyContent="space-evenly" paddingBottom="$xl">
-      <IconButton icon="images-outline" label="Choose from gallery" variant="overlay" disabled={!isOnline} onPress={onPickFromGallery} />
+      <IconButton
+        icon="images-outline"
+        label="Choose from gallery"
+        variant="overlay"
+        disabled={!isOnline}
+        onPress={onPickFromGallery}
+      />
       <Touchable
         label="Take photo"
         disabled={!isOnline || !canCapture}

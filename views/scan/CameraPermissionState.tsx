@@ -11,9 +11,19 @@ interface CameraPermissionStateProps {
   onPickFromGallery: () => void;
 }
 
-export function CameraPermissionState({ permission, isOnline, onRequest, onPickFromGallery }: CameraPermissionStateProps) {
+export function CameraPermissionState({
+  permission,
+  isOnline,
+  onRequest,
+  onPickFromGallery,
+}: CameraPermissionStateProps) {
   const { systemSettings } = useServices();
-  const galleryProps = { label: 'Choose from gallery', icon: 'images-outline', disabled: !isOnline, onPress: onPickFromGallery } as const;
+  const galleryProps = {
+    label: 'Choose from gallery',
+    icon: 'images-outline',
+    disabled: !isOnline,
+    onPress: onPickFromGallery,
+  } as const;
 
   if (permission.status === PermissionStatus.DENIED) {
     return (
@@ -25,7 +35,12 @@ export function CameraPermissionState({ permission, isOnline, onRequest, onPickF
         message="Turn it on in Settings to scan pins, or search with a photo you already have."
       >
         <Button {...galleryProps} />
-        <Button label="Open Settings" icon="settings-outline" variant="secondary" onPress={() => void systemSettings.open()} />
+        <Button
+          label="Open Settings"
+          icon="settings-outline"
+          variant="secondary"
+          onPress={() => void systemSettings.open()}
+        />
       </EmptyState>
     );
   }

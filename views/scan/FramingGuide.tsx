@@ -10,7 +10,13 @@ const SHADE_WIDTH = 700;
 
 export function FramingGuide({ size, title, caption }: { size: number; title: string; caption: string }) {
   return (
-    <View style={StyleSheet.absoluteFill} alignItems="center" justifyContent="center" overflow="hidden" pointerEvents="none">
+    <View
+      style={StyleSheet.absoluteFill}
+      alignItems="center"
+      justifyContent="center"
+      overflow="hidden"
+      pointerEvents="none"
+    >
       <View
         width={size + 2 * SHADE_WIDTH}
         height={size + 2 * SHADE_WIDTH}
@@ -19,8 +25,22 @@ export function FramingGuide({ size, title, caption }: { size: number; title: st
         borderColor="$scrim"
         opacity={0.75}
       />
-      <View position="absolute" width={size} height={size} borderRadius={CORNER_RADIUS} borderWidth={3} borderColor="$onSelected" />
-      <YStack position="absolute" top="50%" left="$lg" right="$lg" paddingTop={size / 2 + 18} aria-live="polite">
+      <View
+        position="absolute"
+        width={size}
+        height={size}
+        borderRadius={CORNER_RADIUS}
+        borderWidth={3}
+        borderColor="$onSelected"
+      />
+      <YStack
+        position="absolute"
+        top="50%"
+        left="$lg"
+        right="$lg"
+        paddingTop={size / 2 + 18}
+        aria-live="polite"
+      >
         <Text weight="semibold" color="$onScrim" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>

@@ -60,7 +60,11 @@ export function LeadingMatchCard({ match: { pin, score }, onAdded }: MatchProps)
           )}
           {statusLabel && (
             <XStack alignItems="center" gap="$xs">
-              <Icon name={status.ownedQuantity > 0 ? 'checkmark-circle' : 'star'} size="tiny" color={statusColor} />
+              <Icon
+                name={status.ownedQuantity > 0 ? 'checkmark-circle' : 'star'}
+                size="tiny"
+                color={statusColor}
+              />
               <Text variant="caption" weight="semibold" color={statusColor}>
                 {statusLabel}
               </Text>
@@ -69,7 +73,13 @@ export function LeadingMatchCard({ match: { pin, score }, onAdded }: MatchProps)
         </YStack>
       </Touchable>
       <XStack gap="$sm" flexWrap="wrap">
-        <Button compact flexGrow={2} icon="add" label="Add to collection" onPress={() => openAddToCollection(pin, { onAdded })} />
+        <Button
+          compact
+          flexGrow={2}
+          icon="add"
+          label="Add to collection"
+          onPress={() => openAddToCollection(pin, { onAdded })}
+        />
         <Button
           compact
           flexGrow={1}

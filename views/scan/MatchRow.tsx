@@ -49,7 +49,11 @@ export function MatchRow({ match: { pin, score }, onAdded }: MatchProps) {
         label={`Add ${pin.name} to wishlist`}
         onPress={() => openAddToWishlist(pin)}
       />
-      <IconButton icon="add" label={`Add ${pin.name} to collection`} onPress={() => openAddToCollection(pin, { onAdded })} />
+      <IconButton
+        icon="add"
+        label={`Add ${pin.name} to collection`}
+        onPress={() => openAddToCollection(pin, { onAdded })}
+      />
     </XStack>
   );
 }

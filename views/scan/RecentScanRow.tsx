@@ -31,7 +31,11 @@ export function RecentScanRow({ scan }: { scan: Scan }) {
           borderRadius="$field"
           backgroundColor="$surfaceMuted"
         >
-          {scan.imageUrl ? <ScanImage url={scan.imageUrl} /> : <Icon name="image-outline" color="$textSecondary" />}
+          {scan.imageUrl ? (
+            <ScanImage url={scan.imageUrl} />
+          ) : (
+            <Icon name="image-outline" color="$textSecondary" />
+          )}
         </View>
       }
       trailing={match && <PinImage pin={match.pin} isBare width="$touch" />}

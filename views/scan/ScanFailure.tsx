@@ -13,12 +13,24 @@ interface ScanFailureProps {
 
 function describeFailure(error: unknown) {
   if (isConnectionError(error)) {
-    return { title: 'You’re offline', icon: 'cloud-offline-outline', message: 'Your photo is still here. Try again when you have a signal.' } as const;
+    return {
+      title: 'You’re offline',
+      icon: 'cloud-offline-outline',
+      message: 'Your photo is still here. Try again when you have a signal.',
+    } as const;
   }
   if (getErrorBody(error)?.code === 'rate_limited') {
-    return { title: 'One moment', icon: 'hourglass-outline', message: 'Scans are unlimited, but only 30 go through in a minute.' } as const;
+    return {
+      title: 'One moment',
+      icon: 'hourglass-outline',
+      message: 'Scans are unlimited, but only 30 go through in a minute.',
+    } as const;
   }
-  return { title: 'The scan didn’t finish', icon: 'alert-circle-outline', message: getErrorMessage(error) } as const;
+  return {
+    title: 'The scan didn’t finish',
+    icon: 'alert-circle-outline',
+    message: getErrorMessage(error),
+  } as const;
 }
 
 export function ScanFailure({ error, onRetry, onScanAgain }: ScanFailureProps) {

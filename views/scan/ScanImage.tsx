@@ -11,5 +11,13 @@ export function ScanImage({ url, ...imageProps }: Omit<ImageProps, 'source'> & {
   const token = useAppSelector(selectToken);
   const uri = resolveMediaUrl(apiUrl, url);
   const headers = uri === url ? undefined : { Authorization: `Bearer ${token}` };
-  return <Image source={{ uri, headers }} cachePolicy="memory" recyclingKey={url} style={StyleSheet.absoluteFill} {...imageProps} />;
+  return (
+    <Image
+      source={{ uri, headers }}
+      cachePolicy="memory"
+      recyclingKey={url}
+      style={StyleSheet.absoluteFill}
+      {...imageProps}
+    />
+  );
 }

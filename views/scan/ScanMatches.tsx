@@ -23,8 +23,15 @@ export function ScanMatches({ matches, onScanAgain, onAdded, noMatchActions }: S
   const otherMatches = matches.filter((match) => match !== leadingMatch);
   return (
     <>
-      <SectionHeader title={leadingMatch ? 'Is this your pin?' : 'No confident match'} action={{ label: 'Scan again', onPress: onScanAgain }} />
-      {leadingMatch ? <LeadingMatchCard match={leadingMatch} onAdded={onAdded} /> : <NoConfidentMatch>{noMatchActions}</NoConfidentMatch>}
+      <SectionHeader
+        title={leadingMatch ? 'Is this your pin?' : 'No confident match'}
+        action={{ label: 'Scan again', onPress: onScanAgain }}
+      />
+      {leadingMatch ? (
+        <LeadingMatchCard match={leadingMatch} onAdded={onAdded} />
+      ) : (
+        <NoConfidentMatch>{noMatchActions}</NoConfidentMatch>
+      )}
       {matches.length > 0 && (
         <View paddingVertical="$xs">
           <AuthenticityNote />

@@ -35,7 +35,16 @@ export function ScanPanel({ photoUrl, photoAction, children }: ScanPanelProps) {
         >
           {photoUrl && <ScanImage url={photoUrl} blurRadius={BACKDROP_BLUR_RADIUS} />}
           <View position="absolute" inset={0} backgroundColor="$scrim" opacity={0.7} />
-          <View position="relative" width={photoSize} height={photoSize} alignItems="center" justifyContent="center" gap="$sm" overflow="hidden" borderRadius="$card">
+          <View
+            position="relative"
+            width={photoSize}
+            height={photoSize}
+            alignItems="center"
+            justifyContent="center"
+            gap="$sm"
+            overflow="hidden"
+            borderRadius="$card"
+          >
             {photoUrl ? (
               <ScanImage url={photoUrl} accessibilityLabel="Your photo" />
             ) : (
@@ -61,7 +70,14 @@ export function ScanPanel({ photoUrl, photoAction, children }: ScanPanelProps) {
         borderTopRightRadius="$sheet"
         backgroundColor="$background"
       >
-        <ScrollView contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md, paddingBottom: insets.bottom + SPACE.lg }}>
+        <ScrollView
+          contentContainerStyle={{
+            gap: SPACE.sm,
+            padding: SPACE.lg,
+            paddingTop: SPACE.md,
+            paddingBottom: insets.bottom + SPACE.lg,
+          }}
+        >
           {children}
         </ScrollView>
       </View>

@@ -22,13 +22,25 @@ export function ScanSession({ photo: originalPhoto, onClose }: { photo: Photo; o
   return (
     <>
       {scan || error ? (
-        <ScanPanel photoUrl={photo.uri} photoAction={<IconButton icon="crop" label="Crop photo" variant="overlay" onPress={startCropping} />}>
+        <ScanPanel
+          photoUrl={photo.uri}
+          photoAction={
+            <IconButton icon="crop" label="Crop photo" variant="overlay" onPress={startCropping} />
+          }
+        >
           {scan ? (
             <ScanMatches
               matches={scan.matches}
               onScanAgain={onClose}
               onAdded={onClose}
-              noMatchActions={<Button label="Crop and search again" icon="crop" variant="secondary" onPress={startCropping} />}
+              noMatchActions={
+                <Button
+                  label="Crop and search again"
+                  icon="crop"
+                  variant="secondary"
+                  onPress={startCropping}
+                />
+              }
             />
           ) : (
             <ScanFailure error={error} onRetry={retryScan} onScanAgain={onClose} />

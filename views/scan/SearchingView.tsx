@@ -23,8 +23,23 @@ export function SearchingView({ photoUrl, onCancel }: { photoUrl: string; onCanc
     <Theme name="dark">
       <View flex={1} position="relative" overflow="hidden" backgroundColor="$background">
         <ScanImage url={photoUrl} blurRadius={BACKDROP_BLUR_RADIUS} />
-        <YStack flex={1} position="relative" alignItems="center" justifyContent="center" gap="$xl" backgroundColor="$scrim">
-          <View position="relative" width={size} height={size} overflow="hidden" borderRadius="$sheet" borderWidth={3} borderColor="$onSelected">
+        <YStack
+          flex={1}
+          position="relative"
+          alignItems="center"
+          justifyContent="center"
+          gap="$xl"
+          backgroundColor="$scrim"
+        >
+          <View
+            position="relative"
+            width={size}
+            height={size}
+            overflow="hidden"
+            borderRadius="$sheet"
+            borderWidth={3}
+            borderColor="$onSelected"
+          >
             <ScanImage url={photoUrl} />
             <Animated.View style={sweepStyle}>
               <View height={3} backgroundColor="$progress" />

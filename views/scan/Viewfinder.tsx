@@ -33,7 +33,13 @@ const HINTS = {
   unavailable: { title: 'The live view couldn’t start', caption: 'The shutter opens your phone’s camera' },
 };
 
-export function Viewfinder({ isOnline, isCovered, onPhoto, onPickPhoto, onOpenRecentScans }: ViewfinderProps) {
+export function Viewfinder({
+  isOnline,
+  isCovered,
+  onPhoto,
+  onPickPhoto,
+  onOpenRecentScans,
+}: ViewfinderProps) {
   const { photos } = useServices();
   const { showToast } = useToast();
   const insets = useSafeAreaInsets();
@@ -41,7 +47,9 @@ export function Viewfinder({ isOnline, isCovered, onPhoto, onPickPhoto, onOpenRe
   const onControlsLayout = useToastOffset();
   const cameraRef = useRef<CameraView>(null);
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'capturing' | 'unavailable'>('starting');
+  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'capturing' | 'unavailable'>(
+    'starting',
+  );
   const [isTorchOn, setIsTorchOn] = useState(false);
   // The camera is released while another screen is in front, and starts again on return.
   if (!isFocused && cameraState !== 'starting') setCameraState('starting');
@@ -53,7 +61,12 @@ export function Viewfinder({ isOnline, isCovered, onPhoto, onPickPhoto, onOpenRe
     setCameraState('capturing');
     try {
       const picture = await cameraRef.current.takePictureAsync({ shutterSound: false });
-      onPhoto(await photos.convertToJpeg(picture.uri, { maxDimension: SCAN_MAX_DIMENSION, crop: getGuideCrop(viewSize, picture) }));
+      onPhoto(
+        await photos.convertToJpeg(picture.uri, {
+          maxDimension: SCAN_MAX_DIMENSION,
+          crop: getGuideCrop(viewSize, picture),
+        }),
+      );
     } catch {
       showToast({ message: 'The photo couldn’t be taken. Try again.', isError: true });
     }
@@ -80,8 +93,19 @@ export function Viewfinder({ isOnline, isCovered, onPhoto, onPickPhoto, onOpenRe
           />
         )}
         <FramingGuide size={getGuideSize(viewSize)} {...(isOnline ? onlineHint : HINTS.offline)} />
-        <XStack position="relative" alignItems="center" justifyContent="space-between" paddingHorizontal="$lg" paddingTop={insets.top + SPACE.sm}>
-          <Text role="heading" variant="title" color="$onScrim" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <XStack
+          position="relative"
+          alignItems="center"
+          justifyContent="space-between"
+          paddingHorizontal="$lg"
+          paddingTop={insets.top + SPACE.sm}
+        >
+          <Text
+            role="heading"
+            variant="title"
+            color="$onScrim"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             Scan
           </Text>
           <IconButton

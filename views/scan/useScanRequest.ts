@@ -14,7 +14,8 @@ export function useScanRequest(photoUri: string) {
   const [createScan, { data: scan, error, isLoading }] = useCreateScanMutation();
   const [attemptCount, setAttemptCount] = useState(1);
   const errorBody = getErrorBody(error);
-  const isWaitingForScanner = errorBody?.code === 'scanner_busy' && attemptCount < MAX_AUTOMATIC_ATTEMPT_COUNT;
+  const isWaitingForScanner =
+    errorBody?.code === 'scanner_busy' && attemptCount < MAX_AUTOMATIC_ATTEMPT_COUNT;
 
   useEffect(() => {
     const controller = new AbortController();
@@ -28,7 +29,10 @@ export function useScanRequest(photoUri: string) {
 
   useEffect(() => {
     if (!isWaitingForScanner) return;
-    const timer = setTimeout(() => setAttemptCount((count) => count + 1), (errorBody?.retryAfterSeconds ?? 1) * 1000);
+    const timer = setTimeout(
+      () => setAttemptCount((count) => count + 1),
+      (errorBody?.retryAfterSeconds ?? 1) * 1000,
+    );
     return () => clearTimeout(timer);
   }, [isWaitingForScanner, errorBody]);
 

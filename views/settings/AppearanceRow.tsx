@@ -18,7 +18,12 @@ export function AppearanceRow() {
   const { appearance } = useAppSelector(selectPreferences);
   return (
     <>
-      <ListRow icon="contrast-outline" label="Appearance" value={CHOICES.find(({ value }) => value === appearance)?.label} onPress={sheet.open} />
+      <ListRow
+        icon="contrast-outline"
+        label="Appearance"
+        value={CHOICES.find(({ value }) => value === appearance)?.label}
+        onPress={sheet.open}
+      />
       <OptionSheet
         {...sheet.sheetProps}
         title="Appearance"

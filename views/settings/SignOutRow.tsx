@@ -17,7 +17,11 @@ export function SignOutRow() {
       <ListRow icon="log-out-outline" label="Sign out" trailing={null} onPress={sheet.open} />
       <ConfirmSheet
         {...sheet.sheetProps}
-        title={hasPendingEdits ? `${formatCount(pendingEditCount, 'edit hasn’t', 'edits haven’t')} synced` : 'Sign out?'}
+        title={
+          hasPendingEdits
+            ? `${formatCount(pendingEditCount, 'edit hasn’t', 'edits haven’t')} synced`
+            : 'Sign out?'
+        }
         message={
           hasPendingEdits
             ? 'Signing out now loses what hasn’t synced. Connect to the internet first to keep it.'

@@ -1,0 +1,44 @@
+// The screen of every route that a guest or a collector can open. The first is where the app starts.
+import type { ComponentType } from 'react';
+import { BoardPinPickerScreen } from '../screens/collection/BoardPinPickerScreen';
+import { BoardScreen } from '../screens/collection/BoardScreen';
+import { AlmostCompleteScreen } from '../screens/discover/AlmostCompleteScreen';
+import { BrowseScreen } from '../screens/discover/BrowseScreen';
+import { CharacterDetailScreen } from '../screens/discover/CharacterDetailScreen';
+import { NewReleasesScreen } from '../screens/discover/NewReleasesScreen';
+import { PhotoViewerScreen } from '../screens/discover/PhotoViewerScreen';
+import { PinDetailScreen } from '../screens/discover/PinDetailScreen';
+import { SearchScreen } from '../screens/discover/SearchScreen';
+import { SeriesDetailScreen } from '../screens/discover/SeriesDetailScreen';
+import { SetDetailScreen } from '../screens/discover/SetDetailScreen';
+import { RecentScansScreen } from '../screens/scan/RecentScansScreen';
+import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
+import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { Tabs } from './Tabs';
+import type { RootParamList, ScreenProps } from './types';
+
+export type ScreenName = Exclude<keyof RootParamList, 'Auth'>;
+
+export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
+  Tabs,
+
+  Search: SearchScreen,
+  NewReleases: NewReleasesScreen,
+  AlmostComplete: AlmostCompleteScreen,
+  Browse: BrowseScreen,
+  PinDetail: PinDetailScreen,
+  SetDetail: SetDetailScreen,
+  SeriesDetail: SeriesDetailScreen,
+  CharacterDetail: CharacterDetailScreen,
+  PhotoViewer: PhotoViewerScreen,
+
+  Board: BoardScreen,
+  BoardPinPicker: BoardPinPickerScreen,
+
+  RecentScans: RecentScansScreen,
+  ScanDetail: ScanDetailScreen,
+
+  Settings: SettingsScreen,
+  EditProfile: EditProfileScreen,
+};
