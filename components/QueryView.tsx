@@ -2,16 +2,28 @@
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 
-interface QueryViewProps<Data> {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+interface QueryResult {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryViewProps<Query extends QueryResult> {
+  query: Query;
   skeleton: ReactNode;
   /** What is being loaded, for the not-found state: "pin", "listing". */
   subject?: string;
-  children: (data: Data) => ReactNode;
+  children: (data: NonNullable<Query['currentData']>) => ReactNode;
 }
 
-export function QueryView<Data>({ query, skeleton, subject, children }: QueryViewProps<Data>) {
-  if (query.currentData !== undefined) return children(query.currentData);
+export function QueryView<Query extends QueryResult>({
+  query,
+  skeleton,
+  subject,
+  children,
+}: QueryViewProps<Query>) {
+  if (query.currentData) return children(query.currentData);
   if (query.error && !query.isFetching)
     return <ErrorState error={query.error} onRetry={query.refetch} subject={subject} />;
   return skeleton;
