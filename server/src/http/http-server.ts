@@ -33,7 +33,7 @@ export async function listenForHttp(port: number, hostname?: string): Promise<Ht
   return {
     server,
     port: (server.address() as AddressInfo).port,
-    serve: (app) => setListener(getRequestListener(app.fetch, { overrideGlobalObjects: false })),
+    serve: (app) => setListener(getRequestListener(app.fetch)),
     async close() {
       const timer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
       await once(server.close(), 'close');

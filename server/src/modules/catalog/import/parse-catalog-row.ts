@@ -64,6 +64,9 @@ function parseText(text: string, maxLength: number): string {
 
 const parseName = (text: string) => parseText(text.replace(/\s+/g, ' '), LIMITS.catalogNameLength);
 
+/** A spreadsheet may save the catalog number 12 as 12.0. */
+const parseExternalId = (text: string) => parseName(text).replace(/^(\d+)\.0$/, '$1');
+
 function parseList(text: string): string[] {
   const items = text.split(/[|;\n]/).map((item) => parseName(item.trim()));
   return [...new Set(items.filter(Boolean))];
@@ -112,10 +115,13 @@ export function parseCatalogRow(
     throw new CellError('has more cells than the header. Quote any cell that contains the separator');
   const name = readCell(cells, 'name', parseName);
   if (!name) throw new CellError('name is empty');
+  if (/^((grand |sub)?totals?:?|[\p{P}\p{S}\s]+)$/iu.test(name)) {
+    throw new CellError(`name "${name}" marks a total or a separator, not a pin`);
+  }
 
   const fields = {
     name,
-    externalId: readCell(cells, 'external_id', parseName),
+    externalId: readCell(cells, 'external_id', parseExternalId),
     setName: readCell(cells, 'set', parseName),
     seriesName: readCell(cells, 'series', parseName),
     characterNames: readList(cells, 'characters'),
@@ -133,7 +139,8 @@ export function parseCatalogRow(
     : [name, fields.setName, fields.seriesName, fields.releaseDate];
   return {
     rowNumber,
-    importKey: JSON.stringify(identity),
+    // A word processor's curly apostrophes do not make another pin.
+    importKey: JSON.stringify(identity).replace(/[‘’]/g, "'"),
     fields,
     imagePaths: readList(cells, 'images'),
     setPinCount: readCell(cells, 'set_pin_count', (text) => parseCount(text, 1, MAX_COUNT)),
