@@ -33,7 +33,9 @@ export async function addBoardPins(
     const item = itemsByPinId.get(pinId);
     const ownedPinId = ownedPinIds.get(pinId);
     if (!ownedPinId || (item && item.editedAt > editedAt)) return [];
-    const position = item && !item.isRemoved ? item.position : nextPosition + index;
+    // A later order has already placed a pin that this edit puts back.
+    const isPlaced = item && (!item.isRemoved || !isLatestEdit(board, 'order', editedAt));
+    const position = isPlaced ? item.position : nextPosition + index;
     return [{ boardId, pinId, ownedPinId, position, isRemoved: false, editedAt }];
   });
   const memberIds = new Set(
@@ -56,6 +58,9 @@ export async function addBoardPins(
     // If the board became private after this edit, the pins were hidden at that later time.
     const hiddenAt = new Date(Math.max(editedAt.getTime(), board.fieldEditTimes.isPublic ?? 0));
     await setPinsHidden(writer, pinIds, true, hiddenAt);
+  } else if (!isLatestEdit(board, 'isPublic', editedAt)) {
+    // The board became public after this edit, so it was private when the pins were put on it.
+    await setPinsHidden(writer, pinIds, true, editedAt);
   }
 }
 

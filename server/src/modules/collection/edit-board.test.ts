@@ -120,6 +120,13 @@ describe('hidden pins', () => {
     expect(await client.getRow(first)).toMatchObject({ isHidden: true });
   });
 
+  test('a pin added offline to a private board that became public is hidden', async () => {
+    const boardId = await client.createBoard(false);
+    await client.push([{ type: 'updateBoard', boardId, fields: { isPublic: true } }], 1_000);
+    await client.push([changeQuantity(first, 1), { type: 'addBoardPins', boardId, pinIds: [first] }], 2_000);
+    expect(await client.getRow(first)).toMatchObject({ isHidden: true });
+  });
+
   test('a copy of a hidden pin in another condition is hidden', async () => {
     await client.createBoard(false, [first]);
     await client.push([changeQuantity(first, 1, 'used')]);
