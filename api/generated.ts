@@ -557,6 +557,8 @@ export type CollectionEdit =
       condition: Condition;
       targetCondition: Condition;
       quantity: number;
+      /** Restored units keep the date on which they were added */
+      isUndo?: boolean;
     }
   | {
       type: "setTradeQuantity";

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
 import { SPACE } from '../constants/theme';
+import { formatNumber } from '../utils/format';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,12 +17,20 @@ interface SegmentsProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Puts each count under its label and fills the width, so that five segments fit without scrolling. */
+  isStacked?: boolean;
 }
 
 /** How much of the preceding segments stays visible beside the selected one. */
 const LEADING_WIDTH = 120;
+const STACKED_ROW_STYLE = { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs };
 
-export function Segments<Value extends string>({ segments, value, onChange }: SegmentsProps<Value>) {
+export function Segments<Value extends string>({
+  segments,
+  value,
+  onChange,
+  isStacked = false,
+}: SegmentsProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
   const offsetByValue = useRef(new Map<Value, number>());
 
@@ -36,14 +45,16 @@ export function Segments<Value extends string>({ segments, value, onChange }: Se
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ paddingHorizontal: SPACE.md }}
+      contentContainerStyle={isStacked ? STACKED_ROW_STYLE : { paddingHorizontal: SPACE.md }}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         const label = segment.count === undefined ? segment.label : `${segment.label} · ${segment.count}`;
+        const color = isSelected ? '$onSelected' : '$textSecondary';
         return (
           <View
             key={segment.value}
+            flexGrow={isStacked ? 1 : 0}
             onLayout={({ nativeEvent }) =>
               void offsetByValue.current.set(segment.value, nativeEvent.layout.x)
             }
@@ -57,19 +68,21 @@ export function Segments<Value extends string>({ segments, value, onChange }: Se
               justifyContent="center"
             >
               <View
-                minHeight="$chip"
+                minHeight={isStacked ? '$touch' : '$chip'}
+                alignItems="center"
                 justifyContent="center"
-                paddingHorizontal={11}
-                borderRadius="$pill"
+                paddingHorizontal={isStacked ? 6 : 11}
+                borderRadius={isStacked ? '$tile' : '$pill'}
                 backgroundColor={isSelected ? '$selected' : 'transparent'}
               >
-                <Text
-                  variant="label"
-                  weight={isSelected ? 'semibold' : 'medium'}
-                  color={isSelected ? '$onSelected' : '$textSecondary'}
-                >
-                  {label}
+                <Text variant="label" weight={isSelected ? 'semibold' : 'medium'} color={color}>
+                  {isStacked ? segment.label : label}
                 </Text>
+                {isStacked && segment.count !== undefined && (
+                  <Text variant="badge" color={color}>
+                    {formatNumber(segment.count)}
+                  </Text>
+                )}
               </View>
             </Touchable>
           </View>

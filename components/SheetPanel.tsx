@@ -71,6 +71,7 @@ export function SheetPanel({ isOpen, isTall, onClose, children }: SheetPanelProp
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACE.xl }]}
       >
@@ -92,6 +93,6 @@ export function SheetPanel({ isOpen, isTall, onClose, children }: SheetPanelProp
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
 });

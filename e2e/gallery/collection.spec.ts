@@ -1,14 +1,6 @@
-import {
-  fillField,
-  getButton,
-  getHeading,
-  getSheet,
-  getVisibleText,
-  tapButton,
-  tapTab,
-} from '../support/actions';
+import { fillField, getButton, getHeading, getVisibleText, tapButton, tapTab } from '../support/actions';
 import { createUniqueHandle } from '../support/apiClient';
-import { chooseFromPinMenu, holdAndMove, listParkTreats, ownPins } from '../support/collection';
+import { chooseFromPinMenu, dismissSheet, holdAndMove, listParkTreats, ownPins } from '../support/collection';
 import { test } from '../support/fixtures';
 import { dropRequests, restoreRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
@@ -68,16 +60,16 @@ test('sheets', async ({ openApp }) => {
   await tapButton(page, /^Edit your copy/);
   await captureScreen(page, 'collection/edit-copy', getHeading(page, 'Your copy'));
   await fillField(page, 'Note', 'A new note');
-  await getButton(getSheet(page), 'Close').click({ position: { x: 20, y: 20 } });
+  await dismissSheet(page);
   await captureScreen(page, 'collection/discard-changes', getButton(page, 'Discard'));
   await tapButton(page, 'Discard');
 
   await chooseFromPinMenu(page, tile, 'Mark for trade');
   await captureScreen(page, 'collection/mark-for-trade', getButton(page, 'Offer 1 pin'));
-  await getButton(getSheet(page), 'Close').click({ position: { x: 20, y: 20 } });
+  await dismissSheet(page);
   await chooseFromPinMenu(page, tile, 'Add to wishlist');
   await captureScreen(page, 'collection/add-to-wishlist', getHeading(page, 'Add to wishlist'));
-  await getButton(getSheet(page), 'Close').click({ position: { x: 20, y: 20 } });
+  await dismissSheet(page);
 
   await tapTab(page, 'Wishlist');
   await chooseFromPinMenu(page, getButton(page, /^Night Watch Owl/), 'Add to collection');

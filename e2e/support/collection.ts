@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { CollectionEdit, Pin, PinPage, PullResult } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
+import { getButton, getSheet } from './actions';
 import type { ApiClient } from './apiClient';
 
 /** Longer than the app's long press. */
@@ -78,4 +79,13 @@ export async function chooseFromPinMenu(page: Page, tile: Locator, action: strin
   const release = await holdAndMove(page, tile);
   await release();
   await page.getByRole('button', { name: action }).click();
+}
+
+/** Taps the scrim above the topmost sheet. */
+export function dismissSheet(page: Page): Promise<void> {
+  return getButton(getSheet(page), 'Close').click({ position: { x: 20, y: 20 } });
+}
+
+export function getSegment(page: Page, name: string, count: number): Locator {
+  return page.getByRole('tab', { name: `${name} · ${count}`, exact: true });
 }

@@ -60,7 +60,7 @@ function applyPinEdit(entry: CollectionEntry, edit: PinEdit, editedAt: number): 
         ...target,
         quantity: target.quantity + movedQuantity,
         tradeQuantity: target.tradeQuantity + source.tradeQuantity - remainder.tradeQuantity,
-        addedAt: target.quantity === 0 ? source.addedAt : target.addedAt,
+        addedAt: target.quantity === 0 && !edit.isUndo ? source.addedAt : target.addedAt,
       });
     }
     case 'setTradeQuantity': {

@@ -123,7 +123,7 @@ export function planEditCopy(data: CollectionData, row: OwnedRow, values: CopyVa
   const movePlan: EditPlan = {
     edits: [{ type: 'changeCondition', pinId, condition, targetCondition, quantity }],
     undoEdits: [
-      { type: 'changeCondition', ...target, targetCondition: condition, quantity },
+      { type: 'changeCondition', ...target, targetCondition: condition, quantity, isUndo: true },
       { type: 'setTradeQuantity', ...target, tradeQuantity: targetRow?.tradeQuantity ?? 0 },
       { type: 'setTradeQuantity', pinId, condition, tradeQuantity: values.tradeQuantity },
     ],

@@ -55,7 +55,7 @@ export function BoardPinPicker({ board, isAdding }: { board: Board; isAdding: bo
 
   return (
     <>
-      <StackHeader title={`${isAdding ? 'Add to' : 'Remove from'} ${board.name}`}>
+      <StackHeader title={`${isAdding ? 'Add to' : 'Remove from'} “${board.name}”`}>
         {listedIds.length > 0 && (
           <Button
             label={isEverySelected ? 'Select none' : 'Select all'}

@@ -34,7 +34,7 @@ export function BoardsSegment({ onCreate }: { onCreate: () => void }) {
           pin="carousel"
           material="navy"
           title="Make your first board"
-          message="Arrange your pins by theme, trip or colour, just like on the wall."
+          message="Arrange your pins by theme or by trip, just like on the wall."
         >
           <Button label="New board" icon="add" onPress={onCreate} />
         </EmptyState>

@@ -13,6 +13,7 @@ export function CollectionSegments({ value }: { value: CollectionSegment }) {
   const missingPinCount = useAppSelector((state) => selectSetOverview(state).missingPinCount);
   return (
     <Segments<CollectionSegment>
+      isStacked
       value={value}
       onChange={(collectionSegment) => dispatch(updatePreferences({ collectionSegment }))}
       segments={[

@@ -15,6 +15,7 @@ interface CollectionTileProps {
   pinId: string;
   /** Replaces the caption with what the collector has of the pin. */
   captionKind?: 'status' | 'trade';
+  isMissing?: boolean;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onToggle?: (pinId: string) => void;
@@ -40,6 +41,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }) {
 export const CollectionTile = memo(function CollectionTile({
   pinId,
   captionKind,
+  isMissing,
   isSelected,
   onToggle,
 }: CollectionTileProps) {
@@ -65,7 +67,7 @@ export const CollectionTile = memo(function CollectionTile({
       pin={pin}
       caption={captionKind ? captions[captionKind] : formatPinCaption(pin)}
       statusLabel={captionKind ? undefined : statusText + (hasTradeBadge ? ', for trade' : '')}
-      isMissing={ownedQuantity === 0 && captionKind !== 'status'}
+      isMissing={isMissing}
       topLeft={hasTradeBadge && <Badge label="For trade" tone="info" />}
       topRight={isSelecting ? <SelectionMark isSelected={isSelected} /> : countBadge}
       role={isSelecting ? 'checkbox' : 'button'}

@@ -55,7 +55,7 @@ export const MissingSet = memo(function MissingSet({ setId }: { setId: string })
       <XStack flexWrap="wrap" marginHorizontal={-SPACE.xs} marginBottom={-SPACE.sm}>
         {missingPins.slice(0, MAX_TILE_COUNT).map((pin) => (
           <View key={pin.id} width={`${100 / GRID_COLUMN_COUNT}%`} paddingHorizontal="$xs">
-            <CollectionTile pinId={pin.id} />
+            <CollectionTile pinId={pin.id} captionKind="status" isMissing />
           </View>
         ))}
       </XStack>
@@ -68,7 +68,8 @@ export const MissingSet = memo(function MissingSet({ setId }: { setId: string })
       )}
       {unlistedCount > 0 && (
         <Text variant="caption" secondary>
-          {formatCount(unlistedCount, 'pin of this set isn’t', 'pins of this set aren’t')} in the catalog yet.
+          {formatCount(unlistedCount, 'more pin of this set isn’t', 'more pins of this set aren’t')} listed
+          yet.
         </Text>
       )}
       {missingPins.length > 0 && (

@@ -19,8 +19,9 @@ function Total({ value, label }: { value: string; label: string }) {
 }
 
 export function TotalsCard() {
-  const { unitCount, valueCents, currency } = useAppSelector(selectCollectionTotals);
+  const { pinCount, unitCount, valueCents, currency } = useAppSelector(selectCollectionTotals);
   const completeSetCount = useAppSelector((state) => selectSetOverview(state).completeSetCount);
+  const unitLabel = unitCount === 1 ? 'pin' : 'pins';
   return (
     <Card
       flexDirection="row"
@@ -31,7 +32,10 @@ export function TotalsCard() {
       marginVertical="$xs"
       paddingVertical="$md"
     >
-      <Total value={formatNumber(unitCount)} label={unitCount === 1 ? 'pin' : 'pins'} />
+      <Total
+        value={formatNumber(unitCount)}
+        label={unitCount === pinCount ? unitLabel : `${unitLabel}, ${formatNumber(pinCount)} unique`}
+      />
       <Total
         value={formatNumber(completeSetCount)}
         label={completeSetCount === 1 ? 'set complete' : 'sets complete'}

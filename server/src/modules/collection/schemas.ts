@@ -52,6 +52,10 @@ function defineEdit<const Type extends string, Shape extends z.ZodRawShape>(type
 }
 
 const quantitySchema = z.int().min(0).max(LIMITS.ownedQuantity);
+const isUndoSchema = z
+  .boolean()
+  .optional()
+  .openapi({ description: 'Restored units keep the date on which they were added' });
 const rowKey = { pinId: idSchema, condition: conditionSchema };
 const boardPins = { boardId: idSchema, pinIds: z.array(idSchema).max(LIMITS.boardPinCount) };
 
@@ -60,12 +64,14 @@ export const collectionEditSchema = z
     defineEdit('changeQuantity', {
       ...rowKey,
       delta: z.int().min(-LIMITS.ownedQuantity).max(LIMITS.ownedQuantity),
-      isUndo: z
-        .boolean()
-        .optional()
-        .openapi({ description: 'Restored units keep the date on which they were added' }),
+      isUndo: isUndoSchema,
     }),
-    defineEdit('changeCondition', { ...rowKey, targetCondition: conditionSchema, quantity: quantitySchema }),
+    defineEdit('changeCondition', {
+      ...rowKey,
+      targetCondition: conditionSchema,
+      quantity: quantitySchema,
+      isUndo: isUndoSchema,
+    }),
     defineEdit('setTradeQuantity', { ...rowKey, tradeQuantity: quantitySchema }),
     defineEdit('setNote', { ...rowKey, note: createTextSchema(LIMITS.ownedNoteLength).nullable() }),
     defineEdit('setHidden', { pinId: idSchema, isHidden: z.boolean() }),

@@ -40,7 +40,7 @@ export function applyStockEdit(stock: Stock, edit: StockEdit, editedAt: number):
   const merged: Units = {
     quantity: target.quantity + movedQuantity,
     tradeQuantity: target.tradeQuantity + units.tradeQuantity - remaining.tradeQuantity,
-    addedAt: (target.quantity > 0 ? target : units).addedAt,
+    addedAt: (target.quantity > 0 || edit.isUndo ? target : units).addedAt,
   };
   return { ...stock, [edit.condition]: remaining, [edit.targetCondition]: merged };
 }
