@@ -7,6 +7,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// createURL reads the scheme from the app manifest, which only a build provides.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `lanyard:/${path}`,
+}));
+
 // FlashList's own jestSetup refers to an export that this version lacks; only the measurements need a mock.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -18,8 +18,9 @@ export function listValues<Value>(map: ShardedMap<Value>): Value[] {
     .filter((value) => value !== undefined);
 }
 
-function listDifferingKeys<Value>(before: Shard<Value> = {}, after: Shard<Value> = {}): string[] {
+function listDifferingKeys<Value>(before?: Shard<Value>, after?: Shard<Value>): string[] {
   if (before === after) return [];
+  if (!before || !after) return Object.keys(before ?? after ?? {});
   const changedKeys = Object.keys(after).filter((key) => before[key] !== after[key]);
   const deletedKeys = Object.keys(before).filter((key) => !(key in after));
   return changedKeys.concat(deletedKeys);

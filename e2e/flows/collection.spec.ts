@@ -50,7 +50,7 @@ test('acceptance 2: a pin added from its detail appears in Owned, and set progre
   await ownThreeTreats();
   const pin = await client.findPin('Warm Cookie');
   const page = await openApp({ as: client, path: `/sets/${pin.set?.id}` });
-  const progress = page.getByRole('progressbar', { name: /Park Treats|owned/ }).first();
+  const progress = page.getByRole('progressbar', { name: 'Park Treats progress' });
   await expect(progress).toHaveAttribute('aria-valuenow', '3');
 
   await getTile(page, 'Warm Cookie').click();

@@ -4,10 +4,11 @@ import { memo } from 'react';
 import { View } from 'tamagui';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
+import { describePinStatus } from '../../components/PinStatusBadge';
 import { PinTile } from '../../components/PinTile';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
-import { selectCachedPin, type PinStatus } from '../../store/collection/selectors';
+import { selectCachedPin } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { formatPinCaption } from '../../utils/pinLabels';
 
@@ -19,11 +20,6 @@ interface CollectionTileProps {
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onToggle?: (pinId: string) => void;
-}
-
-function describeStatus({ ownedQuantity, wishPriority }: PinStatus): string {
-  if (ownedQuantity > 0) return `You own ${ownedQuantity}`;
-  return wishPriority ? 'On your wishlist' : 'Missing';
 }
 
 function SelectionMark({ isSelected }: { isSelected: boolean }) {
@@ -52,7 +48,7 @@ export const CollectionTile = memo(function CollectionTile({
   if (!pin) return null;
 
   const { ownedQuantity, tradeQuantity, wishPriority } = status;
-  const statusText = describeStatus(status);
+  const statusText = describePinStatus(status) ?? 'Missing';
   const captions = { status: statusText, trade: `${tradeQuantity} of ${ownedQuantity} for trade` };
   const hasTradeBadge = tradeQuantity > 0 && captionKind !== 'trade';
   const countBadge =
