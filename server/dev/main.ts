@@ -19,6 +19,8 @@ import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databases.ts';
 import { createDevRoutes } from './dev-routes.ts';
 import { loadSampleData } from './load-sample-data.ts';
 import { startMailInbox } from './mail-inbox.ts';
+import { createFakeProcessor } from './payments/fake-processor.ts';
+import { createFakeProcessorRoutes } from './payments/fake-processor-routes.ts';
 
 const DEFAULT_ENVIRONMENT = {
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -44,6 +46,7 @@ await runEntryPoint(async () => {
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const clock = createAdjustableClock();
   const inbox = await startMailInbox();
+  const fakeProcessor = await createFakeProcessor(database, config.PUBLIC_URL, url);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -52,6 +55,7 @@ await runEntryPoint(async () => {
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
+    paymentProcessor: fakeProcessor.processor,
   };
   if (environment.SAMPLE_DATA !== 'false') {
     console.log('Loading the sample data');
@@ -59,7 +63,10 @@ await runEntryPoint(async () => {
   }
 
   const jobRunner = await startJobRunner(dependencies);
-  const api = createApp(dependencies, createDevRoutes(clock));
+  const api = createApp(dependencies, [
+    ...createDevRoutes(clock),
+    ...createFakeProcessorRoutes(fakeProcessor),
+  ]);
   // The browser preview is served from another origin; the phone app needs no CORS.
   httpServer.serve(
     new Hono<AppEnvironment>()

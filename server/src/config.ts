@@ -30,6 +30,7 @@ export const configSchema = storageConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   SCAN_THREAD_COUNT: z.coerce.number().int().min(1).default(Math.min(4, availableParallelism())),
+  PLATFORM_FEE_BASIS_POINTS: z.coerce.number().int().min(0).max(5_000).default(0),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 
@@ -39,6 +40,9 @@ export const productionConfigSchema = configSchema.extend({
     (url) => url.startsWith('https:'),
     'expected an https URL',
   ),
+  STRIPE_API_URL: z.url({ protocol: /^https$/ }).default('https://api.stripe.com'),
+  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_/, 'expected a secret or restricted key'),
+  STRIPE_WEBHOOK_SECRET: z.string().startsWith('whsec_'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
 });

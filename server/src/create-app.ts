@@ -10,8 +10,11 @@ import { handleError } from './http/handle-error.ts';
 import { healthRoutes } from './http/health-routes.ts';
 import { LIMITS } from './limits.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { cartRoutes } from './modules/cart/routes.ts';
 import { catalogRoutes } from './modules/catalog/routes.ts';
+import { commentRoutes, listingRoutes } from './modules/listings/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
+import { orderRoutes, processorRoutes } from './modules/orders/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
@@ -24,6 +27,10 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   users: userRoutes,
   media: mediaRoutes,
   catalog: catalogRoutes,
+  // A write refetches the app's queries of the same tag, and stock ties these three together.
+  market: [...listingRoutes, ...cartRoutes, ...orderRoutes],
+  comments: commentRoutes,
+  processor: processorRoutes,
   sync: syncRoutes,
   scans: scanRoutes,
 };

@@ -1,6 +1,7 @@
 // Everything that routes, operations and jobs receive from an entry point.
 import type { Mailer } from './adapters/mailer.ts';
 import type { MediaStore } from './adapters/media-store.ts';
+import type { PaymentProcessor } from './adapters/payment-processor.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
@@ -14,5 +15,6 @@ export interface Dependencies {
   database: Database;
   mediaStore: MediaStore;
   mailer: Mailer;
+  paymentProcessor: PaymentProcessor;
   matcher: Matcher;
 }

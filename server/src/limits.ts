@@ -27,4 +27,29 @@ export const LIMITS = {
   boardNameLength: 40,
   boardPinCount: 500,
   pushMutationCount: 100,
+
+  listingPhotoCount: 6,
+  listingDescriptionLength: 1_000,
+  commentLength: 500,
+  shippingCents: 100_000,
+  /** With a shipping line, this stays within a Stripe payment's 100 lines. */
+  cartItemCount: 99,
+  unpaidOrderCount: 5,
+  trackingNoteLength: 200,
+  addressLineLength: 100,
+  /** Countries whose addresses need a state or province. */
+  regionCountries: ['US', 'CA', 'AU', 'JP', 'MX', 'BR'],
+  /** Matched without regard to case. Elsewhere a postal code is optional. */
+  postalCodePatterns: {
+    US: '^\\d{5}([- ]?\\d{4})?$',
+    CA: '^[A-Z]\\d[A-Z] ?\\d[A-Z]\\d$',
+    GB: '^[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}$',
+    JP: '^\\d{3}-?\\d{4}$',
+    AU: '^\\d{4}$',
+    NL: '^\\d{4} ?[A-Z]{2}$',
+    DE: '^\\d{5}$',
+    ES: '^\\d{5}$',
+    FR: '^\\d{5}$',
+    IT: '^\\d{5}$',
+  },
 } as const;

@@ -1,6 +1,7 @@
 // The production entry point: validates the configuration, creates the adapters and serves the API.
 import { createSmtpMailer } from './adapters/mailer.ts';
 import { createDiskMediaStore } from './adapters/media-store.ts';
+import { createStripeProcessor } from './adapters/stripe-processor.ts';
 import { systemClock } from './clock.ts';
 import { parseConfig, productionConfigSchema, readEnvironment } from './config.ts';
 import { createApp } from './create-app.ts';
@@ -27,6 +28,11 @@ await runEntryPoint(async () => {
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    paymentProcessor: createStripeProcessor({
+      apiUrl: config.STRIPE_API_URL,
+      secretKey: config.STRIPE_SECRET_KEY,
+      webhookSecret: config.STRIPE_WEBHOOK_SECRET,
+    }),
   };
 
   const jobRunner = await startJobRunner(dependencies);

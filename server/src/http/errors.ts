@@ -23,6 +23,26 @@ const STATUS_BY_ERROR_CODE = {
   image_too_large: 413,
   image_unsupported: 415,
   scanner_busy: 503,
+
+  invalid_transition: 409,
+  listing_removed: 410,
+  already_listed: 409,
+  quantity_exceeds_owned: 400,
+  units_reserved: 409,
+  shipping_required: 409,
+  payout_country_unsupported: 409,
+  payout_account_required: 409,
+  listing_not_purchasable: 409,
+  cart_full: 409,
+  stock_unavailable: 409,
+  shipping_unavailable: 409,
+  total_changed: 409,
+  total_too_low: 409,
+  total_too_high: 409,
+  unpaid_order_exists: 409,
+  unpaid_order_limit: 409,
+  payment_unavailable: 503,
+  webhook_signature_invalid: 400,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -36,6 +56,7 @@ export const errorResponseSchema = z
       message: z.string(),
       fields: z.record(z.string(), z.string()).optional(),
       retryAfterSeconds: z.int().optional(),
+      totalCents: z.int().optional().openapi({ description: 'The current total, with total_changed' }),
       requestId: z.string(),
     }),
   })
@@ -47,6 +68,7 @@ interface ErrorDetails {
   /** A message for each invalid input field, keyed by its dotted path. */
   fields?: Record<string, string>;
   retryAfterSeconds?: number;
+  totalCents?: number;
 }
 
 export class ApiError extends Error {

@@ -1,6 +1,10 @@
 // Every background job of the server.
 import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
 import { deleteExpiredEmailCodesJob } from '../modules/auth/email-codes.ts';
+import { sendOrderEmailJob } from '../modules/orders/order-emails.ts';
+import { cancelUnpaidOrdersJob, finishOverdueOrdersJob } from '../modules/orders/order-sweeps.ts';
+import { expireOldSalesJob, refreshSaleValuesJob } from '../modules/orders/sale-values.ts';
+import { settleOrderJob } from '../modules/orders/settle-order.ts';
 import { deleteExpiredScanImagesJob } from '../modules/scans/scan-images.ts';
 import type { Job } from './define-job.ts';
 
@@ -8,4 +12,10 @@ export const JOBS: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredScanImagesJob,
   deleteExpiredEmailCodesJob,
+  cancelUnpaidOrdersJob,
+  finishOverdueOrdersJob,
+  settleOrderJob,
+  sendOrderEmailJob,
+  refreshSaleValuesJob,
+  expireOldSalesJob,
 ];

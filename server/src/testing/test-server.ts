@@ -6,6 +6,7 @@ import path from 'node:path';
 import { afterAll, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.ts';
 import { createFixedScoreMatcher } from '../../dev/fixed-score-matcher.ts';
+import { createFakeProcessor } from '../../dev/payments/fake-processor.ts';
 import type { Email } from '../adapters/mailer.ts';
 import { createDiskMediaStore } from '../adapters/media-store.ts';
 import { addMilliseconds } from '../clock.ts';
@@ -49,6 +50,7 @@ export async function startTestServer(environment: Environment = {}) {
   const database = openDatabase(databaseUrl, config.DATABASE_POOL_SIZE, logger);
   const clock = createFakeClock();
   const sentEmails: Email[] = [];
+  const fakeProcessor = await createFakeProcessor(database, url, url);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -57,6 +59,7 @@ export async function startTestServer(environment: Environment = {}) {
     mediaStore: createDiskMediaStore(mediaDirectory),
     matcher: createFixedScoreMatcher(database),
     mailer: { send: (email) => Promise.resolve(void sentEmails.push(email)) },
+    paymentProcessor: fakeProcessor.processor,
   };
   httpServer.serve(createApp(dependencies));
 
@@ -75,6 +78,7 @@ export async function startTestServer(environment: Environment = {}) {
     database,
     clock,
     sentEmails,
+    fakeProcessor,
     guest: createTestClient(url),
     runDueJobs: () => runDueJobs(dependencies),
   };

@@ -123,7 +123,13 @@ export const pins = pgTable(
   ],
 );
 
-const pinIdColumn = () =>
+/** For other modules' tables, whose rows keep a pin from being deleted. */
+export const pinIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => pins.id);
+
+const parentPinColumn = () =>
   uuid()
     .notNull()
     .references(() => pins.id, { onDelete: 'cascade' });
@@ -131,7 +137,7 @@ const pinIdColumn = () =>
 export const pinCharacters = pgTable(
   'pin_characters',
   {
-    pinId: pinIdColumn(),
+    pinId: parentPinColumn(),
     characterId: uuid()
       .notNull()
       .references(() => characters.id),
@@ -148,7 +154,7 @@ export const pinImages = pgTable(
   'pin_images',
   {
     id: idColumn(),
-    pinId: pinIdColumn(),
+    pinId: parentPinColumn(),
     position: integer().notNull(),
     /** SHA-256 of the source file. */
     contentHash: text().notNull(),
@@ -167,7 +173,7 @@ export const pinImages = pgTable(
 export const marketValues = pgTable(
   'market_values',
   {
-    pinId: pinIdColumn(),
+    pinId: parentPinColumn(),
     source: valueSourceEnum().notNull(),
     medianCents: integer().notNull(),
     lowCents: integer().notNull(),

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, gt } from 'drizzle-orm';
 import { LIMITS } from '../../limits.ts';
+import { clampListing } from '../listings/listing-stock.ts';
 import { type CollectionWriter, EditRejectedError } from './collection-writer.ts';
 import type { Condition } from './schemas.ts';
 import type { Stock } from './stock.ts';
@@ -87,6 +88,9 @@ export async function saveStock(
       .insert(ownedPins)
       .values({ ...describeNewRow(writer.userId, pinId, condition, rows), ...values })
       .onConflictDoUpdate({ target: ownedPins.id, set: values });
+    if (saved && units.quantity < saved.quantity) {
+      await clampListing(writer.transaction, getOwnedPinId(writer.userId, pinId, condition), units.quantity);
+    }
   }
   writer.changedPinIds.add(pinId);
 }

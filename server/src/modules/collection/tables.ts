@@ -15,23 +15,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.ts';
-import { pins } from '../catalog/tables.ts';
-import { users } from '../users/tables.ts';
+import { pinIdColumn } from '../catalog/tables.ts';
+import { userIdColumn } from '../users/tables.ts';
 import type { BoardFields, StockEdit } from './schemas.ts';
 import type { Stock } from './stock.ts';
 
 export const conditionEnum = pgEnum('condition', ['new', 'like_new', 'used', 'damaged']);
 export const wishPriorityEnum = pgEnum('wish_priority', ['grail', 'high', 'normal']);
 export const boardBackgroundEnum = pgEnum('board_background', ['cork', 'navy', 'green', 'plum']);
-
-const userIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-const pinIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => pins.id);
 
 /** A row with a quantity of 0 is a tombstone: it is not owned, and it keeps its note. */
 export const ownedPins = pgTable(

@@ -1,6 +1,6 @@
 // Accounts. The profile columns are null until profile setup is complete.
 import { sql } from 'drizzle-orm';
-import { check, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { check, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 
 export const roleEnum = pgEnum('role', ['collector', 'moderator']);
@@ -26,5 +26,10 @@ export const users = pgTable(
     ),
   ],
 );
+
+export const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,85 @@
+// The only way in which orders and trades change stock. Units are reserved first, then released or taken.
+// Each function takes the owner's collection lock; call `lockCollections` first to involve several owners.
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { ApiError } from '../../http/errors.ts';
+import { adjustOwnedPin } from '../collection/adjust-owned-pin.ts';
+import { lockCollections } from '../collection/collection-writer.ts';
+import { getOwnedPinId } from '../collection/owned-rows.ts';
+import type { Condition } from '../collection/schemas.ts';
+import { ownedPins } from '../collection/tables.ts';
+import { adjustListingStock } from '../listings/listing-stock.ts';
+import { listings } from '../listings/tables.ts';
+
+export interface Units {
+  userId: string;
+  pinId: string;
+  condition: Condition;
+  quantity: number;
+  /** Set when the units also count against a listing of the same owned row. */
+  listingId?: string | null;
+}
+
+async function countUnreserved(
+  transaction: Transaction,
+  { userId, pinId, condition, listingId }: Units,
+): Promise<number> {
+  const [owned] = await transaction
+    .select()
+    .from(ownedPins)
+    .where(eq(ownedPins.id, getOwnedPinId(userId, pinId, condition)));
+  const listed = listingId ? await transaction.select().from(listings).where(eq(listings.id, listingId)) : [];
+  return owned ? Math.min(...[owned, ...listed].map((row) => row.quantity - row.reservedQuantity)) : 0;
+}
+
+async function adjustStock(
+  transaction: Transaction,
+  { userId, pinId, condition, listingId }: Units,
+  deltas: { quantityDelta?: number; reservedDelta: number },
+  now: Date,
+): Promise<void> {
+  await lockCollections(transaction, [userId]);
+  // The listing comes first: it must be sold before an emptied owned row would pause it.
+  if (listingId) await adjustListingStock(transaction, listingId, deltas, now);
+  await adjustOwnedPin(transaction, { userId, pinId, condition, ...deltas }, now);
+}
+
+/** Throws stock_unavailable if the units are not owned, or are promised elsewhere. */
+export async function reserveUnits(transaction: Transaction, units: Units, now: Date): Promise<void> {
+  await lockCollections(transaction, [units.userId]);
+  const unreservedCount = await countUnreserved(transaction, units);
+  if (units.quantity > unreservedCount) {
+    throw new ApiError(
+      'stock_unavailable',
+      `Pin ${units.pinId} has ${unreservedCount} of ${units.quantity} units available`,
+    );
+  }
+  await adjustStock(transaction, units, { reservedDelta: units.quantity }, now);
+}
+
+export function releaseUnits(transaction: Transaction, units: Units, now: Date): Promise<void> {
+  return adjustStock(transaction, units, { reservedDelta: -units.quantity }, now);
+}
+
+/** Removes reserved units from their owner's collection and listing. */
+export function takeReservedUnits(transaction: Transaction, units: Units, now: Date): Promise<void> {
+  return adjustStock(
+    transaction,
+    units,
+    { quantityDelta: -units.quantity, reservedDelta: -units.quantity },
+    now,
+  );
+}
+
+/** Puts taken units back in their owner's collection. They are not listed again. */
+export function returnUnits(
+  transaction: Transaction,
+  { userId, pinId, condition, quantity }: Units,
+  now: Date,
+): Promise<void> {
+  return adjustOwnedPin(
+    transaction,
+    { userId, pinId, condition, quantityDelta: quantity, isReturn: true },
+    now,
+  );
+}

@@ -1,0 +1,71 @@
+// Lists, posts and deletes the comments on a listing.
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireFound } from '../../http/errors.ts';
+import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { selectCollectorSummary } from '../users/collector-summary.ts';
+import { requireListing } from './load-listings.ts';
+import type { Comment } from './schemas.ts';
+import { comments } from './tables.ts';
+
+const COMMENT_SELECTION = {
+  id: comments.id,
+  author: selectCollectorSummary(comments.userId),
+  body: comments.body,
+  createdAt: comments.createdAt,
+};
+
+/** Newest first. */
+export async function listComments(
+  executor: Executor,
+  listingId: string,
+  query: PageQuery,
+): Promise<Page<Comment>> {
+  await requireListing(executor, listingId);
+  const keyset = createKeyset(query, 'desc', [
+    [comments.createdAt, 'timestamptz'],
+    [comments.id, 'uuid'],
+  ]);
+  const { items, nextCursor } = keyset.createPage(
+    await executor
+      .select({ ...COMMENT_SELECTION, sortKey: keyset.sortKey })
+      .from(comments)
+      .where(and(eq(comments.listingId, listingId), isNull(comments.deletedAt), keyset.where))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit),
+  );
+  return { items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })), nextCursor };
+}
+
+export function createComment(
+  { database, clock }: Dependencies,
+  userId: string,
+  listingId: string,
+  body: string,
+): Promise<Comment> {
+  return database.transaction(async (transaction) => {
+    await requireListing(transaction, listingId);
+    const row = getOnlyRow(
+      await transaction
+        .insert(comments)
+        .values({ listingId, userId, body, createdAt: clock.now() })
+        .returning(COMMENT_SELECTION),
+    );
+    return { ...row, createdAt: row.createdAt.toISOString() };
+  });
+}
+
+export async function deleteComment(
+  { database, clock }: Dependencies,
+  userId: string,
+  commentId: string,
+): Promise<void> {
+  const [row] = await database
+    .update(comments)
+    .set({ body: '', deletedAt: clock.now() })
+    .where(and(eq(comments.id, commentId), eq(comments.userId, userId)))
+    .returning({ id: comments.id });
+  requireFound(row, `Comment ${commentId} of this user`);
+}

@@ -1,0 +1,54 @@
+// Loads listings in their one API shape, with two statements for any number of ids.
+import { eq, sql } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { isAnyId } from '../../db/queries.ts';
+import { ApiError, requireFound } from '../../http/errors.ts';
+import { attachPins } from '../catalog/load-pins.ts';
+import { ownedPins } from '../collection/tables.ts';
+import { getThumbnailUrl } from '../media/media-urls.ts';
+import { selectCollectorSummary } from '../users/collector-summary.ts';
+import type { Listing } from './schemas.ts';
+import { listings, shippingFees } from './tables.ts';
+
+/** Returns the listings in the order of `listingIds`, whatever their status. */
+export async function loadListings(executor: Executor, listingIds: readonly string[]): Promise<Listing[]> {
+  if (listingIds.length === 0) return [];
+  const rows = await executor
+    .select({
+      id: listings.id,
+      pinId: listings.pinId,
+      seller: selectCollectorSummary(listings.sellerId),
+      kind: listings.kind,
+      status: listings.status,
+      priceCents: listings.priceCents,
+      currency: listings.currency,
+      quantity: listings.quantity,
+      availableQuantity: sql<number>`least(
+        ${listings.quantity} - ${listings.reservedQuantity}, ${ownedPins.quantity} - ${ownedPins.reservedQuantity})`,
+      condition: listings.condition,
+      photoUrls: listings.photoUrls,
+      description: listings.description,
+      shipping: {
+        domesticCents: shippingFees.domesticCents,
+        internationalCents: shippingFees.internationalCents,
+      },
+      createdAt: listings.createdAt,
+    })
+    .from(listings)
+    .innerJoin(ownedPins, eq(ownedPins.id, listings.ownedPinId))
+    .leftJoin(shippingFees, eq(shippingFees.userId, listings.sellerId))
+    .where(isAnyId(listings.id, listingIds))
+    .orderBy(sql`array_position(${sql.param(listingIds)}::uuid[], ${listings.id})`);
+  return (await attachPins(executor, rows)).map((row) => ({
+    ...row,
+    thumbnailUrl: getThumbnailUrl(row.photoUrls[0] ?? ''),
+    createdAt: row.createdAt.toISOString(),
+  }));
+}
+
+/** Throws not_found or listing_removed. */
+export async function requireListing(executor: Executor, listingId: string): Promise<Listing> {
+  const listing = requireFound((await loadListings(executor, [listingId]))[0], `Listing ${listingId}`);
+  if (listing.status === 'removed') throw new ApiError('listing_removed', `Listing ${listingId} was removed`);
+  return listing;
+}

@@ -1,0 +1,43 @@
+// A seller's shipping fees, and whether they can sell at all.
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { users } from '../users/tables.ts';
+import type { Listing, SellerSettings, ShippingFees } from './schemas.ts';
+import { shippingFees } from './tables.ts';
+
+/** Null if the seller does not ship to `destination`. */
+export function getShippingCents(
+  { shipping, seller }: Pick<Listing, 'shipping' | 'seller'>,
+  destination: string,
+): number | null {
+  if (!shipping) return null;
+  return seller.country === destination ? shipping.domesticCents : shipping.internationalCents;
+}
+
+export async function getSellerSettings(
+  { database, config, paymentProcessor }: Dependencies,
+  userId: string,
+): Promise<SellerSettings> {
+  const { country, shipping } = getOnlyRow(
+    await database
+      .select({ country: users.country, shipping: shippingFees })
+      .from(users)
+      .leftJoin(shippingFees, eq(shippingFees.userId, users.id))
+      .where(eq(users.id, userId)),
+  );
+  const canSell = country !== null && paymentProcessor.supportsPayoutCountry(country);
+  return { currency: config.MARKET_CURRENCY, canSell, shipping };
+}
+
+export async function saveShippingFees(
+  executor: Executor,
+  userId: string,
+  fees: ShippingFees,
+): Promise<void> {
+  await executor
+    .insert(shippingFees)
+    .values({ userId, ...fees })
+    .onConflictDoUpdate({ target: shippingFees.userId, set: fees });
+}
