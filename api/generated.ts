@@ -5,6 +5,9 @@ export const addTagTypes = [
   "users",
   "media",
   "catalog",
+  "market",
+  "comments",
+  "processor",
   "sync",
   "scans",
 ] as const;
@@ -171,6 +174,277 @@ const injectedRtkApi = api
         query: () => ({ url: `/catalog/years` }),
         providesTags: ["catalog"],
       }),
+      listListings: build.query<ListListingsApiResponse, ListListingsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            segment: queryArg.segment,
+            query: queryArg.query,
+            pinId: queryArg.pinId,
+            sellerId: queryArg.sellerId,
+            minPriceCents: queryArg.minPriceCents,
+            maxPriceCents: queryArg.maxPriceCents,
+            condition: queryArg.condition,
+            country: queryArg.country,
+            shipping: queryArg.shipping,
+            destination: queryArg.destination,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      createListing: build.mutation<
+        CreateListingApiResponse,
+        CreateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings`,
+          method: "POST",
+          body: queryArg.listingInput,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      listOwnListings: build.query<
+        ListOwnListingsApiResponse,
+        ListOwnListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/listings`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            status: queryArg.status,
+            pinId: queryArg.pinId,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+        }),
+        providesTags: ["market"],
+      }),
+      updateListing: build.mutation<
+        UpdateListingApiResponse,
+        UpdateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: "PUT",
+          body: queryArg.listingInput,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      deleteListing: build.mutation<
+        DeleteListingApiResponse,
+        DeleteListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["market"],
+      }),
+      setListingStatus: build.mutation<
+        SetListingStatusApiResponse,
+        SetListingStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/status`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      getSellerSettings: build.query<
+        GetSellerSettingsApiResponse,
+        GetSellerSettingsApiArg
+      >({
+        query: () => ({ url: `/me/seller-settings` }),
+        providesTags: ["market"],
+      }),
+      saveShippingFees: build.mutation<
+        SaveShippingFeesApiResponse,
+        SaveShippingFeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/shipping`,
+          method: "PUT",
+          body: queryArg.shippingFees,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      getListingPage: build.query<
+        GetListingPageApiResponse,
+        GetListingPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+        }),
+        providesTags: ["market"],
+      }),
+      getMarketSummary: build.query<
+        GetMarketSummaryApiResponse,
+        GetMarketSummaryApiArg
+      >({
+        query: () => ({ url: `/market` }),
+        providesTags: ["market"],
+      }),
+      getCart: build.query<GetCartApiResponse, GetCartApiArg>({
+        query: (queryArg) => ({
+          url: `/cart`,
+          params: {
+            destination: queryArg.destination,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      setCartQuantity: build.mutation<
+        SetCartQuantityApiResponse,
+        SetCartQuantityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cart/items/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      removeCartItem: build.mutation<
+        RemoveCartItemApiResponse,
+        RemoveCartItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cart/items/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["market"],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: "POST",
+          body: queryArg.checkout,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            role: queryArg.role,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["market"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/cancellation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["market"],
+      }),
+      shipOrder: build.mutation<ShipOrderApiResponse, ShipOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/shipment`,
+          method: "PUT",
+          body: queryArg.shipment,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      completeOrder: build.mutation<
+        CompleteOrderApiResponse,
+        CompleteOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/completion`,
+          method: "POST",
+        }),
+        invalidatesTags: ["market"],
+      }),
+      refundOrder: build.mutation<RefundOrderApiResponse, RefundOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refund`,
+          method: "POST",
+        }),
+        invalidatesTags: ["market"],
+      }),
+      getPayouts: build.query<GetPayoutsApiResponse, GetPayoutsApiArg>({
+        query: () => ({ url: `/me/payouts` }),
+        providesTags: ["market"],
+      }),
+      startPayoutOnboarding: build.mutation<
+        StartPayoutOnboardingApiResponse,
+        StartPayoutOnboardingApiArg
+      >({
+        query: () => ({ url: `/me/payouts/onboarding`, method: "POST" }),
+        invalidatesTags: ["market"],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/comments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["comments"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/comments`,
+          method: "POST",
+          body: queryArg.commentInput,
+        }),
+        invalidatesTags: ["comments"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["comments"],
+      }),
+      receivePaymentWebhook: build.mutation<
+        ReceivePaymentWebhookApiResponse,
+        ReceivePaymentWebhookApiArg
+      >({
+        query: () => ({ url: `/webhooks/payments`, method: "POST" }),
+        invalidatesTags: ["processor"],
+      }),
+      getOrderReturnPage: build.query<
+        GetOrderReturnPageApiResponse,
+        GetOrderReturnPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/return/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["processor"],
+      }),
+      getPayoutReturnPage: build.query<
+        GetPayoutReturnPageApiResponse,
+        GetPayoutReturnPageApiArg
+      >({
+        query: () => ({ url: `/return/payouts` }),
+        providesTags: ["processor"],
+      }),
       pushMutations: build.mutation<
         PushMutationsApiResponse,
         PushMutationsApiArg
@@ -310,6 +584,142 @@ export type GetCharacterApiArg = {
 export type ListReleaseYearsApiResponse =
   /** status 200 Success */ ReleaseYearPage;
 export type ListReleaseYearsApiArg = void;
+export type ListListingsApiResponse = /** status 200 Success */ ListingPage;
+export type ListListingsApiArg = {
+  limit?: number;
+  cursor?: string;
+  segment?: MarketSegment;
+  query?: string;
+  pinId?: string;
+  sellerId?: string;
+  minPriceCents?: number;
+  maxPriceCents?: number;
+  condition?: Condition;
+  country?: string;
+  shipping?: ShippingFilter;
+  /** For `shipping`; defaults to the caller's country */
+  destination?: string;
+  sort?: ListingSort;
+};
+export type CreateListingApiResponse = /** status 200 Success */ Listing;
+export type CreateListingApiArg = {
+  listingInput: ListingInput;
+};
+export type ListOwnListingsApiResponse = /** status 200 Success */ ListingPage;
+export type ListOwnListingsApiArg = {
+  limit?: number;
+  cursor?: string;
+  status?: "active" | "paused" | "sold";
+  pinId?: string;
+};
+export type GetListingApiResponse = /** status 200 Success */ ListingDetail;
+export type GetListingApiArg = {
+  listingId: string;
+};
+export type UpdateListingApiResponse = /** status 200 Success */ Listing;
+export type UpdateListingApiArg = {
+  listingId: string;
+  listingInput: ListingInput;
+};
+export type DeleteListingApiResponse = unknown;
+export type DeleteListingApiArg = {
+  listingId: string;
+};
+export type SetListingStatusApiResponse = unknown;
+export type SetListingStatusApiArg = {
+  listingId: string;
+  body: {
+    status: "active" | "paused";
+  };
+};
+export type GetSellerSettingsApiResponse =
+  /** status 200 Success */ SellerSettings;
+export type GetSellerSettingsApiArg = void;
+export type SaveShippingFeesApiResponse = unknown;
+export type SaveShippingFeesApiArg = {
+  shippingFees: ShippingFees;
+};
+export type GetListingPageApiResponse = /** status 200 Success */ string;
+export type GetListingPageApiArg = {
+  listingId: string;
+};
+export type GetMarketSummaryApiResponse =
+  /** status 200 Success */ MarketSummary;
+export type GetMarketSummaryApiArg = void;
+export type GetCartApiResponse = /** status 200 Success */ Cart;
+export type GetCartApiArg = {
+  destination?: string;
+};
+export type SetCartQuantityApiResponse = unknown;
+export type SetCartQuantityApiArg = {
+  listingId: string;
+  body: {
+    quantity: number;
+  };
+};
+export type RemoveCartItemApiResponse = unknown;
+export type RemoveCartItemApiArg = {
+  listingId: string;
+};
+export type CreateOrderApiResponse = /** status 200 Success */ Order;
+export type CreateOrderApiArg = {
+  checkout: Checkout;
+};
+export type ListOrdersApiResponse = /** status 200 Success */ OrderPage;
+export type ListOrdersApiArg = {
+  limit?: number;
+  cursor?: string;
+  role: OrderRole;
+};
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type CancelOrderApiResponse = unknown;
+export type CancelOrderApiArg = {
+  orderId: string;
+};
+export type ShipOrderApiResponse = unknown;
+export type ShipOrderApiArg = {
+  orderId: string;
+  shipment: Shipment;
+};
+export type CompleteOrderApiResponse = unknown;
+export type CompleteOrderApiArg = {
+  orderId: string;
+};
+export type RefundOrderApiResponse = unknown;
+export type RefundOrderApiArg = {
+  orderId: string;
+};
+export type GetPayoutsApiResponse = /** status 200 Success */ Payouts;
+export type GetPayoutsApiArg = void;
+export type StartPayoutOnboardingApiResponse =
+  /** status 200 Success */ PayoutOnboarding;
+export type StartPayoutOnboardingApiArg = void;
+export type ListCommentsApiResponse = /** status 200 Success */ CommentPage;
+export type ListCommentsApiArg = {
+  listingId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type CreateCommentApiResponse = /** status 200 Success */ Comment;
+export type CreateCommentApiArg = {
+  listingId: string;
+  commentInput: CommentInput;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  commentId: string;
+};
+export type ReceivePaymentWebhookApiResponse = unknown;
+export type ReceivePaymentWebhookApiArg = void;
+export type GetOrderReturnPageApiResponse = /** status 200 Success */ string;
+export type GetOrderReturnPageApiArg = {
+  orderId: string;
+};
+export type GetPayoutReturnPageApiResponse = /** status 200 Success */ string;
+export type GetPayoutReturnPageApiArg = void;
 export type PushMutationsApiResponse = /** status 200 Success */ PushResult;
 export type PushMutationsApiArg = {
   pushRequest: PushRequest;
@@ -359,7 +769,26 @@ export type ErrorCode =
   | "image_corrupt"
   | "image_too_large"
   | "image_unsupported"
-  | "scanner_busy";
+  | "scanner_busy"
+  | "invalid_transition"
+  | "listing_removed"
+  | "already_listed"
+  | "quantity_exceeds_owned"
+  | "units_reserved"
+  | "shipping_required"
+  | "payout_country_unsupported"
+  | "payout_account_required"
+  | "listing_not_purchasable"
+  | "cart_full"
+  | "stock_unavailable"
+  | "shipping_unavailable"
+  | "total_changed"
+  | "total_too_low"
+  | "total_too_high"
+  | "unpaid_order_exists"
+  | "unpaid_order_limit"
+  | "payment_unavailable"
+  | "webhook_signature_invalid";
 export type ErrorResponse = {
   error: {
     code: ErrorCode;
@@ -368,6 +797,8 @@ export type ErrorResponse = {
       [key: string]: string;
     };
     retryAfterSeconds?: number;
+    /** The current total, with total_changed */
+    totalCents?: number;
     requestId: string;
   };
 };
@@ -491,6 +922,188 @@ export type ReleaseYearPage = {
   items: number[];
   nextCursor: string | null;
 };
+export type CollectorSummary = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarUrl: string | null;
+  country: string;
+};
+export type ListingKind = "sale" | "trade" | "both";
+export type ListingStatus = "active" | "paused" | "sold" | "removed";
+export type Condition = "new" | "like_new" | "used" | "damaged";
+export type ShippingFees = {
+  domesticCents: number;
+  internationalCents: number | null;
+};
+export type Listing = {
+  id: string;
+  pin: Pin;
+  seller: CollectorSummary;
+  kind: ListingKind;
+  status: ListingStatus;
+  priceCents: number | null;
+  currency: string;
+  quantity: number;
+  /** Listed units that no order or trade has reserved */
+  availableQuantity: number;
+  condition: Condition;
+  photoUrls: string[];
+  thumbnailUrl: string;
+  description: string;
+  shipping: ShippingFees | null;
+  createdAt: string;
+};
+export type ListingPage = {
+  items: Listing[];
+  nextCursor: string | null;
+};
+export type MarketSegment = "sale" | "trade" | "iso";
+export type ShippingFilter = "ships_to_me" | "free";
+export type ListingSort = "newest" | "price_low" | "price_high";
+export type ListingInput = {
+  pinId: string;
+  condition: Condition;
+  kind: ListingKind;
+  priceCents: number | null;
+  quantity: number;
+  photoUrls: string[];
+  description: string;
+};
+export type ListingDetail = Listing & {
+  shareUrl: string;
+  sellerSaleCount: number;
+  cartQuantity: number;
+};
+export type SellerSettings = {
+  currency: string;
+  /** False where the processor cannot pay out */
+  canSell: boolean;
+  shipping: ShippingFees | null;
+};
+export type MarketSummary = {
+  currency: string;
+  isoMatchCount: number;
+  cartItemCount: number;
+  unshippedSaleCount: number;
+};
+export type CartItem = {
+  listing: Listing;
+  quantity: number;
+  /** What this buyer can buy now; 0 if the listing is unavailable */
+  maxQuantity: number;
+  /** The lesser of quantity and maxQuantity */
+  purchaseQuantity: number;
+  unitCents: number;
+  /** Set if the price has changed since it was added */
+  previousUnitCents: number | null;
+};
+export type CartGroup = {
+  seller: CollectorSummary;
+  items: CartItem[];
+  currency: string;
+  /** Null if the seller does not ship to the destination */
+  shippingCents: number | null;
+  totalCents: number;
+  unpaidOrderId: string | null;
+};
+export type Address = {
+  name: string;
+  line1: string;
+  line2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+};
+export type Cart = {
+  groups: CartGroup[];
+  destination: string;
+  lastAddress: Address | null;
+};
+export type OrderRole = "buyer" | "seller";
+export type OrderStatus =
+  | "pending_payment"
+  | "paid"
+  | "shipped"
+  | "completed"
+  | "cancelled"
+  | "refunded";
+export type OrderItem = {
+  listingId: string;
+  pinId: string;
+  pinName: string;
+  photoUrl: string;
+  condition: Condition;
+  quantity: number;
+  unitCents: number;
+};
+export type Order = {
+  id: string;
+  number: number;
+  role: OrderRole;
+  status: OrderStatus;
+  buyer: CollectorSummary;
+  seller: CollectorSummary;
+  items: OrderItem[];
+  shippingCents: number;
+  totalCents: number;
+  /** For the seller: the total less the platform fee */
+  payoutCents: number | null;
+  currency: string;
+  address: Address | null;
+  /** For the buyer, while payment is pending */
+  paymentUrl: string | null;
+  trackingNote: string | null;
+  isHeld: boolean;
+  settlement: ("refund" | "payout" | null) | ("refund" | "payout" | null);
+  /** When the order is cancelled, refunded or completed automatically */
+  dueAt: string | null;
+  createdAt: string;
+  paidAt: string | null;
+  shippedAt: string | null;
+  completedAt: string | null;
+  cancelledAt: string | null;
+  refundedAt: string | null;
+  settledAt: string | null;
+};
+export type Checkout = {
+  sellerId: string;
+  address: Address;
+  expectedTotalCents: number;
+};
+export type OrderPage = {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type Shipment = {
+  trackingNote: string;
+};
+export type PayoutAccountStatus =
+  "unsupported" | "missing" | "incomplete" | "ready";
+export type Payouts = {
+  accountStatus: PayoutAccountStatus;
+  currency: string;
+  pendingCents: number;
+  paidOutCents: number;
+  feeBasisPoints: number;
+};
+export type PayoutOnboarding = {
+  url: string;
+};
+export type Comment = {
+  id: string;
+  author: CollectorSummary;
+  body: string;
+  createdAt: string;
+};
+export type CommentPage = {
+  items: Comment[];
+  nextCursor: string | null;
+};
+export type CommentInput = {
+  body: string;
+};
 export type RejectionCode =
   | "pin_not_found"
   | "board_not_found"
@@ -500,7 +1113,6 @@ export type RejectionCode =
   | "wish_limit"
   | "board_limit"
   | "board_full";
-export type Condition = "new" | "like_new" | "used" | "damaged";
 export type OwnedRow = {
   pinId: string;
   condition: Condition;
@@ -674,6 +1286,35 @@ export const {
   useListCharactersQuery,
   useGetCharacterQuery,
   useListReleaseYearsQuery,
+  useListListingsQuery,
+  useCreateListingMutation,
+  useListOwnListingsQuery,
+  useGetListingQuery,
+  useUpdateListingMutation,
+  useDeleteListingMutation,
+  useSetListingStatusMutation,
+  useGetSellerSettingsQuery,
+  useSaveShippingFeesMutation,
+  useGetListingPageQuery,
+  useGetMarketSummaryQuery,
+  useGetCartQuery,
+  useSetCartQuantityMutation,
+  useRemoveCartItemMutation,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useGetOrderQuery,
+  useCancelOrderMutation,
+  useShipOrderMutation,
+  useCompleteOrderMutation,
+  useRefundOrderMutation,
+  useGetPayoutsQuery,
+  useStartPayoutOnboardingMutation,
+  useListCommentsQuery,
+  useCreateCommentMutation,
+  useDeleteCommentMutation,
+  useReceivePaymentWebhookMutation,
+  useGetOrderReturnPageQuery,
+  useGetPayoutReturnPageQuery,
   usePushMutationsMutation,
   usePullChangesMutation,
   useCreateScanMutation,
