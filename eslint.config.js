@@ -69,6 +69,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Matchers such as expect.any() are typed any, and tests need no annotations.
+    files: [...testFiles, 'e2e/**/*.spec.ts'],
+    rules: { '@typescript-eslint/no-unsafe-assignment': 'off' },
+  },
+  {
     files: ['index.ts', 'App.tsx', ...layers.flat().map((directory) => `${directory}/**`)],
     ignores: testFiles,
     rules: {

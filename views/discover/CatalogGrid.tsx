@@ -37,7 +37,7 @@ export function CatalogGrid({
   const query = usePinPagesInfiniteQuery({ ...args, sort });
   const hasPins = Boolean(query.data?.pages[0]?.items.length);
 
-  /** The sections in `header` make requests of their own, which a pull refreshes too. */
+  /** The sections in `header` make requests of their own, which a pull or a retry repeats too. */
   function refreshCatalog() {
     const request = query.refetch();
     dispatch(generatedApi.util.invalidateTags(['catalog']));
@@ -47,7 +47,7 @@ export function CatalogGrid({
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, refetch: refreshCatalog }}
         numColumns={3}
         header={
           <>
@@ -58,7 +58,6 @@ export function CatalogGrid({
           </>
         }
         empty={empty}
-        onRefresh={refreshCatalog}
         renderItem={renderPin}
       />
       <OptionSheet
