@@ -2,7 +2,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -26,12 +26,12 @@ import { tamaguiConfig } from './tamagui.config';
 function ThemedApp() {
   const themeName = useAppearance();
   const [linking] = useState(createLinking);
+  useEffect(() => void hideSplashScreen(), []);
   return (
     <NavigationContainer
       linking={linking}
       theme={createNavigationTheme(themeName)}
       documentTitle={{ enabled: false }}
-      onReady={() => void hideSplashScreen()}
     >
       <ToastProvider>
         <AccountGate>

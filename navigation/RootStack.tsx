@@ -1,7 +1,8 @@
-// The root stack. Detail screens are pushed over the tabs.
+// The root stack. Every screen but Sign-in is open to guests, so a shared link opens before anyone has signed in.
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import { useGetCurrentUserQuery } from '../api/generated';
+import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectAccountId, selectSession } from '../store/session';
 import { AuthStack } from './AuthStack';
@@ -13,21 +14,24 @@ const Stack = createStackNavigator<RootParamList>();
 
 export function RootStack() {
   const hasAccount = useAppSelector(selectAccountId) !== null;
-  const { isGuest } = useAppSelector(selectSession);
-  // Keeps the stored account current, for a profile or a role that changed elsewhere.
-  useGetCurrentUserQuery(undefined, { skip: !hasAccount });
-  const canBrowse = hasAccount || isGuest;
+  const { token, user, isGuest, endedSessionCount } = useAppSelector(selectSession);
+  // Also keeps the stored account current, for a profile or a role that changed elsewhere.
+  const { error, refetch } = useGetCurrentUserQuery(undefined, { skip: token === null });
+  if (token !== null && user === null) return <AccountLoadingScreen error={error} onRetry={refetch} />;
+
+  // A route leaves the stack when its navigationKey changes, and an empty stack opens the first screen listed.
+  const authScreen = (
+    <Stack.Screen name="Auth" component={AuthStack} navigationKey={isGuest ? 'guest' : 'start'} />
+  );
   return (
-    // "lastUnhandled" opens a link that arrived before sign-in once its route exists.
-    <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
-      {canBrowse &&
-        Object.entries(SCREENS).map(([name, screen]) => (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {!hasAccount && !isGuest && authScreen}
+      <Stack.Group navigationKey={String(endedSessionCount)}>
+        {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name as ScreenName} component={screen as ComponentType} />
         ))}
-      {!hasAccount && (
-        // The key changes when someone chooses to browse as a guest, which takes Sign-in off the stack.
-        <Stack.Screen name="Auth" component={AuthStack} navigationKey={isGuest ? 'guest' : 'start'} />
-      )}
+      </Stack.Group>
+      {!hasAccount && isGuest && authScreen}
     </Stack.Navigator>
   );
 }

@@ -17,7 +17,10 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'CAMERA',
   'INTERNET',
+  // The two storage permissions end at Android 12; expo-image-picker needs them on older versions.
+  'READ_EXTERNAL_STORAGE',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 function listMatches(file: string, pattern: RegExp): string[] {

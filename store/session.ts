@@ -9,9 +9,17 @@ export interface SessionState {
   isGuest: boolean;
   /** True after a 401, so that Sign-in can say why it is shown. */
   hasExpired: boolean;
+  /** Rises with each sign-out or 401, which closes every open screen. */
+  endedSessionCount: number;
 }
 
-export const signedOutSession: SessionState = { token: null, user: null, isGuest: false, hasExpired: false };
+export const signedOutSession: SessionState = {
+  token: null,
+  user: null,
+  isGuest: false,
+  hasExpired: false,
+  endedSessionCount: 0,
+};
 
 const { getCurrentUser, saveProfile } = generatedApi.endpoints;
 
@@ -28,8 +36,12 @@ export const sessionSlice = createSlice({
       state.isGuest = true;
       state.hasExpired = false;
     },
-    endSession: () => signedOutSession,
-    expireSession: () => ({ ...signedOutSession, hasExpired: true }),
+    endSession: (state) => ({ ...signedOutSession, endedSessionCount: state.endedSessionCount + 1 }),
+    expireSession: (state) => ({
+      ...signedOutSession,
+      hasExpired: true,
+      endedSessionCount: state.endedSessionCount + 1,
+    }),
   },
   extraReducers: (builder) => {
     builder.addMatcher(

@@ -121,7 +121,7 @@ test('a guest who closes Sign-in drops the action that opened it', async ({ open
   const pin = await api.findPin('Finch the Fox');
   const page = await openApp({ isGuest: true, path: `/pins/${pin.id}` });
   await tapButton(page, 'Add to wishlist');
-  await tapButton(page, 'Not now');
+  await tapButton(page, 'Browse as a guest');
   await tapButton(page, 'Back');
   await tapButton(page, 'Sign in');
   await signInByEmail(page, server, 'kenji@example.com');

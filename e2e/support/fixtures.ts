@@ -116,12 +116,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
+      await prepare?.(page);
       await (
         await context.newCDPSession(page)
       ).send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-      await prepare?.(page);
       await page.goto(initialPath);
-      if (isGuest) await page.getByRole('button', { name: 'Browse as a guest' }).click();
+      // A link needs no choice on Sign-in: it opens for a guest.
+      if (isGuest && initialPath === '/')
+        await page.getByRole('button', { name: 'Browse as a guest' }).click();
       return page;
     });
 

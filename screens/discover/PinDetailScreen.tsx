@@ -1,5 +1,6 @@
 // One catalog pin. A pin in the device's cache opens offline.
-import { YStack } from 'tamagui';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, YStack } from 'tamagui';
 import { useGetPinQuery } from '../../api/generated';
 import { AuthenticityNote } from '../../components/AuthenticityNote';
 import { QueryView } from '../../components/QueryView';
@@ -21,6 +22,7 @@ import { RestOfSet } from '../../views/discover/RestOfSet';
 
 export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
   const { pinId } = route.params;
+  const insets = useSafeAreaInsets();
   const query = useGetPinQuery({ pinId });
   const cachedPin = useAppSelector((state) => selectCachedPin(state, pinId));
   const currentData = query.currentData ?? cachedPin;
@@ -43,6 +45,7 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
               </YStack>
               {pin.set && <RestOfSet set={pin.set} pinId={pin.id} />}
             </ScrollBody>
+            <View position="absolute" top={0} left={0} right={0} height={insets.top} backgroundColor="$surfaceMuted" />
             <PinActionFooter pin={pin} />
           </>
         )}

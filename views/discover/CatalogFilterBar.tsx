@@ -4,6 +4,7 @@ import { Chip } from '../../components/Chip';
 import { FilterChip } from '../../components/FilterChip';
 import { GroupFilterChip } from '../../components/GroupFilterChip';
 import { ScrollRow } from '../../components/ScrollRow';
+import { SPACE } from '../../constants/theme';
 import { EDITION_CHOICES, EDITION_SIZE_CHOICES, hasFilters, type CatalogFilters } from './catalogFilters';
 
 interface CatalogFilterBarProps {
@@ -22,7 +23,7 @@ export function CatalogFilterBar({ filters, onChange }: CatalogFilterBarProps) {
   }
 
   return (
-    <ScrollRow>
+    <ScrollRow contentContainerStyle={{ paddingBottom: SPACE.xs }}>
       {hasFilters(filters) && <Chip label="Clear" icon="close" onPress={() => onChange({})} />}
       <GroupFilterChip kind="set" {...bindFilter('set')} />
       <GroupFilterChip kind="series" {...bindFilter('series')} />

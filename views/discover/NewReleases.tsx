@@ -6,6 +6,8 @@ import { ScrollRow } from '../../components/ScrollRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { SPACE } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
+import { isComingSoon } from '../../utils/dates';
 import { RELEASE_ASPECT_RATIO, ReleaseCard } from './ReleaseCard';
 
 const RELEASE_COUNT = 12;
@@ -29,8 +31,12 @@ function ReleasesSkeleton() {
 
 export function NewReleases() {
   const navigation = useNavigation();
+  const { now } = useServices();
   const { data, isLoading } = useListPinsQuery({ sort: 'newest', limit: RELEASE_COUNT });
-  const pins = data?.items.filter((pin) => pin.releaseDate !== null) ?? [];
+  const datedPins = data?.items.filter((pin) => pin.releaseDate !== null) ?? [];
+  const upcomingPins = datedPins.filter((pin) => isComingSoon(pin.releaseDate, now()));
+  // What is out now leads; announced pins follow, soonest first.
+  const pins = [...datedPins.slice(upcomingPins.length), ...upcomingPins.reverse()];
   if (!isLoading && pins.length === 0) return null;
   return (
     <>
