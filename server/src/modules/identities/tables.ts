@@ -1,0 +1,29 @@
+// Accounts' Google and Apple identities, and the sign-in attempts that are under way.
+import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { IDENTITY_PROVIDER_IDS } from '../../adapters/identity-provider.ts';
+import { idColumn, timestampColumn } from '../../db/columns.ts';
+import { users } from '../users/tables.ts';
+
+export const identityProviderEnum = pgEnum('identity_provider', IDENTITY_PROVIDER_IDS);
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: identityProviderEnum().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    encryptedRefreshToken: text(),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index('identities_user').on(table.userId)],
+);
+
+export const signInAttempts = pgTable('sign_in_attempts', {
+  /** Sent to the provider as the OAuth `state`. */
+  id: idColumn(),
+  provider: identityProviderEnum().notNull(),
+  nonceHash: text().notNull().unique('sign_in_attempts_nonce_hash_unique'),
+  returnUrl: text().notNull(),
+  expiresAt: timestampColumn().notNull(),
+});

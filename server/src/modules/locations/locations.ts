@@ -1,0 +1,40 @@
+// Lists, suggests and edits trading locations.
+import { and, eq, or } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireFound } from '../../http/errors.ts';
+import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import type { LocationInput, TradingLocation } from './schemas.ts';
+import { tradingLocations } from './tables.ts';
+
+/** The approved locations, and those that `viewerId` suggested and that are still pending. */
+export async function listLocations(executor: Executor, viewerId: string | undefined, query: PageQuery): Promise<Page<TradingLocation>> {
+  const keyset = createKeyset(query, 'asc', [[tradingLocations.id, 'uuid']]);
+  const isOwnSuggestion = viewerId
+    ? and(eq(tradingLocations.status, 'pending'), eq(tradingLocations.suggestedBy, viewerId))
+    : undefined;
+  const { items, nextCursor } = keyset.createPage(
+    await executor
+      .select({ location: tradingLocations, sortKey: keyset.sortKey })
+      .from(tradingLocations)
+      .where(and(or(eq(tradingLocations.status, 'approved'), isOwnSuggestion), keyset.where))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit),
+  );
+  return { items: items.map(({ location }) => location), nextCursor };
+}
+
+export async function suggestLocation({ database, clock }: Dependencies, userId: string, input: LocationInput): Promise<TradingLocation> {
+  return getOnlyRow(
+    await database
+      .insert(tradingLocations)
+      .values({ ...input, status: 'pending', suggestedBy: userId, createdAt: clock.now() })
+      .returning(),
+  );
+}
+
+export async function updateLocation(executor: Executor, locationId: string, input: LocationInput): Promise<TradingLocation> {
+  const [location] = await executor.update(tradingLocations).set(input).where(eq(tradingLocations.id, locationId)).returning();
+  return requireFound(location, `Location ${locationId}`);
+}
