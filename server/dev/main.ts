@@ -7,10 +7,12 @@ import { configSchema, parseConfig, readEnvironment } from '../src/config.ts';
 import { createApp } from '../src/create-app.ts';
 import { migrateDatabase, openDatabase } from '../src/db/database.ts';
 import type { Dependencies } from '../src/dependencies.ts';
+import { APP_SCHEME } from '../src/html/app-pages.ts';
 import type { AppEnvironment } from '../src/http/environment.ts';
 import { listenForHttp } from '../src/http/http-server.ts';
 import { startJobRunner } from '../src/jobs/job-runner.ts';
 import { createLogger } from '../src/logger.ts';
+import { loadCuratedLocations } from '../src/modules/locations/load-curated-locations.ts';
 import { startMatcher } from '../src/modules/scans/start-matcher.ts';
 import { registerShutdown } from '../src/shutdown.ts';
 import { runEntryPoint, StartupError } from '../src/startup-error.ts';
@@ -18,6 +20,7 @@ import { createAdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databases.ts';
 import { createDevRoutes } from './dev-routes.ts';
 import { loadSampleData } from './load-sample-data.ts';
+import { startLocalIdentityProvider } from './local-identity-provider.ts';
 import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
 import { createFakeProcessorRoutes } from './payments/fake-processor-routes.ts';
@@ -47,6 +50,7 @@ await runEntryPoint(async () => {
   const clock = createAdjustableClock();
   const inbox = await startMailInbox();
   const fakeProcessor = await createFakeProcessor(database, config.PUBLIC_URL, url);
+  const identityProvider = await startLocalIdentityProvider(clock, new URL(config.PUBLIC_URL).hostname);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -56,7 +60,10 @@ await runEntryPoint(async () => {
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
     paymentProcessor: fakeProcessor.processor,
+    identityProviders: identityProvider.adapters,
+    appUrlPrefixes: [APP_SCHEME, 'exp://', 'http://localhost:', 'http://127.0.0.1:'],
   };
+  await loadCuratedLocations(dependencies);
   if (environment.SAMPLE_DATA !== 'false') {
     console.log('Loading the sample data');
     await loadSampleData(dependencies);
@@ -78,6 +85,7 @@ await runEntryPoint(async () => {
     httpServer.close,
     () => jobRunner.stop(),
     inbox.close,
+    identityProvider.close,
     () => dependencies.matcher.close(),
     () => database.$client.end(),
   ]);

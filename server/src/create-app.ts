@@ -13,6 +13,8 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { cartRoutes } from './modules/cart/routes.ts';
 import { catalogRoutes } from './modules/catalog/routes.ts';
 import { commentRoutes, listingRoutes } from './modules/listings/routes.ts';
+import { identityRoutes } from './modules/identities/routes.ts';
+import { locationRoutes } from './modules/locations/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { orderRoutes, processorRoutes } from './modules/orders/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
@@ -24,6 +26,7 @@ export type App = OpenAPIHono<AppEnvironment>;
 const ROUTES_BY_TAG: Record<string, Route[]> = {
   health: healthRoutes,
   auth: authRoutes,
+  identities: identityRoutes,
   users: userRoutes,
   media: mediaRoutes,
   catalog: catalogRoutes,
@@ -33,6 +36,7 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   processor: processorRoutes,
   sync: syncRoutes,
   scans: scanRoutes,
+  locations: locationRoutes,
 };
 
 function createRouter(routesByTag: Record<string, Route[]>): App {

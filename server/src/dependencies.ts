@@ -1,4 +1,5 @@
 // Everything that routes, operations and jobs receive from an entry point.
+import type { IdentityProvider } from './adapters/identity-provider.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import type { MediaStore } from './adapters/media-store.ts';
 import type { PaymentProcessor } from './adapters/payment-processor.ts';
@@ -17,4 +18,7 @@ export interface Dependencies {
   mailer: Mailer;
   paymentProcessor: PaymentProcessor;
   matcher: Matcher;
+  identityProviders: IdentityProvider[];
+  /** Where a provider's answer may be sent: the app's own scheme, and in development Expo Go and the preview. */
+  appUrlPrefixes: string[];
 }

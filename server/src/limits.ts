@@ -13,6 +13,8 @@ export const LIMITS = {
   handlePattern: '^[a-z0-9_]+$',
   displayNameLength: 50,
   bioLength: 300,
+  locationNameLength: 100,
+  locationNoteLength: 300,
 
   catalogFileRows: 500_000,
   catalogNameLength: 300,

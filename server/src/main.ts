@@ -1,4 +1,5 @@
 // The production entry point: validates the configuration, creates the adapters and serves the API.
+import { createConfiguredIdentityProviders } from './adapters/configured-identity.ts';
 import { createSmtpMailer } from './adapters/mailer.ts';
 import { createDiskMediaStore } from './adapters/media-store.ts';
 import { createStripeProcessor } from './adapters/stripe-processor.ts';
@@ -7,15 +8,19 @@ import { parseConfig, productionConfigSchema, readEnvironment } from './config.t
 import { createApp } from './create-app.ts';
 import { migrateDatabase, openDatabase } from './db/database.ts';
 import type { Dependencies } from './dependencies.ts';
+import { APP_SCHEME } from './html/app-pages.ts';
 import { listenForHttp } from './http/http-server.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { createLogger } from './logger.ts';
+import { loadCuratedLocations } from './modules/locations/load-curated-locations.ts';
 import { startMatcher } from './modules/scans/start-matcher.ts';
 import { registerShutdown } from './shutdown.ts';
 import { runEntryPoint } from './startup-error.ts';
 
 await runEntryPoint(async () => {
-  const config = parseConfig(productionConfigSchema, readEnvironment());
+  const environment = readEnvironment();
+  const config = parseConfig(productionConfigSchema, environment);
+  const identityProviders = createConfiguredIdentityProviders(environment);
   const logger = createLogger(config.LOG_LEVEL);
   await migrateDatabase(config.DATABASE_URL, logger);
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
@@ -33,7 +38,10 @@ await runEntryPoint(async () => {
       secretKey: config.STRIPE_SECRET_KEY,
       webhookSecret: config.STRIPE_WEBHOOK_SECRET,
     }),
+    identityProviders,
+    appUrlPrefixes: [APP_SCHEME],
   };
+  await loadCuratedLocations(dependencies);
 
   const jobRunner = await startJobRunner(dependencies);
   const httpServer = await listenForHttp(config.PORT);

@@ -2,7 +2,7 @@
 import { html } from 'hono/html';
 import { type Markup, renderPage } from './render-page.ts';
 
-const APP_SCHEME = 'lanyard://';
+export const APP_SCHEME = 'lanyard://';
 
 interface SharePage {
   title: string;

@@ -16,6 +16,7 @@ const STATUS_BY_ERROR_CODE = {
   code_incorrect: 400,
   code_expired: 400,
   code_attempts_exceeded: 400,
+  identity_invalid: 400,
   handle_taken: 409,
   email_unavailable: 503,
 

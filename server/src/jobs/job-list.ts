@@ -1,6 +1,8 @@
 // Every background job of the server.
 import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
 import { deleteExpiredEmailCodesJob } from '../modules/auth/email-codes.ts';
+import { deleteExpiredSignInAttemptsJob } from '../modules/identities/attempts.ts';
+import { revokeGrantJob } from '../modules/identities/delete-identities.ts';
 import { sendOrderEmailJob } from '../modules/orders/order-emails.ts';
 import { cancelUnpaidOrdersJob, finishOverdueOrdersJob } from '../modules/orders/order-sweeps.ts';
 import { expireOldSalesJob, refreshSaleValuesJob } from '../modules/orders/sale-values.ts';
@@ -12,6 +14,8 @@ export const JOBS: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredScanImagesJob,
   deleteExpiredEmailCodesJob,
+  deleteExpiredSignInAttemptsJob,
+  revokeGrantJob,
   cancelUnpaidOrdersJob,
   finishOverdueOrdersJob,
   settleOrderJob,

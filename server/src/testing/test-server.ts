@@ -14,6 +14,7 @@ import { configSchema, type Environment, parseConfig } from '../config.ts';
 import { createApp } from '../create-app.ts';
 import { openDatabase } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { APP_SCHEME } from '../html/app-pages.ts';
 import { listenForHttp } from '../http/http-server.ts';
 import { runDueJobs } from '../jobs/job-runner.ts';
 import { createLogger } from '../logger.ts';
@@ -58,6 +59,8 @@ export async function startTestServer(environment: Environment = {}) {
     clock,
     mediaStore: createDiskMediaStore(mediaDirectory),
     matcher: createFixedScoreMatcher(database),
+    identityProviders: [],
+    appUrlPrefixes: [APP_SCHEME],
     mailer: { send: (email) => Promise.resolve(void sentEmails.push(email)) },
     paymentProcessor: fakeProcessor.processor,
   };

@@ -23,8 +23,8 @@ export async function getCurrentUser(executor: Executor, userId: string): Promis
   return toCurrentUser(getOnlyRow(await executor.select().from(users).where(eq(users.id, userId))));
 }
 
-/** `email` must be verified. */
-export async function findOrCreateUser(executor: Executor, email: string, now: Date): Promise<UserRow> {
+/** `email` must be verified. Without one, the account is always new. */
+export async function findOrCreateUser(executor: Executor, email: string | null, now: Date): Promise<UserRow> {
   return getOnlyRow(
     await executor
       .insert(users)
