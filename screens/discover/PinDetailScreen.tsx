@@ -45,7 +45,14 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
               </YStack>
               {pin.set && <RestOfSet set={pin.set} pinId={pin.id} />}
             </ScrollBody>
-            <View position="absolute" top={0} left={0} right={0} height={insets.top} backgroundColor="$surfaceMuted" />
+            <View
+              position="absolute"
+              top={0}
+              left={0}
+              right={0}
+              height={insets.top}
+              backgroundColor="$surfaceMuted"
+            />
             <PinActionFooter pin={pin} />
           </>
         )}

@@ -2,7 +2,15 @@
 import { randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import { type CryptoKey, exportJWK, exportPKCS8, generateKeyPair, type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import {
+  type CryptoKey,
+  exportJWK,
+  exportPKCS8,
+  generateKeyPair,
+  type JWTPayload,
+  jwtVerify,
+  SignJWT,
+} from 'jose';
 import { createAppleIdentity } from '../src/adapters/apple-identity.ts';
 import { createGoogleIdentity } from '../src/adapters/google-identity.ts';
 import type { Clock } from '../src/clock.ts';
@@ -26,17 +34,28 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
 
   function signIdToken(claims: JWTPayload, signingKey: CryptoKey = tokenKeys.privateKey): Promise<string> {
     const exp = Math.floor(clock.now().getTime() / 1000) + TOKEN_LIFETIME_SECONDS;
-    return new SignJWT({ iss: origin, aud: CLIENT_ID, exp, ...claims }).setProtectedHeader({ alg: 'RS256' }).sign(signingKey);
+    return new SignJWT({ iss: origin, aud: CLIENT_ID, exp, ...claims })
+      .setProtectedHeader({ alg: 'RS256' })
+      .sign(signingKey);
   }
 
-  function renderAnswerForm(request: Record<string, string>, label: string, fields: Record<string, string>, style = '') {
+  function renderAnswerForm(
+    request: Record<string, string>,
+    label: string,
+    fields: Record<string, string>,
+    style = '',
+  ) {
     return html`<form method="post" action="${request.redirect_uri}">
       ${Object.entries({ ...fields, state: request.state }).map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
       <button class="button ${style}">${label}</button>
     </form>`;
   }
 
-  async function renderAuthorizationPage(providerName: string, request: Record<string, string>, accounts: Record<string, JWTPayload>) {
+  async function renderAuthorizationPage(
+    providerName: string,
+    request: Record<string, string>,
+    accounts: Record<string, JWTPayload>,
+  ) {
     const title = `Sign in with ${providerName}`;
     const accountForms = Object.entries(accounts).map(async ([label, claims]) => {
       const idToken = await signIdToken({ ...claims, email_verified: true, nonce: request.nonce });
@@ -44,14 +63,20 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
     });
     const content = html`<h1>${title}</h1>
       <p class="secondary">This page stands in for ${providerName} during development.</p>
-      ${await Promise.all(accountForms)} ${await renderAnswerForm(request, 'Cancel', { error: 'access_denied' }, 'outline')}`;
+      ${await Promise.all(accountForms)}
+      ${await renderAnswerForm(request, 'Cancel', { error: 'access_denied' }, 'outline')}`;
     return renderPage({ title, content });
   }
 
   /** Returns the form of a request that carries a valid client secret, as Apple requires. */
   async function readClientForm(request: Request): Promise<URLSearchParams> {
     const form = new URLSearchParams(await request.text());
-    const expectedClaims = { issuer: TEAM_ID, subject: CLIENT_ID, audience: origin, currentDate: clock.now() };
+    const expectedClaims = {
+      issuer: TEAM_ID,
+      subject: CLIENT_ID,
+      audience: origin,
+      currentDate: clock.now(),
+    };
     await jwtVerify(form.get('client_secret') ?? '', clientKeys.publicKey, expectedClaims);
     return form;
   }
@@ -62,7 +87,11 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
       .get('/google/authorize', ({ req }) =>
         renderAuthorizationPage('Google', req.query(), {
           'Continue as Maya': { sub: 'maya', email: `maya@${SAMPLE_DOMAIN}`, hd: SAMPLE_DOMAIN },
-          'Continue as a new collector': { sub: randomUUID(), email: `${randomUUID().slice(0, 8)}@${SAMPLE_DOMAIN}`, hd: SAMPLE_DOMAIN },
+          'Continue as a new collector': {
+            sub: randomUUID(),
+            email: `${randomUUID().slice(0, 8)}@${SAMPLE_DOMAIN}`,
+            hd: SAMPLE_DOMAIN,
+          },
         }),
       )
       .get('/auth/authorize', ({ req }) =>
@@ -85,8 +114,21 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
 
   const privateKey = await exportPKCS8(clientKeys.privateKey);
   const adapters = [
-    createAppleIdentity({ clientId: CLIENT_ID, teamId: TEAM_ID, keyId: 'dev', privateKey, encryptionSecret: 'development only' }, origin),
-    createGoogleIdentity(CLIENT_ID, { issuers: [origin], authorizationUrl: `${origin}/google/authorize`, keySetUrl: `${origin}/auth/keys` }),
+    createAppleIdentity(
+      {
+        clientId: CLIENT_ID,
+        teamId: TEAM_ID,
+        keyId: 'dev',
+        privateKey,
+        encryptionSecret: 'development only',
+      },
+      origin,
+    ),
+    createGoogleIdentity(CLIENT_ID, {
+      issuers: [origin],
+      authorizationUrl: `${origin}/google/authorize`,
+      keySetUrl: `${origin}/auth/keys`,
+    }),
   ];
   return { adapters, signIdToken, activeRefreshTokens, close: httpServer.close };
 }

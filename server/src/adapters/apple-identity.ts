@@ -16,7 +16,13 @@ export interface AppleCredentials {
 }
 
 const APPLE_ORIGIN = 'https://appleid.apple.com';
-const APPLE_MAIL_DOMAINS = ['icloud.com', 'me.com', 'mac.com', 'privaterelay.appleid.com', 'private.icloud.com'];
+const APPLE_MAIL_DOMAINS = [
+  'icloud.com',
+  'me.com',
+  'mac.com',
+  'privaterelay.appleid.com',
+  'private.icloud.com',
+];
 const CLIENT_SECRET_LIFETIME_SECONDS = 300;
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -27,7 +33,13 @@ export function createAppleIdentity(credentials: AppleCredentials, origin = APPL
 
   async function postForm(path: string, fields: Record<string, string>, now: Date): Promise<Response> {
     const issuedAt = Math.floor(now.getTime() / 1000);
-    const clientSecret = await new SignJWT({ iss: teamId, sub: clientId, aud: origin, iat: issuedAt, exp: issuedAt + CLIENT_SECRET_LIFETIME_SECONDS })
+    const clientSecret = await new SignJWT({
+      iss: teamId,
+      sub: clientId,
+      aud: origin,
+      iat: issuedAt,
+      exp: issuedAt + CLIENT_SECRET_LIFETIME_SECONDS,
+    })
       .setProtectedHeader({ alg: 'ES256', kid: keyId })
       .sign(signingKey);
     const response = await fetch(origin + path, {
@@ -51,13 +63,25 @@ export function createAppleIdentity(credentials: AppleCredentials, origin = APPL
     }),
     grants: {
       async exchangeCode(code, redirectUrl, now) {
-        const response = await postForm('/auth/token', { grant_type: 'authorization_code', code, redirect_uri: redirectUrl }, now);
-        const { refresh_token: refreshToken } = z.object({ refresh_token: z.string() }).parse(await response.json());
-        return new CompactEncrypt(Buffer.from(refreshToken)).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(encryptionKey);
+        const response = await postForm(
+          '/auth/token',
+          { grant_type: 'authorization_code', code, redirect_uri: redirectUrl },
+          now,
+        );
+        const { refresh_token: refreshToken } = z
+          .object({ refresh_token: z.string() })
+          .parse(await response.json());
+        return new CompactEncrypt(Buffer.from(refreshToken))
+          .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+          .encrypt(encryptionKey);
       },
       async revoke(encryptedRefreshToken, now) {
         const { plaintext } = await compactDecrypt(encryptedRefreshToken, encryptionKey);
-        await postForm('/auth/revoke', { token: Buffer.from(plaintext).toString(), token_type_hint: 'refresh_token' }, now);
+        await postForm(
+          '/auth/revoke',
+          { token: Buffer.from(plaintext).toString(), token_type_hint: 'refresh_token' },
+          now,
+        );
       },
     },
   };

@@ -47,7 +47,11 @@ interface OpenIdSettings extends OpenIdEndpoints {
 
 /** These mean that the provider's keys could not be fetched, which says nothing about the token. */
 function isKeySetFailure(error: unknown): boolean {
-  return !(error instanceof errors.JOSEError) || error instanceof errors.JWKSTimeout || error.code === errors.JOSEError.code;
+  return (
+    !(error instanceof errors.JOSEError) ||
+    error instanceof errors.JWKSTimeout ||
+    error.code === errors.JOSEError.code
+  );
 }
 
 export function createOpenIdProvider(settings: OpenIdSettings): IdentityProvider {
@@ -56,7 +60,14 @@ export function createOpenIdProvider(settings: OpenIdSettings): IdentityProvider
   return {
     id,
     createAuthorizationUrl({ redirectUrl, state, nonceHash }) {
-      const query = { ...parameters, client_id: clientId, redirect_uri: redirectUrl, response_mode: 'form_post', state, nonce: nonceHash };
+      const query = {
+        ...parameters,
+        client_id: clientId,
+        redirect_uri: redirectUrl,
+        response_mode: 'form_post',
+        state,
+        nonce: nonceHash,
+      };
       return `${authorizationUrl}?${new URLSearchParams(query).toString().replaceAll('+', '%20')}`;
     },
     async verifyIdToken(idToken, now) {

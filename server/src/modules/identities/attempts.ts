@@ -17,7 +17,10 @@ export const CALLBACK_PATH = '/auth/social/callback';
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE_MS;
 const FORWARDED_FIELDS = ['state', 'id_token', 'code', 'error'];
 
-export function getProvider({ identityProviders }: Dependencies, providerId: IdentityProviderId): IdentityProvider {
+export function getProvider(
+  { identityProviders }: Dependencies,
+  providerId: IdentityProviderId,
+): IdentityProvider {
   return requireFound(
     identityProviders.find(({ id }) => id === providerId),
     `The configuration of provider ${providerId}`,
@@ -39,14 +42,23 @@ export async function startAttempt(dependencies: Dependencies, request: AttemptR
       .values({ ...request, nonceHash, expiresAt: addMilliseconds(clock.now(), ATTEMPT_LIFETIME_MS) })
       .returning(),
   );
-  const authorizationUrl = provider.createAuthorizationUrl({ redirectUrl: config.PUBLIC_URL + CALLBACK_PATH, state, nonceHash });
+  const authorizationUrl = provider.createAuthorizationUrl({
+    redirectUrl: config.PUBLIC_URL + CALLBACK_PATH,
+    state,
+    nonceHash,
+  });
   return { authorizationUrl, state, nonce };
 }
 
 /** Returns the app's URL with the provider's answer in its fragment, or null for an unknown `state`. */
-export async function createReturnUrl({ database }: Dependencies, answer: URLSearchParams): Promise<string | null> {
+export async function createReturnUrl(
+  { database }: Dependencies,
+  answer: URLSearchParams,
+): Promise<string | null> {
   const state = idSchema.safeParse(answer.get('state')).data;
-  const [attempt] = state ? await database.select().from(signInAttempts).where(eq(signInAttempts.id, state)) : [];
+  const [attempt] = state
+    ? await database.select().from(signInAttempts).where(eq(signInAttempts.id, state))
+    : [];
   if (!attempt) return null;
   const url = new URL(attempt.returnUrl);
   url.hash = new URLSearchParams([...answer].filter(([name]) => FORWARDED_FIELDS.includes(name))).toString();
@@ -54,10 +66,20 @@ export async function createReturnUrl({ database }: Dependencies, answer: URLSea
 }
 
 /** Resolves to whether an unexpired attempt had this nonce. It works once. */
-export async function consumeAttempt({ database, clock }: Dependencies, provider: IdentityProviderId, nonceHash: string): Promise<boolean> {
+export async function consumeAttempt(
+  { database, clock }: Dependencies,
+  provider: IdentityProviderId,
+  nonceHash: string,
+): Promise<boolean> {
   const consumed = await database
     .delete(signInAttempts)
-    .where(and(eq(signInAttempts.provider, provider), eq(signInAttempts.nonceHash, nonceHash), gt(signInAttempts.expiresAt, clock.now())))
+    .where(
+      and(
+        eq(signInAttempts.provider, provider),
+        eq(signInAttempts.nonceHash, nonceHash),
+        gt(signInAttempts.expiresAt, clock.now()),
+      ),
+    )
     .returning();
   return consumed.length > 0;
 }

@@ -17,16 +17,23 @@ server.dependencies.identityProviders = localProvider.adapters;
 afterAll(localProvider.close);
 
 function startAttempt(provider: IdentityProviderId, returnUrl = 'lanyard://signed-in') {
-  return server.guest.post<{ authorizationUrl: string; state: string; nonce: string }>('/auth/social/attempts', { provider, returnUrl });
+  return server.guest.post<{ authorizationUrl: string; state: string; nonce: string }>(
+    '/auth/social/attempts',
+    { provider, returnUrl },
+  );
 }
 
 async function createCredentials(provider: IdentityProviderId, claims = {}, signingKey?: CryptoKey) {
   const { nonce } = (await startAttempt(provider)).body;
-  const idToken = await localProvider.signIdToken({ sub: randomUUID(), nonce: hashSecret(nonce), ...claims }, signingKey);
+  const idToken = await localProvider.signIdToken(
+    { sub: randomUUID(), nonce: hashSecret(nonce), ...claims },
+    signingKey,
+  );
   return { provider, idToken, nonce, code: randomUUID() };
 }
 
-const postCredentials = (credentials: object) => server.guest.post<Session>('/auth/social/sessions', credentials);
+const postCredentials = (credentials: object) =>
+  server.guest.post<Session>('/auth/social/sessions', credentials);
 
 async function signIn(provider: IdentityProviderId, claims = {}) {
   return (await postCredentials(await createCredentials(provider, claims))).body.user;
@@ -44,12 +51,16 @@ describe.each(['google', 'apple'] as const)('%s', (provider) => {
     ['expiry', { exp: 1 }],
     ['nonce', { nonce: hashSecret('another nonce') }],
   ])('a token with a wrong %s is rejected', async (_claimName, claims) => {
-    expect((await postCredentials(await createCredentials(provider, claims))).error?.code).toBe('identity_invalid');
+    expect((await postCredentials(await createCredentials(provider, claims))).error?.code).toBe(
+      'identity_invalid',
+    );
   });
 
   test('a token signed with another key is rejected', async () => {
     const { privateKey } = await generateKeyPair('RS256');
-    expect((await postCredentials(await createCredentials(provider, {}, privateKey))).error?.code).toBe('identity_invalid');
+    expect((await postCredentials(await createCredentials(provider, {}, privateKey))).error?.code).toBe(
+      'identity_invalid',
+    );
   });
 });
 
@@ -97,7 +108,11 @@ describe('the way back to the app', () => {
   test('the provider’s answer is redirected to the attempt’s return URL', async () => {
     const { state } = (await startAttempt('google')).body;
     const body = new URLSearchParams({ state, id_token: 'token', user: 'dropped' });
-    const response = await fetch(`${server.url}/auth/social/callback`, { method: 'POST', body, redirect: 'manual' });
+    const response = await fetch(`${server.url}/auth/social/callback`, {
+      method: 'POST',
+      body,
+      redirect: 'manual',
+    });
     expect(response.headers.get('Location')).toBe(`lanyard://signed-in#state=${state}&id_token=token`);
   });
 

@@ -4,7 +4,12 @@ import { renderPage } from '../../html/render-page.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { sessionSchema } from '../auth/schemas.ts';
 import { CALLBACK_PATH, createReturnUrl, startAttempt } from './attempts.ts';
-import { attemptRequestSchema, attemptSchema, providerPageSchema, socialCredentialsSchema } from './schemas.ts';
+import {
+  attemptRequestSchema,
+  attemptSchema,
+  providerPageSchema,
+  socialCredentialsSchema,
+} from './schemas.ts';
 import { signInWithProvider } from './sign-in-with-provider.ts';
 
 const SOCIAL_SIGN_IN_LIMIT = { name: 'social_sign_ins_per_client', maxCount: 1_200, windowSeconds: 3_600 };
@@ -17,7 +22,8 @@ export const identityRoutes = [
     summary: 'List the providers that this server is configured for',
     access: 'guest',
     response: providerPageSchema,
-    handle: ({ identityProviders }) => Promise.resolve({ items: identityProviders.map(({ id }) => id), nextCursor: null }),
+    handle: ({ identityProviders }) =>
+      Promise.resolve({ items: identityProviders.map(({ id }) => id), nextCursor: null }),
   }),
   defineRoute({
     method: 'post',
@@ -41,7 +47,12 @@ export const identityRoutes = [
       const returnUrl = await createReturnUrl(dependencies, new URLSearchParams(await context.req.text()));
       if (returnUrl) return context.redirect(returnUrl, 303);
       const title = 'This sign-in has expired';
-      return renderPage({ title, status: 400, content: html`<h1>${title}</h1><p>Go back to Lanyard and try again.</p>` });
+      return renderPage({
+        title,
+        status: 400,
+        content: html`<h1>${title}</h1>
+          <p>Go back to Lanyard and try again.</p>`,
+      });
     },
   }),
   defineRoute({

@@ -15,7 +15,9 @@ export const attemptRequestSchema = z
   .object({ provider: providerSchema, returnUrl: createTextSchema(MAX_URL_LENGTH).check(z.url()) })
   .openapi('SignInAttemptRequest');
 
-export const attemptSchema = z.object({ authorizationUrl: z.string(), state: z.string(), nonce: z.string() }).openapi('SignInAttempt');
+export const attemptSchema = z
+  .object({ authorizationUrl: z.string(), state: z.string(), nonce: z.string() })
+  .openapi('SignInAttempt');
 
 export const socialCredentialsSchema = z
   .object({

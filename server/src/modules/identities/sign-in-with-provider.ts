@@ -12,9 +12,16 @@ import { CALLBACK_PATH, consumeAttempt, getProvider } from './attempts.ts';
 import type { SocialCredentials } from './schemas.ts';
 import { identities } from './tables.ts';
 
-async function findOrLinkUserId(transaction: Executor, provider: IdentityProviderId, claims: IdentityClaims, now: Date): Promise<string> {
+async function findOrLinkUserId(
+  transaction: Executor,
+  provider: IdentityProviderId,
+  claims: IdentityClaims,
+  now: Date,
+): Promise<string> {
   // Two first sign-ins at once must not create two accounts.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`identity:${provider}:${claims.subject}`}, 0))`);
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`identity:${provider}:${claims.subject}`}, 0))`,
+  );
   const [identity] = await transaction
     .select()
     .from(identities)
@@ -27,22 +34,37 @@ async function verifyCredentials(dependencies: Dependencies, credentials: Social
   const provider = getProvider(dependencies, credentials.provider);
   const reportOutage = (error: unknown): never => {
     logger.error({ error, provider: provider.id }, 'The identity provider failed');
-    throw new ApiError('service_unavailable', `The identity provider ${provider.id} did not answer as expected`);
+    throw new ApiError(
+      'service_unavailable',
+      `The identity provider ${provider.id} did not answer as expected`,
+    );
   };
 
   const claims = await provider.verifyIdToken(credentials.idToken, clock.now()).catch(reportOutage);
-  if (!claims) throw new ApiError('identity_invalid', 'idToken has a wrong signature, issuer or audience, or has expired');
+  if (!claims)
+    throw new ApiError(
+      'identity_invalid',
+      'idToken has a wrong signature, issuer or audience, or has expired',
+    );
   const nonceHash = hashSecret(credentials.nonce);
   if (claims.nonceHash !== nonceHash || !(await consumeAttempt(dependencies, provider.id, nonceHash))) {
     throw new ApiError('identity_invalid', 'nonce does not match idToken, has expired or was already used');
   }
   if (!provider.grants) return { claims, encryptedRefreshToken: null };
-  if (!credentials.code) throw new ApiError('identity_invalid', `code is required for provider ${provider.id}`);
-  const exchange = provider.grants.exchangeCode(credentials.code, config.PUBLIC_URL + CALLBACK_PATH, clock.now());
+  if (!credentials.code)
+    throw new ApiError('identity_invalid', `code is required for provider ${provider.id}`);
+  const exchange = provider.grants.exchangeCode(
+    credentials.code,
+    config.PUBLIC_URL + CALLBACK_PATH,
+    clock.now(),
+  );
   return { claims, encryptedRefreshToken: await exchange.catch(reportOutage) };
 }
 
-export async function signInWithProvider(dependencies: Dependencies, credentials: SocialCredentials): Promise<Session> {
+export async function signInWithProvider(
+  dependencies: Dependencies,
+  credentials: SocialCredentials,
+): Promise<Session> {
   const { claims, encryptedRefreshToken } = await verifyCredentials(dependencies, credentials);
   const { provider } = credentials;
   const now = dependencies.clock.now();
@@ -51,7 +73,13 @@ export async function signInWithProvider(dependencies: Dependencies, credentials
     await transaction
       .insert(identities)
       .values({ provider, subject: claims.subject, userId, encryptedRefreshToken })
-      .onConflictDoUpdate({ target: [identities.provider, identities.subject], set: { encryptedRefreshToken } });
-    return { token: await issueSessionToken(transaction, userId, now), user: await getCurrentUser(transaction, userId) };
+      .onConflictDoUpdate({
+        target: [identities.provider, identities.subject],
+        set: { encryptedRefreshToken },
+      });
+    return {
+      token: await issueSessionToken(transaction, userId, now),
+      user: await getCurrentUser(transaction, userId),
+    };
   });
 }

@@ -16,7 +16,10 @@ export const identities = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     encryptedRefreshToken: text(),
   },
-  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index('identities_user').on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index('identities_user').on(table.userId),
+  ],
 );
 
 export const signInAttempts = pgTable('sign_in_attempts', {

@@ -7,7 +7,10 @@ import { tradingLocations } from './tables.ts';
 
 const LOCATIONS_FILE = new URL('../../../data/locations.csv', import.meta.url);
 
-export async function loadCuratedLocations({ database, clock }: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
+export async function loadCuratedLocations({
+  database,
+  clock,
+}: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
   const rows = parse<Record<string, string>>(await readFile(LOCATIONS_FILE), { columns: true });
   const locations = rows.map(({ name, type, lat, lng, pins_note: pinsNote }) => ({
     ...locationInputSchema.parse({ name, type, lat: Number(lat), lng: Number(lng), hoursNote: '', pinsNote }),

@@ -9,7 +9,14 @@ import type { TradingLocation } from './schemas.ts';
 const server = await startTestServer();
 await loadCuratedLocations(server.dependencies);
 
-const INPUT = { name: 'Library meetup', type: 'event', lat: 28.5, lng: -81.4, hoursNote: 'First Sundays', pinsNote: '' };
+const INPUT = {
+  name: 'Library meetup',
+  type: 'event',
+  lat: 28.5,
+  lng: -81.4,
+  hoursNote: 'First Sundays',
+  pinsNote: '',
+};
 
 async function listLocations(client: TestClient) {
   return (await client.get<Page<TradingLocation>>('/locations?limit=100')).body.items;

@@ -9,7 +9,11 @@ import type { LocationInput, TradingLocation } from './schemas.ts';
 import { tradingLocations } from './tables.ts';
 
 /** The approved locations, and those that `viewerId` suggested and that are still pending. */
-export async function listLocations(executor: Executor, viewerId: string | undefined, query: PageQuery): Promise<Page<TradingLocation>> {
+export async function listLocations(
+  executor: Executor,
+  viewerId: string | undefined,
+  query: PageQuery,
+): Promise<Page<TradingLocation>> {
   const keyset = createKeyset(query, 'asc', [[tradingLocations.id, 'uuid']]);
   const isOwnSuggestion = viewerId
     ? and(eq(tradingLocations.status, 'pending'), eq(tradingLocations.suggestedBy, viewerId))
@@ -25,7 +29,11 @@ export async function listLocations(executor: Executor, viewerId: string | undef
   return { items: items.map(({ location }) => location), nextCursor };
 }
 
-export async function suggestLocation({ database, clock }: Dependencies, userId: string, input: LocationInput): Promise<TradingLocation> {
+export async function suggestLocation(
+  { database, clock }: Dependencies,
+  userId: string,
+  input: LocationInput,
+): Promise<TradingLocation> {
   return getOnlyRow(
     await database
       .insert(tradingLocations)
@@ -34,7 +42,15 @@ export async function suggestLocation({ database, clock }: Dependencies, userId:
   );
 }
 
-export async function updateLocation(executor: Executor, locationId: string, input: LocationInput): Promise<TradingLocation> {
-  const [location] = await executor.update(tradingLocations).set(input).where(eq(tradingLocations.id, locationId)).returning();
+export async function updateLocation(
+  executor: Executor,
+  locationId: string,
+  input: LocationInput,
+): Promise<TradingLocation> {
+  const [location] = await executor
+    .update(tradingLocations)
+    .set(input)
+    .where(eq(tradingLocations.id, locationId))
+    .returning();
   return requireFound(location, `Location ${locationId}`);
 }

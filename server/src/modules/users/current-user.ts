@@ -24,7 +24,11 @@ export async function getCurrentUser(executor: Executor, userId: string): Promis
 }
 
 /** `email` must be verified. Without one, the account is always new. */
-export async function findOrCreateUser(executor: Executor, email: string | null, now: Date): Promise<UserRow> {
+export async function findOrCreateUser(
+  executor: Executor,
+  email: string | null,
+  now: Date,
+): Promise<UserRow> {
   return getOnlyRow(
     await executor
       .insert(users)
