@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "health",
   "auth",
+  "identities",
   "users",
   "media",
   "catalog",
@@ -10,6 +11,7 @@ export const addTagTypes = [
   "processor",
   "sync",
   "scans",
+  "locations",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -49,6 +51,42 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/sessions/current`, method: "DELETE" }),
         invalidatesTags: ["auth"],
+      }),
+      listIdentityProviders: build.query<
+        ListIdentityProvidersApiResponse,
+        ListIdentityProvidersApiArg
+      >({
+        query: () => ({ url: `/auth/social/providers` }),
+        providesTags: ["identities"],
+      }),
+      startSignInAttempt: build.mutation<
+        StartSignInAttemptApiResponse,
+        StartSignInAttemptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/social/attempts`,
+          method: "POST",
+          body: queryArg.signInAttemptRequest,
+        }),
+        invalidatesTags: ["identities"],
+      }),
+      forwardProviderAnswer: build.mutation<
+        ForwardProviderAnswerApiResponse,
+        ForwardProviderAnswerApiArg
+      >({
+        query: () => ({ url: `/auth/social/callback`, method: "POST" }),
+        invalidatesTags: ["identities"],
+      }),
+      createSocialSession: build.mutation<
+        CreateSocialSessionApiResponse,
+        CreateSocialSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/social/sessions`,
+          method: "POST",
+          body: queryArg.socialCredentials,
+        }),
+        invalidatesTags: ["identities"],
       }),
       getCurrentUser: build.query<
         GetCurrentUserApiResponse,
@@ -494,6 +532,40 @@ const injectedRtkApi = api
         }),
         providesTags: ["scans"],
       }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/locations`,
+            params: {
+              limit: queryArg.limit,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["locations"],
+        },
+      ),
+      suggestLocation: build.mutation<
+        SuggestLocationApiResponse,
+        SuggestLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations`,
+          method: "POST",
+          body: queryArg.locationInput,
+        }),
+        invalidatesTags: ["locations"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.locationId))}`,
+          method: "PUT",
+          body: queryArg.locationInput,
+        }),
+        invalidatesTags: ["locations"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -511,6 +583,20 @@ export type CreateSessionApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type ListIdentityProvidersApiResponse =
+  /** status 200 Success */ IdentityProviderPage;
+export type ListIdentityProvidersApiArg = void;
+export type StartSignInAttemptApiResponse =
+  /** status 200 Success */ SignInAttempt;
+export type StartSignInAttemptApiArg = {
+  signInAttemptRequest: SignInAttemptRequest;
+};
+export type ForwardProviderAnswerApiResponse = /** status 200 Success */ string;
+export type ForwardProviderAnswerApiArg = void;
+export type CreateSocialSessionApiResponse = /** status 200 Success */ Session;
+export type CreateSocialSessionApiArg = {
+  socialCredentials: SocialCredentials;
+};
 export type GetCurrentUserApiResponse = /** status 200 Success */ CurrentUser;
 export type GetCurrentUserApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Success */ CurrentUser;
@@ -747,6 +833,23 @@ export type GetScanImageApiResponse = /** status 200 Success */ string;
 export type GetScanImageApiArg = {
   scanId: string;
 };
+export type ListLocationsApiResponse =
+  /** status 200 Success */ TradingLocationPage;
+export type ListLocationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type SuggestLocationApiResponse =
+  /** status 200 Success */ TradingLocation;
+export type SuggestLocationApiArg = {
+  locationInput: LocationInput;
+};
+export type UpdateLocationApiResponse =
+  /** status 200 Success */ TradingLocation;
+export type UpdateLocationApiArg = {
+  locationId: string;
+  locationInput: LocationInput;
+};
 export type Health = {
   status: "ok";
 };
@@ -764,6 +867,7 @@ export type ErrorCode =
   | "code_incorrect"
   | "code_expired"
   | "code_attempts_exceeded"
+  | "identity_invalid"
   | "handle_taken"
   | "email_unavailable"
   | "image_corrupt"
@@ -829,6 +933,26 @@ export type Session = {
 export type EmailCredentials = {
   email: string;
   code: string;
+};
+export type IdentityProviderId = "apple" | "google";
+export type IdentityProviderPage = {
+  items: IdentityProviderId[];
+  nextCursor: string | null;
+};
+export type SignInAttempt = {
+  authorizationUrl: string;
+  state: string;
+  nonce: string;
+};
+export type SignInAttemptRequest = {
+  provider: IdentityProviderId;
+  returnUrl: string;
+};
+export type SocialCredentials = {
+  provider: IdentityProviderId;
+  idToken: string;
+  nonce: string;
+  code?: string;
 };
 export type ProfileInput = {
   handle: string;
@@ -1267,11 +1391,38 @@ export type ScanPage = {
   items: Scan[];
   nextCursor: string | null;
 };
+export type LocationType = "park" | "resort" | "store" | "event" | "other";
+export type TradingLocation = {
+  id: string;
+  name: string;
+  type: LocationType;
+  lat: number;
+  lng: number;
+  hoursNote: string;
+  pinsNote: string;
+  status: "pending" | "approved" | "rejected";
+};
+export type TradingLocationPage = {
+  items: TradingLocation[];
+  nextCursor: string | null;
+};
+export type LocationInput = {
+  name: string;
+  type: LocationType;
+  lat: number;
+  lng: number;
+  hoursNote: string;
+  pinsNote: string;
+};
 export const {
   useGetHealthQuery,
   useRequestEmailCodeMutation,
   useCreateSessionMutation,
   useDeleteSessionMutation,
+  useListIdentityProvidersQuery,
+  useStartSignInAttemptMutation,
+  useForwardProviderAnswerMutation,
+  useCreateSocialSessionMutation,
   useGetCurrentUserQuery,
   useSaveProfileMutation,
   useGetHandleAvailabilityQuery,
@@ -1321,4 +1472,7 @@ export const {
   useListScansQuery,
   useGetScanQuery,
   useGetScanImageQuery,
+  useListLocationsQuery,
+  useSuggestLocationMutation,
+  useUpdateLocationMutation,
 } = injectedRtkApi;

@@ -12,6 +12,8 @@ export const LIMITS = {
   handlePattern: '^[a-z0-9_]+$',
   displayNameLength: 50,
   bioLength: 300,
+  locationNameLength: 100,
+  locationNoteLength: 300,
   catalogFileRows: 500000,
   catalogNameLength: 300,
   catalogDescriptionLength: 5000,
