@@ -5,18 +5,20 @@ import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useServices } from '../../hooks/useServices';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { playImpactHaptic, playSuccessHaptic } from '../../services/haptics';
-import { planAddCopies, planAddWishes } from '../../store/collection/pinPlans';
+import { listUnlistedPinIds, planAddCopies, planAddWishes } from '../../store/collection/pinPlans';
 import { selectCachedPin, selectPinStatus } from '../../store/collection/selectors';
 import { selectOwnedCount } from '../../store/collection/totals';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectPreferences } from '../../store/preferences';
 import { selectAccountId } from '../../store/session';
+import { runAfterFirstPull } from '../../store/sync/connectCollection';
 import { scheduleSync } from '../../store/sync/scheduleSync';
 import { formatCount } from '../../utils/format';
 import { PinSheetContext, type AddCopies, type PinSheet } from './pinSheetContext';
 
 export function PinActionsProvider({ children }: { children: ReactNode }) {
   const store = useAppStore();
+  const dispatch = useAppDispatch();
   const services = useServices();
   const requireAccount = useRequireAccount();
   const commitWithUndo = useUndoableEdit();
@@ -46,6 +48,8 @@ export function PinActionsProvider({ children }: { children: ReactNode }) {
 
   const actions = useMemo<PinActions>(() => {
     const openSheet = (nextSheet: PinSheet) => requireAccount(() => setSheet(nextSheet));
+    const requireCollection = (action: () => void) =>
+      requireAccount(() => void dispatch(runAfterFirstPull(action)));
     return {
       openAddToCollection: (pin, options) => openSheet({ kind: 'add', pin, ...options }),
       openAddToWishlist: (pin) => openSheet({ kind: 'wish', pin }),
@@ -59,14 +63,12 @@ export function PinActionsProvider({ children }: { children: ReactNode }) {
         if (pin) openSheet({ kind: 'copy', pin, row });
       },
       addOneCopy: (pin) =>
-        requireAccount(() =>
+        requireCollection(() =>
           addCopies(pin, { quantity: 1, condition: selectPreferences(store.getState()).lastCondition }),
         ),
       addPinsToWishlist: (pins) =>
-        requireAccount(() => {
-          const pinIds = pins
-            .map((pin) => pin.id)
-            .filter((pinId) => !selectPinStatus(store.getState(), pinId).wishPriority);
+        requireCollection(() => {
+          const pinIds = listUnlistedPinIds(store.getState().collection.current, pins);
           const message =
             pinIds.length > 0
               ? `Added ${formatCount(pinIds.length, 'pin')} to your wishlist`
@@ -75,7 +77,7 @@ export function PinActionsProvider({ children }: { children: ReactNode }) {
           playImpactHaptic();
         }),
     };
-  }, [store, requireAccount, addCopies, commitWithUndo]);
+  }, [store, dispatch, requireAccount, addCopies, commitWithUndo]);
 
   const endCelebration = useCallback(() => setCompletedSetId(null), []);
   return (

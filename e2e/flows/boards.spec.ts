@@ -103,6 +103,16 @@ test('a long board scrolls while a pin is held at its edge', async ({ openApp })
     .toBeGreaterThan(20);
 });
 
+test('a long board scrolls to its last pin', async ({ openApp }) => {
+  pins = (await client.get<PinPage>('/pins?limit=100')).items;
+  const page = await openApp({ as: client, path: await createBoardPath() });
+  await getPinButton(page, 4).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(getPinButton(page, 99)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test('a tap on a board’s pin opens its detail', async ({ openApp }) => {
   const page = await openApp({ as: client, path: await createBoardPath() });
   await getPinButton(page, 1).tap();

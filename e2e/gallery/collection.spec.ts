@@ -1,6 +1,6 @@
 import { fillField, getButton, getHeading, getVisibleText, tapButton, tapTab } from '../support/actions';
 import { createUniqueHandle } from '../support/apiClient';
-import { chooseFromPinMenu, dismissSheet, holdAndMove, listParkTreats, ownPins } from '../support/collection';
+import { chooseFromPinMenu, dismissSheet, openPinMenu, listParkTreats, ownPins } from '../support/collection';
 import { test } from '../support/fixtures';
 import { dropRequests, restoreRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
@@ -53,9 +53,7 @@ test('search', async ({ openApp }) => {
 test('sheets', async ({ openApp }) => {
   const page = await openApp({ as: 'maya', path });
   const tile = getButton(page, /^Midnight Castle/);
-  await (
-    await holdAndMove(page, tile)
-  )();
+  await openPinMenu(tile);
   await captureScreen(page, 'collection/pin-menu', getButton(page, 'Add another'));
   await tapButton(page, /^Edit your copy/);
   await captureScreen(page, 'collection/edit-copy', getHeading(page, 'Your copy'));

@@ -56,14 +56,14 @@ export async function getCenter(target: Locator): Promise<{ x: number; y: number
 export async function holdAndMove(
   page: Page,
   source: Locator,
-  destination?: { x: number; y: number },
+  destination: { x: number; y: number },
 ): Promise<() => Promise<unknown>> {
   await source.hover();
   const start = await getCenter(source);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   await page.waitForTimeout(HOLD_MS);
-  for (let step = 1; destination && step <= DRAG_STEP_COUNT; step++) {
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
     const fraction = step / DRAG_STEP_COUNT;
     const point = {
       x: start.x + (destination.x - start.x) * fraction,
@@ -75,9 +75,13 @@ export async function holdAndMove(
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Uses the mouse: Chromium follows an emulated long touch with a click, which would close the menu again. */
+export function openPinMenu(tile: Locator): Promise<void> {
+  return tile.click({ delay: HOLD_MS });
+}
+
 export async function chooseFromPinMenu(page: Page, tile: Locator, action: string): Promise<void> {
-  const release = await holdAndMove(page, tile);
-  await release();
+  await openPinMenu(tile);
   await page.getByRole('button', { name: action }).click();
 }
 

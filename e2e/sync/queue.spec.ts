@@ -9,6 +9,7 @@ import { selectBoards, selectPinStatus } from '../../store/collection/selectors'
 import { selectSetProgress } from '../../store/collection/setProgress';
 import type { Pin, WishPriority } from '../../store/collection/types';
 import { endSession } from '../../store/session';
+import { runAfterFirstPull } from '../../store/sync/connectCollection';
 import { selectRejections } from '../../store/sync/syncSlice';
 import { createUniqueHandle, type ApiClient } from '../support/apiClient';
 import { pullCollection } from '../support/collection';
@@ -142,4 +143,15 @@ test('an edit that the server cannot parse does not block the queue', async () =
   expect(selectRejections(device.store.getState())).toMatchObject([{ code: 'invalid_edit' }]);
   expect(selectBoards(device.store.getState())).toEqual([]);
   expect(getStatus(await syncNewDevice()).ownedQuantity).toBe(1);
+});
+
+test('an action that follows a sign-in waits until the existing wishlist is known', async () => {
+  device.store.dispatch(setWish('grail'));
+  await device.sync();
+  const newDevice = await Device.create(client);
+  const seenPriorities: (WishPriority | null)[] = [];
+  await newDevice.store.dispatch(
+    runAfterFirstPull(() => seenPriorities.push(getStatus(newDevice).wishPriority)),
+  );
+  expect(seenPriorities).toEqual(['grail']);
 });

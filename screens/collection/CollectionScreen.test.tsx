@@ -16,6 +16,8 @@ jest.mock('../../components/PinTile', () => {
   return { PinTile: jest.fn(actual.PinTile) };
 });
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openCollection(pinCount: number) {
   jest.spyOn(AccountSync.prototype, 'sync').mockResolvedValue(true);
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('There is no server in this test.'));

@@ -26,3 +26,8 @@ export function getLatestAddedAt(entry: CollectionEntry | undefined): number {
 export function isEntryHidden(entry: CollectionEntry | undefined): boolean {
   return entry?.rows.some((row) => row.isHidden) ?? false;
 }
+
+/** True for a pin that is neither owned nor wished for. */
+export function isUnlisted(entry: CollectionEntry | undefined): boolean {
+  return !entry?.wish && getOwnedQuantity(entry) === 0;
+}

@@ -2,7 +2,7 @@
 import { createTextMatcher, normalizeSearchText } from '../../utils/searchText';
 import { getValue, listValues } from '../../utils/shardedMap';
 import { SortedIndex, toDescendingKey } from '../../utils/sortedIndex';
-import { getLatestAddedAt, getOwnedQuantity, getTradeQuantity, listOwnedRows } from './entries';
+import { getLatestAddedAt, getOwnedQuantity, getTradeQuantity, isUnlisted, listOwnedRows } from './entries';
 import {
   createIncrementalSelector,
   getPinRecord,
@@ -60,7 +60,7 @@ function isInScope({ entry }: PinRecord, scope: PinScope): boolean {
     case 'wished':
       return Boolean(entry?.wish);
     case 'unlisted':
-      return !entry?.wish && getOwnedQuantity(entry) === 0;
+      return isUnlisted(entry);
     default:
       return entry?.wish?.priority === scope;
   }

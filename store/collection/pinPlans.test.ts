@@ -4,6 +4,7 @@ import { endSession } from '../session';
 import { createBoard, DEFAULT_BOARD_FIELDS } from './boardActions';
 import { commitPlan, undoPlan, type EditPlan } from './commitEdits';
 import {
+  listUnlistedPinIds,
   planAddCopies,
   planAddWishes,
   planEditCopy,
@@ -74,7 +75,7 @@ describe('wishing', () => {
 
   test('for many pins keeps an existing priority', () => {
     commit((data) => planSetWish(data, pin.id, 'grail'));
-    commit((data) => planAddWishes(data, [pin.id]));
+    commit((data) => planAddWishes(data, listUnlistedPinIds(data, [pin])));
     expect(getStatus().wishPriority).toBe('grail');
   });
 });

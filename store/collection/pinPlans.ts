@@ -2,7 +2,7 @@
 import { getValue } from '../../utils/shardedMap';
 import { canFitOnBoard, planAddToBoard } from './boardPlans';
 import { combinePlans, type EditPlan } from './commitEdits';
-import { findRow, listOwnedRows } from './entries';
+import { findRow, isUnlisted, listOwnedRows } from './entries';
 import type { CollectionData, CollectionEdit, Condition, OwnedRow, WishPriority } from './types';
 
 export interface CopyAddition {
@@ -23,10 +23,13 @@ export function planSetWish(data: CollectionData, pinId: string, priority: WishP
   };
 }
 
-/** Pins that are already wished for keep their priority. */
+/** Lists the pins that are neither owned nor wished for, so that a bulk wish changes no existing priority. */
+export function listUnlistedPinIds(data: CollectionData, pins: readonly { id: string }[]): string[] {
+  return pins.map((pin) => pin.id).filter((pinId) => isUnlisted(getValue(data.entries, pinId)));
+}
+
 export function planAddWishes(data: CollectionData, pinIds: readonly string[]): EditPlan {
-  const newIds = pinIds.filter((pinId) => !getValue(data.entries, pinId)?.wish);
-  return combinePlans(newIds.map((pinId) => planSetWish(data, pinId, 'normal')));
+  return combinePlans(pinIds.map((pinId) => planSetWish(data, pinId, 'normal')));
 }
 
 /** Adding a wished-for pin removes it from the wishlist. */

@@ -1,6 +1,7 @@
 // Opens the signed-in account's collection, closes it when the account changes, and offers the sync thunk.
 import type { Services } from '../../services/types';
 import { eraseCollection } from '../collection/collectionStorage';
+import { selectIsCollectionLoaded } from '../collection/selectors';
 import type { AppStore, AppThunk } from '../rootReducer';
 import { selectAccountId, selectSession } from '../session';
 import { watchState } from '../watchState';
@@ -26,4 +27,13 @@ export function connectCollection(store: AppStore, services: Services): () => Pr
 /** Pushes the queue and pulls changes now. Resolves to whether both succeeded. */
 export function syncCollection(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, extra) => extra.syncCollection();
+}
+
+/** Runs `action` at once, or, just after a sign-in, when the first sync has shown what the collector already has. */
+export function runAfterFirstPull(action: () => void): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { accountId } = getState().collection;
+    if (!selectIsCollectionLoaded(getState())) await dispatch(syncCollection());
+    if (getState().collection.accountId === accountId) action();
+  };
 }

@@ -64,13 +64,14 @@ export function BoardCanvas({ board, pinIds }: { board: Board; pinIds: readonly 
   );
 
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
-      onScroll={mountAhead}
-      scrollEventThrottle={16}
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
-    >
-      <BoardFrame background={board.background} flexGrow={1}>
+    // The pins scroll inside the frame: a surface as tall as 500 pins would exceed the largest bitmap a phone draws.
+    <BoardFrame background={board.background} flex={1} padding={0} marginHorizontal="$lg" marginBottom="$lg">
+      <Animated.ScrollView
+        ref={scrollRef}
+        onScroll={mountAhead}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ flexGrow: 1, padding: SPACE.md }}
+      >
         <Sortable.Grid
           data={mountedIds}
           renderItem={renderPin}
@@ -103,7 +104,7 @@ export function BoardCanvas({ board, pinIds }: { board: Board; pinIds: readonly 
             setDraggedListIds(null);
           }}
         />
-      </BoardFrame>
-    </Animated.ScrollView>
+      </Animated.ScrollView>
+    </BoardFrame>
   );
 }
