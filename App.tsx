@@ -11,20 +11,26 @@ import { TamaguiProvider } from 'tamagui';
 import { AccountGate } from './components/AccountGate';
 import { PinActionsProvider } from './components/collection/PinActionsProvider';
 import { PinSheetHost } from './components/collection/PinSheetHost';
+import { CrashBoundary } from './components/CrashBoundary';
 import { ToastHost } from './components/ToastHost';
 import { ToastProvider } from './components/ToastProvider';
 import { FONT_ASSETS } from './constants/fonts';
 import { useAppearance } from './hooks/useAppearance';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { createLinking } from './navigation/linking';
 import { createNavigationTheme } from './navigation/navigationTheme';
 import { RootStack } from './navigation/RootStack';
 import type { Services } from './services/types';
 import { createStore } from './store/createStore';
+import { useAppSelector } from './store/hooks';
+import { selectAccountId } from './store/session';
 import { tamaguiConfig } from './tamagui.config';
 
 function ThemedApp() {
   const themeName = useAppearance();
+  const { crashReporter } = useServices();
+  const accountId = useAppSelector(selectAccountId);
+  useEffect(() => crashReporter.setUserId(accountId), [crashReporter, accountId]);
   const [linking] = useState(createLinking);
   useEffect(() => void hideSplashScreen(), []);
   return (
@@ -33,17 +39,19 @@ function ThemedApp() {
       theme={createNavigationTheme(themeName)}
       documentTitle={{ enabled: false }}
     >
-      <ToastProvider>
-        <AccountGate>
-          <PinActionsProvider>
-            <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-              <RootStack />
-              <PinSheetHost />
-              <ToastHost />
-            </TamaguiProvider>
-          </PinActionsProvider>
-        </AccountGate>
-      </ToastProvider>
+      <CrashBoundary crashReporter={crashReporter} themeName={themeName}>
+        <ToastProvider>
+          <AccountGate>
+            <PinActionsProvider>
+              <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+                <RootStack />
+                <PinSheetHost />
+                <ToastHost />
+              </TamaguiProvider>
+            </PinActionsProvider>
+          </AccountGate>
+        </ToastProvider>
+      </CrashBoundary>
     </NavigationContainer>
   );
 }

@@ -20,7 +20,11 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  extra: { apiUrl: process.env.LANYARD_API_URL },
+  extra: {
+    apiUrl: process.env.LANYARD_API_URL,
+    contactEmail: process.env.LANYARD_CONTACT_EMAIL,
+    sentryDsn: process.env.SENTRY_DSN,
+  },
   plugins: [
     [
       'expo-camera',

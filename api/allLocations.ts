@@ -5,7 +5,8 @@ import { fetchAllPages } from './paging';
 export const { useAllLocationsQuery } = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     allLocations: build.query<TradingLocation[], void>({
-      queryFn: (_args, _api, _options, sendRequest) => fetchAllPages<TradingLocation>(sendRequest, '/locations'),
+      queryFn: (_args, _api, _options, sendRequest) =>
+        fetchAllPages<TradingLocation>(sendRequest, '/locations'),
       providesTags: ['locations'],
     }),
   }),

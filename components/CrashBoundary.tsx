@@ -1,12 +1,14 @@
 // Catches a rendering error, reports it and offers a fresh start. The collection is already saved on the device.
 import { Component, type ReactNode } from 'react';
-import { View } from 'tamagui';
+import { TamaguiProvider, View } from 'tamagui';
 import type { CrashReporter } from '../services/types';
+import { tamaguiConfig } from '../tamagui.config';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface CrashBoundaryProps {
   crashReporter: CrashReporter;
+  themeName: 'light' | 'dark';
   children: ReactNode;
 }
 
@@ -24,17 +26,20 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <View flex={1} justifyContent="center" backgroundColor="$background">
-        <EmptyState
-          icon="construct-outline"
-          pin="rocket"
-          material="navy"
-          title="Something came unpinned"
-          message="Lanyard hit a problem. Your collection and your edits are safe."
-        >
-          <Button label="Start again" onPress={() => this.setState({ hasCrashed: false })} />
-        </EmptyState>
-      </View>
+      // A provider of its own, because the app's holds the portal host, whose sheets can crash too.
+      <TamaguiProvider config={tamaguiConfig} defaultTheme={this.props.themeName}>
+        <View flex={1} justifyContent="center" backgroundColor="$background">
+          <EmptyState
+            icon="construct-outline"
+            pin="rocket"
+            material="navy"
+            title="Something came unpinned"
+            message="Lanyard hit a problem. Your collection and your edits are safe."
+          >
+            <Button label="Start again" onPress={() => this.setState({ hasCrashed: false })} />
+          </EmptyState>
+        </View>
+      </TamaguiProvider>
     );
   }
 }

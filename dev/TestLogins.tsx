@@ -54,12 +54,12 @@ export function TestLogins({ apiUrl, onToken }: TestLoginsProps) {
         <Pressable
           key={handle}
           role="button"
-          aria-label={`Sign in as ${displayName}`}
+          aria-label={`Sign in as ${handle}`}
           accessibilityHint={description}
           style={styles.button}
           onPress={() => void signInAs(handle)}
         >
-          <Text style={styles.name}>{displayName}</Text>
+          <Text style={styles.name}>{displayName.split(' ')[0]}</Text>
         </Pressable>
       ))}
     </ScrollView>

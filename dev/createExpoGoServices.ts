@@ -5,6 +5,7 @@ import { createPhoneServices } from '../services/createPhoneServices';
 import type { KeyValueStorage } from '../services/types';
 import type { DevEnvironment } from './DevApp';
 import { getDevApiUrl } from './devApiUrl';
+import { DEV_BUILD_SERVICES } from './devBuild';
 
 /** Stands in for MMKV with one file per key. */
 function createFileStorage(): KeyValueStorage {
@@ -23,6 +24,10 @@ function createFileStorage(): KeyValueStorage {
 
 export function createExpoGoServices(): DevEnvironment {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  const services = { ...createPhoneServices(getDevApiUrl(hostname)), storage: createFileStorage() };
+  const services = {
+    ...createPhoneServices(getDevApiUrl(hostname)),
+    ...DEV_BUILD_SERVICES,
+    storage: createFileStorage(),
+  };
   return { services, showsTestLogins: true };
 }

@@ -1,6 +1,7 @@
 // In-memory services for tests and benchmarks. They import nothing native, so plain Node runs them.
 import { randomUUID } from 'node:crypto';
 import type { KeyValueStorage, Services } from '../services/types';
+import { DEV_BUILD_SERVICES } from './devBuild';
 
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -15,6 +16,7 @@ export function createMemoryStorage(): KeyValueStorage {
 export function createMemoryServices(overrides: Partial<Services> = {}): Services {
   let token: string | null = null;
   return {
+    ...DEV_BUILD_SERVICES,
     apiUrl: 'http://127.0.0.1',
     now: Date.now,
     createId: randomUUID,
@@ -36,6 +38,13 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     imageCache: { prefetch: async () => true },
     sharing: { shareViewAsPicture: async () => {} },
     systemSettings: { open: async () => {} },
+    openUrl: async () => {},
+    deviceLocation: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      getCoordinate: async () => ({ lat: 28.4177, lng: -81.5812 }),
+    },
+    Map: () => null,
     ...overrides,
   };
 }

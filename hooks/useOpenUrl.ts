@@ -5,5 +5,8 @@ import { useToast } from './useToast';
 export function useOpenUrl(): (url: string) => void {
   const { openUrl } = useServices();
   const { showToast } = useToast();
-  return (url) => void openUrl(url).catch(() => showToast({ message: 'No app on this phone can open that.', isError: true }));
+  return (url) =>
+    void openUrl(url).catch(() =>
+      showToast({ message: 'No app on this phone can open that.', isError: true }),
+    );
 }

@@ -30,7 +30,9 @@ export function createLinking(): LinkingOptions<RootParamList> {
         BoardPinPicker: 'collection/boards/:boardId/:mode',
         RecentScans: 'scans',
         ScanDetail: 'scans/:scanId',
+        TradingMap: 'map',
         Settings: 'settings',
+        About: 'about',
       },
     },
   };

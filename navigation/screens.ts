@@ -11,8 +11,12 @@ import { PinDetailScreen } from '../screens/discover/PinDetailScreen';
 import { SearchScreen } from '../screens/discover/SearchScreen';
 import { SeriesDetailScreen } from '../screens/discover/SeriesDetailScreen';
 import { SetDetailScreen } from '../screens/discover/SetDetailScreen';
+import { LocationFormScreen } from '../screens/map/LocationFormScreen';
+import { TradingMapScreen } from '../screens/map/TradingMapScreen';
 import { RecentScansScreen } from '../screens/scan/RecentScansScreen';
 import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Tabs } from './Tabs';
@@ -39,6 +43,11 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   RecentScans: RecentScansScreen,
   ScanDetail: ScanDetailScreen,
 
+  TradingMap: TradingMapScreen,
+  LocationForm: LocationFormScreen,
+
   Settings: SettingsScreen,
+  About: AboutScreen,
+  CommunityRules: CommunityRulesScreen,
   EditProfile: EditProfileScreen,
 };

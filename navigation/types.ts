@@ -1,6 +1,8 @@
 // The routes and their parameters. Any layer may import this file.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { TradingLocation } from '../api/generated';
+import type { Region } from '../utils/geography';
 
 export type TabParamList = {
   Discover: undefined;
@@ -37,7 +39,13 @@ export type RootParamList = {
   RecentScans: undefined;
   ScanDetail: { scanId: string };
 
+  TradingMap: undefined;
+  /** A region to suggest a spot in, or a spot for a moderator to edit. */
+  LocationForm: { region: Region } | { location: TradingLocation };
+
   Settings: undefined;
+  About: undefined;
+  CommunityRules: undefined;
   EditProfile: undefined;
 };
 

@@ -11,7 +11,14 @@ function toNativeRegion({ lat, lng, spanDegrees }: Region) {
   return { latitude: lat, longitude: lng, latitudeDelta: spanDegrees, longitudeDelta: spanDegrees };
 }
 
-export function NativeMap({ focusRegion, markers, userCoordinate, themeName, onSelectMarker, onRegionChange }: MapProps) {
+export function NativeMap({
+  focusRegion,
+  markers,
+  userCoordinate,
+  themeName,
+  onSelectMarker,
+  onRegionChange,
+}: MapProps) {
   const mapRef = useRef<MapView>(null);
   useEffect(() => mapRef.current?.animateToRegion(toNativeRegion(focusRegion)), [focusRegion]);
   return (

@@ -3,10 +3,20 @@ import Constants from 'expo-constants';
 
 export interface BuildConfiguration {
   apiUrl: string;
+  appVersion: string;
+  contactEmail: string;
+  sentryDsn?: string;
 }
 
 export function readBuildConfiguration(): BuildConfiguration {
-  const { apiUrl } = (Constants.expoConfig?.extra ?? {}) as Partial<BuildConfiguration>;
-  if (!apiUrl) throw new Error('LANYARD_API_URL was not set when the app was built.');
-  return { apiUrl: apiUrl.replace(/\/+$/, '') };
+  const { apiUrl, contactEmail, sentryDsn } = (Constants.expoConfig?.extra ??
+    {}) as Partial<BuildConfiguration>;
+  if (!apiUrl || !contactEmail)
+    throw new Error('LANYARD_API_URL and LANYARD_CONTACT_EMAIL must be set when the app is built.');
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    appVersion: Constants.expoConfig?.version ?? '',
+    contactEmail,
+    sentryDsn,
+  };
 }

@@ -1,10 +1,17 @@
 // The services of a release or development build.
 import { createMMKV } from 'react-native-mmkv';
 import { readBuildConfiguration } from './buildConfiguration';
+import { createCrashReporter } from './crashReporter';
 import { createPhoneServices } from './createPhoneServices';
 import type { Services } from './types';
 
 export function createNativeServices(): Services {
-  const { apiUrl } = readBuildConfiguration();
-  return { ...createPhoneServices(apiUrl), storage: createMMKV() };
+  const { apiUrl, appVersion, contactEmail, sentryDsn } = readBuildConfiguration();
+  return {
+    ...createPhoneServices(apiUrl),
+    appVersion,
+    contactEmail,
+    storage: createMMKV(),
+    crashReporter: createCrashReporter(sentryDsn),
+  };
 }

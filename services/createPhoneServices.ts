@@ -1,16 +1,20 @@
 // The services that need no custom native module, so they run in a release build and in Expo Go alike.
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { appActivity } from './appActivity';
 import { createConnectivity } from './connectivity';
+import { deviceLocation } from './deviceLocation';
 import { imageCache } from './imageCache';
+import { NativeMap } from './NativeMap';
 import { photos } from './photos';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
-export function createPhoneServices(apiUrl: string): Omit<Services, 'storage'> {
+export function createPhoneServices(
+  apiUrl: string,
+): Omit<Services, 'appVersion' | 'contactEmail' | 'storage' | 'crashReporter'> {
   return {
     apiUrl,
     now: Date.now,
@@ -24,5 +28,8 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'storage'> {
     imageCache,
     sharing,
     systemSettings: { open: openSettings },
+    openUrl: openURL,
+    deviceLocation,
+    Map: NativeMap,
   };
 }

@@ -1,5 +1,9 @@
 // The device's position, from expo-location. It is used on the device only.
-import { getCurrentPositionAsync, getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import type { DeviceLocation } from './mapTypes';
 
 export const deviceLocation: DeviceLocation = {

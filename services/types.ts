@@ -1,6 +1,7 @@
 // The device capabilities that an entry point hands to the app. Types only, so plain Node can import it.
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
+import type { DeviceLocation, MapComponent } from './mapTypes';
 
 export type Unsubscribe = () => void;
 
@@ -64,9 +65,16 @@ export interface SystemSettings {
   open(): Promise<void>;
 }
 
+export interface CrashReporter {
+  reportError(error: unknown): void;
+  setUserId(userId: string | null): void;
+}
+
 export interface Services {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
+  appVersion: string;
+  contactEmail: string;
   now: () => number;
   createId: () => string;
   storage: KeyValueStorage;
@@ -78,4 +86,9 @@ export interface Services {
   imageCache: ImageCache;
   sharing: Sharing;
   systemSettings: SystemSettings;
+  /** Rejects where no app on the device opens `url`. */
+  openUrl: (url: string) => Promise<unknown>;
+  deviceLocation: DeviceLocation;
+  Map: MapComponent;
+  crashReporter: CrashReporter;
 }

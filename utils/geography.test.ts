@@ -7,7 +7,10 @@ test('a quarter of the equator is 10,008 km', () => {
 test('sorting takes the short way across the date line', () => {
   const acrossDateLine = { lat: 0, lng: -179 };
   const sameSide = { lat: 0, lng: 170 };
-  expect(sortByDistance([sameSide, acrossDateLine], { lat: 0, lng: 179 })).toEqual([acrossDateLine, sameSide]);
+  expect(sortByDistance([sameSide, acrossDateLine], { lat: 0, lng: 179 })).toEqual([
+    acrossDateLine,
+    sameSide,
+  ]);
 });
 
 test.each([
@@ -23,5 +26,7 @@ test.each([
   ['ios', 'https://maps.apple.com/?daddr=28.4,-81.5'],
   ['android', 'geo:0,0?q=28.4,-81.5(Five%20%26%20Dime%20Park)'],
 ])('links to directions on %s', (platform, expectedUrl) => {
-  expect(createDirectionsUrl({ lat: 28.4, lng: -81.5, name: 'Five & Dime (Park)' }, platform)).toBe(expectedUrl);
+  expect(createDirectionsUrl({ lat: 28.4, lng: -81.5, name: 'Five & Dime (Park)' }, platform)).toBe(
+    expectedUrl,
+  );
 });

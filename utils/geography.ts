@@ -19,7 +19,9 @@ const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 export function computeDistanceMeters(from: Coordinate, to: Coordinate): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
@@ -37,7 +39,10 @@ export function formatDistance(meters: number, unit: 'mi' | 'km'): string {
 }
 
 /** iOS opens Apple Maps; Android's geo: scheme opens whichever maps app the collector uses. */
-export function createDirectionsUrl({ lat, lng, name }: Coordinate & { name: string }, platform: string): string {
+export function createDirectionsUrl(
+  { lat, lng, name }: Coordinate & { name: string },
+  platform: string,
+): string {
   if (platform === 'ios') return `https://maps.apple.com/?daddr=${lat},${lng}`;
   // The label ends at the first closing parenthesis.
   return `geo:0,0?q=${lat},${lng}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;

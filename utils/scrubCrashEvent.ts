@@ -9,5 +9,11 @@ interface CrashEvent {
 }
 
 export function scrubCrashEvent<Event extends CrashEvent>(event: Event): Event {
-  return { ...event, user: event.user && { id: event.user.id }, breadcrumbs: undefined, request: undefined, extra: undefined };
+  return {
+    ...event,
+    user: event.user && { id: event.user.id },
+    breadcrumbs: undefined,
+    request: undefined,
+    extra: undefined,
+  };
 }

@@ -16,7 +16,14 @@ interface Drag {
   region: Region;
 }
 
-export function PreviewMap({ focusRegion, markers, userCoordinate, themeName, onSelectMarker, onRegionChange }: MapProps) {
+export function PreviewMap({
+  focusRegion,
+  markers,
+  userCoordinate,
+  themeName,
+  onSelectMarker,
+  onRegionChange,
+}: MapProps) {
   const [size, setSize] = useState({ width: 1, height: 1 });
   const [view, setView] = useState({ focusRegion, region: focusRegion });
   const [drag, setDrag] = useState<Drag | null>(null);
@@ -26,7 +33,10 @@ export function PreviewMap({ focusRegion, markers, userCoordinate, themeName, on
   const pixelsPerLng = pixelsPerLat * Math.cos((region.lat * Math.PI) / 180);
 
   function projectCoordinate({ lat, lng }: Coordinate) {
-    return { x: size.width / 2 + (lng - region.lng) * pixelsPerLng, y: size.height / 2 - (lat - region.lat) * pixelsPerLat };
+    return {
+      x: size.width / 2 + (lng - region.lng) * pixelsPerLng,
+      y: size.height / 2 - (lat - region.lat) * pixelsPerLat,
+    };
   }
 
   function moveTo(nextRegion: Region) {
@@ -47,7 +57,10 @@ export function PreviewMap({ focusRegion, markers, userCoordinate, themeName, on
 
   const visibleMarkers = markers
     .map((marker) => ({ ...marker, ...projectCoordinate(marker) }))
-    .filter(({ x, y }) => x > -SIZE.touch && y > -SIZE.touch && x < size.width + SIZE.touch && y < size.height + SIZE.touch);
+    .filter(
+      ({ x, y }) =>
+        x > -SIZE.touch && y > -SIZE.touch && x < size.width + SIZE.touch && y < size.height + SIZE.touch,
+    );
 
   return (
     <View
@@ -79,8 +92,16 @@ export function PreviewMap({ focusRegion, markers, userCoordinate, themeName, on
         </Pressable>
       ))}
       <View style={styles.zoomControls}>
-        <IconButton icon="add" label="Zoom in" onPress={() => moveTo({ ...region, spanDegrees: region.spanDegrees / ZOOM_FACTOR })} />
-        <IconButton icon="remove" label="Zoom out" onPress={() => moveTo({ ...region, spanDegrees: region.spanDegrees * ZOOM_FACTOR })} />
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          onPress={() => moveTo({ ...region, spanDegrees: region.spanDegrees / ZOOM_FACTOR })}
+        />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          onPress={() => moveTo({ ...region, spanDegrees: region.spanDegrees * ZOOM_FACTOR })}
+        />
       </View>
     </View>
   );

@@ -35,11 +35,20 @@ export function PreviewScenery({ themeName, size, origin, scale, userPoint }: Pr
           patternTransform={`translate(${origin.x} ${origin.y}) scale(${scale}) translate(${-TILE_SIZE / 2} ${-TILE_SIZE / 2})`}
         >
           <Rect width={TILE_SIZE} height={TILE_SIZE} fill={land} />
-          <Path fill={lawn} d="M60 150C110 100 210 120 225 200S170 320 100 305 15 200 60 150ZM345 110H500C520 160 500 225 440 228S335 180 345 110ZM90 440C130 410 200 430 195 480S80 520 90 440Z" />
+          <Path
+            fill={lawn}
+            d="M60 150C110 100 210 120 225 200S170 320 100 305 15 200 60 150ZM345 110H500C520 160 500 225 440 228S335 180 345 110ZM90 440C130 410 200 430 195 480S80 520 90 440Z"
+          />
           <Path fill={water} d="M335 300C380 255 480 265 505 325S460 450 395 440 290 350 335 300Z" />
           <G fill="none" stroke={road} strokeLinecap="round">
-            <Path strokeWidth={11} d="M270 0C262 120 305 220 272 320S262 480 270 560M0 380C120 380 190 270 300 255S400 235 470 240 540 380 560 380" />
-            <Path strokeWidth={6} d="M0 90C150 110 420 70 560 90M272 470C350 500 470 470 560 490M0 490C20 494 40 520 70 530" />
+            <Path
+              strokeWidth={11}
+              d="M270 0C262 120 305 220 272 320S262 480 270 560M0 380C120 380 190 270 300 255S400 235 470 240 540 380 560 380"
+            />
+            <Path
+              strokeWidth={6}
+              d="M0 90C150 110 420 70 560 90M272 470C350 500 470 470 560 490M0 490C20 494 40 520 70 530"
+            />
           </G>
         </Pattern>
       </Defs>
@@ -47,7 +56,14 @@ export function PreviewScenery({ themeName, size, origin, scale, userPoint }: Pr
       {userPoint && (
         <G>
           <Circle cx={userPoint.x} cy={userPoint.y} r={20} fill={POSITION_COLOR} opacity={0.22} />
-          <Circle cx={userPoint.x} cy={userPoint.y} r={8} fill={POSITION_COLOR} stroke="#FFFFFF" strokeWidth={3} />
+          <Circle
+            cx={userPoint.x}
+            cy={userPoint.y}
+            r={8}
+            fill={POSITION_COLOR}
+            stroke="#FFFFFF"
+            strokeWidth={3}
+          />
         </G>
       )}
     </Svg>

@@ -2,9 +2,12 @@
 import { randomUUID } from 'expo-crypto';
 import { captureRef } from 'react-native-view-shot';
 import { appActivity } from '../../services/appActivity';
+import { deviceLocation } from '../../services/deviceLocation';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
 import type { Connectivity, Services, Sharing } from '../../services/types';
+import { DEV_BUILD_SERVICES } from '../devBuild';
+import { PreviewMap } from './PreviewMap';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 const connectivity: Connectivity = {
@@ -28,6 +31,7 @@ const sharing: Sharing = {
 
 export function createPreviewServices(apiUrl: string): Services {
   return {
+    ...DEV_BUILD_SERVICES,
     apiUrl,
     now: () => Date.now(),
     createId: randomUUID,
@@ -47,6 +51,12 @@ export function createPreviewServices(apiUrl: string): Services {
     photos,
     imageCache,
     sharing,
+    openUrl: async (url) =>
+      url.startsWith('geo:')
+        ? window.alert(`On a phone this opens the maps app at ${url}`)
+        : window.open(url),
+    deviceLocation,
+    Map: PreviewMap,
     systemSettings: {
       open: async () =>
         window.alert('On a phone this opens Settings. Here, use the site settings in the address bar.'),

@@ -1,4 +1,5 @@
 // Starts the browser preview. A wide window shows the app in a frame of a phone's size.
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { COLORS } from '../../constants/theme';
 import { getDevApiUrl } from '../devApiUrl';
 import type { DevEnvironment } from '../DevApp';
@@ -25,6 +26,8 @@ function showPhoneFrame(): void {
 }
 
 export function startPreview(): DevEnvironment | null {
+  // A social sign-in returns to this page in its popup, which only has to hand the result over.
+  if (window.opener && maybeCompleteAuthSession().type === 'success') return null;
   if (window.innerWidth > MAX_PHONE_WIDTH) {
     showPhoneFrame();
     return null;

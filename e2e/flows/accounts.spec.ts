@@ -170,6 +170,6 @@ test('a test login signs in with one tap', async ({ openApp }) => {
     prepare: (newPage) =>
       newPage.addInitScript((key) => localStorage.removeItem(key), PREVIEW_STORAGE_KEYS.hidesTestLogins),
   });
-  await tapButton(page, 'Sign in as Maya');
+  await tapButton(page, 'Sign in as maya');
   await expect(getHeading(page, 'Almost complete')).toBeVisible();
 });

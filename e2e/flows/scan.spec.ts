@@ -3,7 +3,8 @@ import { createUniqueHandle } from '../support/apiClient';
 import { expect, test } from '../support/fixtures';
 import { dropRequests, failRequests, restoreRequests, stallRequests } from '../support/network';
 import { createPhotoFile, renderPinPhoto, renderWallPhoto } from '../support/photos';
-import { denyCamera, openCamera } from '../support/scanning';
+import { denyCamera } from '../support/permissions';
+import { openCamera } from '../support/scanning';
 
 const SCAN_PATH = /^\/scans$/;
 

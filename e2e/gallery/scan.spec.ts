@@ -3,7 +3,8 @@ import { createUniqueHandle } from '../support/apiClient';
 import { test } from '../support/fixtures';
 import { dropRequests, failRequests, restoreRequests, stallRequests } from '../support/network';
 import { renderPinPhoto, renderWallPhoto } from '../support/photos';
-import { denyCamera, openCamera } from '../support/scanning';
+import { denyCamera } from '../support/permissions';
+import { openCamera } from '../support/scanning';
 import { captureScreen } from '../support/screenshots';
 
 const SCAN_PATH = /^\/scans$/;

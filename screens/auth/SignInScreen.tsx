@@ -11,6 +11,7 @@ import type { AuthScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { browseAsGuest, selectSession } from '../../store/session';
 import { SignInHero } from '../../views/auth/SignInHero';
+import { SocialSignInButtons } from '../../views/auth/SocialSignInButtons';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
@@ -41,6 +42,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
               icon="mail-outline"
               onPress={() => navigation.navigate('EmailSignIn')}
             />
+            <SocialSignInButtons />
             {isGuest ? (
               <Button label="Not now" variant="link" onPress={() => navigation.goBack()} />
             ) : (

@@ -1,6 +1,8 @@
 // The Discover tab: new releases, sets to finish and the whole catalog, or the pins that match the filters.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { AlmostComplete } from '../../views/discover/AlmostComplete';
@@ -13,11 +15,18 @@ import { NoFilterMatchState } from '../../views/discover/NoFilterMatchState';
 import { SearchLauncher } from '../../views/discover/SearchLauncher';
 
 export function DiscoverScreen() {
+  const navigation = useNavigation();
   const [filters, setFilters] = useState<CatalogFilters>({});
   const args = createFilterArgs(filters);
   return (
     <Screen>
-      <TabHeader title="Discover" />
+      <TabHeader title="Discover">
+        <IconButton
+          icon="map-outline"
+          label="Trading spots"
+          onPress={() => navigation.navigate('TradingMap')}
+        />
+      </TabHeader>
       <SearchLauncher />
       <CatalogFilterBar filters={filters} onChange={setFilters} />
       {hasFilters(filters) ? (

@@ -1,7 +1,11 @@
 // Suggests a trading spot or, for a moderator, edits one.
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useSuggestLocationMutation, useUpdateLocationMutation, type LocationInput } from '../../api/generated';
+import {
+  useSuggestLocationMutation,
+  useUpdateLocationMutation,
+  type LocationInput,
+} from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
@@ -27,16 +31,22 @@ const TYPE_CHOICES = LOCATION_TYPE_NAMES.map((value) => ({ value, label: LOCATIO
 export function LocationFormScreen({ navigation, route: { params } }: ScreenProps<'LocationForm'>) {
   const location = 'location' in params ? params.location : undefined;
   const { showToast } = useToast();
-  const [initialRegion] = useState(() => ('region' in params ? params.region : { ...params.location, spanDegrees: PLACEMENT_SPAN_DEGREES }));
+  const [initialRegion] = useState(() =>
+    'region' in params ? params.region : { ...params.location, spanDegrees: PLACEMENT_SPAN_DEGREES },
+  );
   const [coordinate, setCoordinate] = useState<Coordinate>(initialRegion);
-  const { control, handleSubmit, formState } = useForm<LocationText>({ defaultValues: location ?? EMPTY_TEXT });
+  const { control, handleSubmit, formState } = useForm<LocationText>({
+    defaultValues: location ?? EMPTY_TEXT,
+  });
   const typeField = useController({ control, name: 'type' }).field;
   const [suggestLocation, suggestion] = useSuggestLocationMutation();
   const [updateLocation, update] = useUpdateLocationMutation();
 
   const saveLocation = handleSubmit(async (text) => {
     const locationInput = { ...text, lat: coordinate.lat, lng: coordinate.lng };
-    const { error } = await (location ? updateLocation({ locationId: location.id, locationInput }) : suggestLocation({ locationInput }));
+    const { error } = await (location
+      ? updateLocation({ locationId: location.id, locationInput })
+      : suggestLocation({ locationInput }));
     if (error) return;
     showToast({ message: location ? 'Spot saved' : 'Thank you! Others will see it once it’s approved.' });
     navigation.goBack();
@@ -55,13 +65,34 @@ export function LocationFormScreen({ navigation, route: { params } }: ScreenProp
           maxLength={LIMITS.locationNameLength}
           autoCapitalize="words"
         />
-        <ChoiceChips label="Type" choices={TYPE_CHOICES} value={typeField.value} onChange={typeField.onChange} />
-        <FormTextField control={control} name="hoursNote" label="Trading hours" placeholder="Daily until 6 pm" maxLength={LIMITS.locationNoteLength} />
-        <FormTextField control={control} name="pinsNote" label="Pins traded" placeholder="A board by the till" maxLength={LIMITS.locationNoteLength} />
+        <ChoiceChips
+          label="Type"
+          choices={TYPE_CHOICES}
+          value={typeField.value}
+          onChange={typeField.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="hoursNote"
+          label="Trading hours"
+          placeholder="Daily until 6 pm"
+          maxLength={LIMITS.locationNoteLength}
+        />
+        <FormTextField
+          control={control}
+          name="pinsNote"
+          label="Pins traded"
+          placeholder="A board by the till"
+          maxLength={LIMITS.locationNoteLength}
+        />
       </ScrollBody>
       <Footer>
         <ErrorNotice error={suggestion.error ?? update.error} />
-        <Button label={location ? 'Save' : 'Send suggestion'} isLoading={formState.isSubmitting} onPress={() => void saveLocation()} />
+        <Button
+          label={location ? 'Save' : 'Send suggestion'}
+          isLoading={formState.isSubmitting}
+          onPress={() => void saveLocation()}
+        />
       </Footer>
       <DiscardGuard isActive={formState.isDirty && !formState.isSubmitting} />
     </Screen>

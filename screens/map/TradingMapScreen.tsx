@@ -49,11 +49,20 @@ export function TradingMapScreen({ navigation }: ScreenProps<'TradingMap'>) {
 
   function createMarker({ id, name, lat, lng, type: markerType }: TradingLocation) {
     const isSelected = id === selectedId;
-    return { id, lat, lng, label: name, isSelected, content: <LocationMarker type={markerType} isSelected={isSelected} /> };
+    return {
+      id,
+      lat,
+      lng,
+      label: name,
+      isSelected,
+      content: <LocationMarker type={markerType} isSelected={isSelected} />,
+    };
   }
 
   const suggestLocation = () =>
-    requireAccount(() => navigation.navigate('LocationForm', { region: visibleRegion.current ?? focusRegion }));
+    requireAccount(() =>
+      navigation.navigate('LocationForm', { region: visibleRegion.current ?? focusRegion }),
+    );
 
   return (
     <Screen>
@@ -75,7 +84,11 @@ export function TradingMapScreen({ navigation }: ScreenProps<'TradingMap'>) {
           <LocationDetails location={selected} origin={coordinate} onClose={() => setSelectedId(null)} />
         ) : (
           <>
-            <SectionHeader isInset title={resort ? `Around ${resort.name}` : 'Near me'} action={{ label: 'Change area', onPress: areaSheet.open }} />
+            <SectionHeader
+              isInset
+              title={resort ? `Around ${resort.name}` : 'Near me'}
+              action={{ label: 'Change area', onPress: areaSheet.open }}
+            />
             <LocationTypeChips value={type} onChange={setType} />
             <QueryView query={query} skeleton={<RowsSkeleton />}>
               {() => (

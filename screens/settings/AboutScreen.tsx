@@ -16,9 +16,21 @@ import type { ScreenProps } from '../../navigation/types';
 const APP_ICON_SIZE = 84;
 
 const CREDITS = [
-  { label: 'OpenStreetMap', caption: 'Some locations © OpenStreetMap contributors, ODbL', url: 'https://www.openstreetmap.org/copyright' },
-  { label: 'Fluent Emoji', caption: 'Illustrations drawn from art © Microsoft, MIT License', url: 'https://github.com/microsoft/fluentui-emoji' },
-  { label: 'Inter', caption: 'Typeface by Rasmus Andersson, SIL Open Font License', url: 'https://rsms.me/inter/' },
+  {
+    label: 'OpenStreetMap',
+    caption: 'Some locations © OpenStreetMap contributors, ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    label: 'Fluent Emoji',
+    caption: 'Illustrations drawn from art © Microsoft, MIT License',
+    url: 'https://github.com/microsoft/fluentui-emoji',
+  },
+  {
+    label: 'Inter',
+    caption: 'Typeface by Rasmus Andersson, SIL Open Font License',
+    url: 'https://rsms.me/inter/',
+  },
   { label: 'Ionicons', caption: 'Icons by Ionic, MIT License', url: 'https://ionic.io/ionicons' },
 ];
 
@@ -30,7 +42,10 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <StackHeader title="About" />
       <ScrollBody>
         <YStack alignItems="center" gap="$xs">
-          <Image source={appIcon} style={{ width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: RADIUS.card }} />
+          <Image
+            source={appIcon}
+            style={{ width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: RADIUS.card }}
+          />
           <Text variant="subtitle" marginTop="$sm">
             Lanyard
           </Text>
@@ -38,12 +53,22 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
             Version {appVersion}
           </Text>
           <Text variant="caption" secondary centered marginTop="$sm">
-            Lanyard is an independent app for collectors. It is not affiliated with, endorsed by or sponsored by The Walt Disney Company.
+            Lanyard is an independent app for collectors. It is not affiliated with, endorsed by or sponsored
+            by The Walt Disney Company.
           </Text>
         </YStack>
         <RowGroup>
-          <ListRow icon="heart-outline" label="Community rules" onPress={() => navigation.navigate('CommunityRules')} />
-          <ListRow icon="mail-outline" label="Contact us" caption={contactEmail} onPress={() => openUrl(`mailto:${contactEmail}`)} />
+          <ListRow
+            icon="heart-outline"
+            label="Community rules"
+            onPress={() => navigation.navigate('CommunityRules')}
+          />
+          <ListRow
+            icon="mail-outline"
+            label="Contact us"
+            caption={contactEmail}
+            onPress={() => openUrl(`mailto:${contactEmail}`)}
+          />
         </RowGroup>
         <RowGroup title="Credits">
           {CREDITS.map(({ url, ...credit }) => (

@@ -31,6 +31,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         )}
         <RowGroup title="App">
           <AppearanceRow />
+          <ListRow
+            icon="information-circle-outline"
+            label="About"
+            onPress={() => navigation.navigate('About')}
+          />
         </RowGroup>
         {profile && (
           <RowGroup title="Account">

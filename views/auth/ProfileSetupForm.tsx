@@ -1,7 +1,8 @@
 // The first profile. What is typed is saved on the device, so an interrupted setup resumes.
+import { useNavigation } from '@react-navigation/native';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
-import { View } from 'tamagui';
+import { View, XStack } from 'tamagui';
 import type { CurrentUser, Profile } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -10,6 +11,7 @@ import { PageTitle } from '../../components/PageTitle';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/signOut';
@@ -25,6 +27,7 @@ function createEmptyProfile(): Profile {
 }
 
 export function ProfileSetupForm({ user }: { user: CurrentUser }) {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { storage } = useServices();
   const [initialValues] = useState(() => {
@@ -60,7 +63,19 @@ export function ProfileSetupForm({ user }: { user: CurrentUser }) {
           <PageTitle title="Make it yours" subtitle="This is how other collectors will see you." />
         </View>
         <ProfileFields control={form.control} />
-        <Button label="Use a different account" variant="link" onPress={() => dispatch(signOut())} />
+        <View>
+          <Text variant="caption" secondary centered>
+            By starting, you agree to our community rules.
+          </Text>
+          <XStack justifyContent="center" flexWrap="wrap" columnGap="$xl">
+            <Button
+              label="Read the rules"
+              variant="link"
+              onPress={() => navigation.navigate('CommunityRules')}
+            />
+            <Button label="Use another account" variant="link" onPress={() => dispatch(signOut())} />
+          </XStack>
+        </View>
       </ScrollBody>
       <Footer>
         <ErrorNotice error={saveError} />

@@ -30,7 +30,9 @@ export function SocialSignInButtons() {
 
   async function signInWith(provider: IdentityProviderId) {
     const returnUrl = makeRedirectUri({ path: 'signed-in' });
-    const { authorizationUrl, state, nonce } = await startSignInAttempt({ signInAttemptRequest: { provider, returnUrl } }).unwrap();
+    const { authorizationUrl, state, nonce } = await startSignInAttempt({
+      signInAttemptRequest: { provider, returnUrl },
+    }).unwrap();
     // The server built the provider's URL; AuthRequest opens it, awaits the return and checks `state`.
     const request = new AuthRequest({ clientId: provider, redirectUri: returnUrl, state, usePKCE: false });
     const result = await request.promptAsync({}, { url: authorizationUrl });
@@ -38,7 +40,12 @@ export function SocialSignInButtons() {
       throw new Error(`Provider ${provider} answered ${result.params.error}`);
     }
     if (result.type !== 'success') return;
-    const socialCredentials = { provider, nonce, idToken: result.params.id_token ?? '', code: result.params.code };
+    const socialCredentials = {
+      provider,
+      nonce,
+      idToken: result.params.id_token ?? '',
+      code: result.params.code,
+    };
     dispatch(startSession(await createSocialSession({ socialCredentials }).unwrap()));
   }
 

@@ -5,7 +5,10 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createDirectionsUrl } from '../../utils/geography';
 
-export function DirectionsButton({ location, ...buttonProps }: { location: TradingLocation } & Partial<ButtonProps>) {
+export function DirectionsButton({
+  location,
+  ...buttonProps
+}: { location: TradingLocation } & Partial<ButtonProps>) {
   const openUrl = useOpenUrl();
   return (
     <Button

@@ -53,7 +53,13 @@ export function LocationDetails({ location, origin, onClose }: LocationDetailsPr
           <NoteRow icon="time-outline" label="Trading hours" note={location.hoursNote} />
           <NoteRow icon="swap-horizontal" label="Pins traded" note={location.pinsNote} />
         </RowGroup>
-        {isModerator && <Button label="Edit this spot" variant="link" onPress={() => navigation.navigate('LocationForm', { location })} />}
+        {isModerator && (
+          <Button
+            label="Edit this spot"
+            variant="link"
+            onPress={() => navigation.navigate('LocationForm', { location })}
+          />
+        )}
       </ScrollBody>
       <Footer>
         <DirectionsButton location={location} />

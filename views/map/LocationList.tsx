@@ -37,7 +37,13 @@ export function LocationList({ locations, center, userLocation, onSelect, onRefr
           No spots of this type yet. Know one? Suggest it with the + button.
         </Text>
       }
-      renderItem={(location) => <LocationRow location={location} origin={userLocation.coordinate} onPress={() => onSelect(location)} />}
+      renderItem={(location) => (
+        <LocationRow
+          location={location}
+          origin={userLocation.coordinate}
+          onPress={() => onSelect(location)}
+        />
+      )}
     />
   );
 }

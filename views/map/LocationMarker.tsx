@@ -18,7 +18,11 @@ export function LocationMarker({ type, isSelected }: { type: LocationType; isSel
       borderColor="$surface"
       backgroundColor={isSelected ? '$text' : '$selected'}
     >
-      <Icon name={LOCATION_TYPES[type].icon} size={isSelected ? 'large' : 'small'} color={isSelected ? '$background' : '$onSelected'} />
+      <Icon
+        name={LOCATION_TYPES[type].icon}
+        size={isSelected ? 'large' : 'small'}
+        color={isSelected ? '$background' : '$onSelected'}
+      />
     </View>
   );
 }

@@ -5,15 +5,34 @@ import type { UserLocation } from './useUserLocation';
 
 const REASON = 'Your location sorts spots by distance. It never leaves your phone.';
 
-export function LocationPrompt({ status, onRequest }: { status: UserLocation['status']; onRequest: () => void }) {
+export function LocationPrompt({
+  status,
+  onRequest,
+}: {
+  status: UserLocation['status'];
+  onRequest: () => void;
+}) {
   const { systemSettings } = useServices();
   switch (status) {
     case 'undetermined':
       return <Notice icon="locate" message={REASON} action={{ label: 'Allow', onPress: onRequest }} />;
     case 'denied':
-      return <Notice icon="locate" message={`Location is off. ${REASON}`} action={{ label: 'Settings', onPress: () => void systemSettings.open() }} />;
+      return (
+        <Notice
+          icon="locate"
+          message={`Location is off. ${REASON}`}
+          action={{ label: 'Settings', onPress: () => void systemSettings.open() }}
+        />
+      );
     case 'unavailable':
-      return <Notice tone="warning" icon="locate" message="Your phone couldn’t find where you are." action={{ label: 'Retry', onPress: onRequest }} />;
+      return (
+        <Notice
+          tone="warning"
+          icon="locate"
+          message="Your phone couldn’t find where you are."
+          action={{ label: 'Retry', onPress: onRequest }}
+        />
+      );
     default:
       return null;
   }

@@ -22,7 +22,14 @@ export function LocationRow({ location, origin, onPress }: LocationRowProps) {
         label={location.name}
         caption={describeLocation(location, origin)}
         leading={
-          <View width="$touch" height="$touch" alignItems="center" justifyContent="center" borderRadius="$field" backgroundColor="$surfaceMuted">
+          <View
+            width="$touch"
+            height="$touch"
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="$field"
+            backgroundColor="$surfaceMuted"
+          >
             <Icon name={`${LOCATION_TYPES[location.type].icon}-outline`} />
           </View>
         }

@@ -16,8 +16,23 @@ interface MarkerPlacementProps {
 export function MarkerPlacement({ initialRegion, type, onChange }: MarkerPlacementProps) {
   const { Map } = useServices();
   return (
-    <View position="relative" height="30%" marginHorizontal="$lg" marginBottom="$lg" overflow="hidden" borderRadius="$card" borderWidth={1} borderColor="$border">
-      <Map focusRegion={initialRegion} markers={[]} userCoordinate={null} themeName={useThemeName()} onRegionChange={onChange} />
+    <View
+      position="relative"
+      height="30%"
+      marginHorizontal="$lg"
+      marginBottom="$lg"
+      overflow="hidden"
+      borderRadius="$card"
+      borderWidth={1}
+      borderColor="$border"
+    >
+      <Map
+        focusRegion={initialRegion}
+        markers={[]}
+        userCoordinate={null}
+        themeName={useThemeName()}
+        onRegionChange={onChange}
+      />
       <View style={StyleSheet.absoluteFill} alignItems="center" justifyContent="center" pointerEvents="none">
         <LocationMarker type={type} isSelected />
         <View position="absolute" top="$sm">

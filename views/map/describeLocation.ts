@@ -10,7 +10,9 @@ const MILE_REGIONS = ['US', 'GB'];
 
 function getDistanceUnit(): 'mi' | 'km' {
   const [{ measurementSystem, regionCode }] = getLocales();
-  const usesMiles = measurementSystem ? measurementSystem !== 'metric' : MILE_REGIONS.includes(regionCode ?? '');
+  const usesMiles = measurementSystem
+    ? measurementSystem !== 'metric'
+    : MILE_REGIONS.includes(regionCode ?? '');
   return usesMiles ? 'mi' : 'km';
 }
 

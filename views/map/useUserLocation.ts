@@ -29,5 +29,8 @@ export function useUserLocation() {
     return appActivity.subscribe((isForeground) => isForeground && refreshLocation());
   }, [deviceLocation, appActivity, readLocation]);
 
-  return { ...location, requestLocation: () => void deviceLocation.requestPermission().then(readLocation).then(setLocation) };
+  return {
+    ...location,
+    requestLocation: () => void deviceLocation.requestPermission().then(readLocation).then(setLocation),
+  };
 }

@@ -1,0 +1,23 @@
+import { getButton, getHeading, tapButton } from '../support/actions';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp({ as: 'maya', path: '/settings' });
+  await captureScreen(page, 'settings/home', getButton(page, 'Sign out'));
+  await tapButton(page, /Edit profile$/);
+  await captureScreen(page, 'settings/edit-profile', getButton(page, 'Save'));
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Appearance/);
+  await captureScreen(page, 'settings/appearance', getHeading(page, 'Appearance'));
+  await page.getByRole('radio', { name: 'Match my phone' }).click();
+  await tapButton(page, 'Sign out');
+  await captureScreen(page, 'settings/sign-out', getHeading(page, 'Sign out?'));
+});
+
+test('about', async ({ openApp }) => {
+  const page = await openApp({ path: '/about' });
+  await captureScreen(page, 'settings/about', getHeading(page, 'Credits'));
+  await tapButton(page, 'Community rules');
+  await captureScreen(page, 'settings/community-rules', getHeading(page, 'Community rules'));
+});
