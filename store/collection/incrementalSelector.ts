@@ -22,6 +22,13 @@ export function getPinRecord({ entries, pins }: PinSource, pinId: string): PinRe
   return pin && { pin, entry: getValue(entries, pinId) };
 }
 
+function listChangedPinIds(before: PinSource, after: PinSource): string[] {
+  const pinIds = listChangedIds(before.pins, after.pins);
+  // With no earlier pins, `pinIds` already holds every pin that has a record.
+  if (Object.keys(before.pins).length === 0) return pinIds;
+  return [...new Set(pinIds.concat(listChangedIds(before.entries, after.entries)))];
+}
+
 /** `update` receives the ids of the pins that differ between `before` and `after`, and returns the new result. */
 export function createIncrementalSelector<Result>(
   update: (changedPinIds: string[], after: PinSource, before: PinSource) => Result,
@@ -33,10 +40,8 @@ export function createIncrementalSelector<Result>(
     if (current.entries === source.entries && pins === source.pins) return result;
     const before = source;
     source = { entries: current.entries, pins };
-    const changedIds = listChangedIds(before.pins, pins).concat(
-      listChangedIds(before.entries, current.entries),
-    );
-    if (changedIds.length > 0) result = update([...new Set(changedIds)], source, before);
+    const changedPinIds = listChangedPinIds(before, source);
+    if (changedPinIds.length > 0) result = update(changedPinIds, source, before);
     return result;
   };
 }

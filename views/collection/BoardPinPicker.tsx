@@ -1,6 +1,6 @@
 // Ticks many owned pins to add to a board, or many of its pins to take off it.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'tamagui';
 import { LIMITS } from '../../api/generatedLimits';
 import { Button } from '../../components/Button';
@@ -9,6 +9,7 @@ import { Footer } from '../../components/Footer';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePinList } from '../../hooks/usePinList';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { planAddToBoard, planRemoveFromBoard } from '../../store/collection/boardPlans';
@@ -35,7 +36,7 @@ export function BoardPinPicker({ board, isAdding }: { board: Board; isAdding: bo
     scope: 'owned',
     sort: useCollectionSort(),
     filters,
-    query: useDeferredValue(text.trim()),
+    query: useDebouncedValue(text.trim()),
   });
   const listedIds = useMemo(() => {
     const memberIds = new Set(board.pinIds);

@@ -1,6 +1,6 @@
 // One search across Owned, Wishlist, Missing and the boards' names. It runs on the device, so it needs no signal.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { View, XStack } from 'tamagui';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollRow } from '../../components/ScrollRow';
 import { SearchField } from '../../components/SearchField';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePinList } from '../../hooks/usePinList';
 import { selectBoards, selectCachedPin, selectPinStatus } from '../../store/collection/selectors';
 import { selectOwnedCount } from '../../store/collection/totals';
@@ -84,7 +85,7 @@ function SearchResults({ query }: { query: string }) {
 
 export function CollectionSearch({ onClose }: { onClose: () => void }) {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = useDebouncedValue(text.trim());
   return (
     <>
       <XStack alignItems="center" gap="$md" paddingHorizontal="$lg" paddingVertical="$sm">
