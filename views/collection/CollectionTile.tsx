@@ -1,6 +1,7 @@
 // A cached pin in a grid, with its quantity and its trade or wish badge. It subscribes to its own pin only.
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View } from 'tamagui';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -34,6 +35,15 @@ function SelectionMark({ isSelected }: { isSelected: boolean }) {
   );
 }
 
+/** On a narrower screen, a tile has no room for the words beside a second badge. */
+const MIN_WIDTH_FOR_TWO_BADGES = 375;
+
+function TradeBadge({ isCornerShared }: { isCornerShared: boolean }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = isCornerShared && width / fontScale < MIN_WIDTH_FOR_TWO_BADGES;
+  return isCompact ? <Badge icon="swap-horizontal" tone="info" /> : <Badge label="For trade" tone="info" />;
+}
+
 export const CollectionTile = memo(function CollectionTile({
   pinId,
   captionKind,
@@ -64,7 +74,7 @@ export const CollectionTile = memo(function CollectionTile({
       caption={captionKind ? captions[captionKind] : formatPinCaption(pin)}
       statusLabel={captionKind ? undefined : statusText + (hasTradeBadge ? ', for trade' : '')}
       isMissing={isMissing}
-      topLeft={hasTradeBadge && <Badge label="For trade" tone="info" />}
+      topLeft={hasTradeBadge && <TradeBadge isCornerShared={isSelecting || Boolean(countBadge)} />}
       topRight={isSelecting ? <SelectionMark isSelected={isSelected} /> : countBadge}
       role={isSelecting ? 'checkbox' : 'button'}
       isSelected={isSelected}

@@ -9,8 +9,10 @@ import { formatEstimate, formatNumber } from '../../utils/format';
 
 function Total({ value, label }: { value: string; label: string }) {
   return (
-    <YStack accessible aria-label={`${value} ${label}`}>
-      <Text variant="heading">{value}</Text>
+    <YStack flexShrink={1} accessible aria-label={`${value} ${label}`}>
+      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
       <Text variant="caption" secondary>
         {label}
       </Text>
@@ -25,9 +27,8 @@ export function TotalsCard() {
   return (
     <Card
       flexDirection="row"
-      flexWrap="wrap"
       justifyContent="space-between"
-      gap="$md"
+      gap="$sm"
       marginHorizontal="$lg"
       marginVertical="$xs"
       paddingVertical="$md"
