@@ -23,7 +23,7 @@ async function loadSegment(store: FeatureStore, revision: IndexRevision, afterIm
       images.push({ id, records: new Int32Array(new Uint8Array(records).buffer) });
     lastImageId = rows.at(-1)?.id ?? revision.lastImageId;
   }
-  return { ...buildIndexSegment(images), lastImageId, isFull: images.length >= SEGMENT_IMAGE_COUNT };
+  return { ...(await buildIndexSegment(images)), lastImageId, isFull: images.length >= SEGMENT_IMAGE_COUNT };
 }
 
 /** Returns `previous` if it is current, and null if nothing has been indexed. */

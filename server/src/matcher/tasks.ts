@@ -17,7 +17,7 @@ import { PHOTO_PYRAMID_LEVEL_COUNT } from './verify/warp-photo.ts';
 /** Up to `count` descriptors of a catalog image, spread over its strong and weak features. */
 export async function sampleDescriptors({ image, count }: { image: Uint8Array; count: number }) {
   const { descriptors } = extractFeatures(
-    convertToColorImage(await decodeCatalogImage(image)),
+    convertToColorImage((await decodeCatalogImage(image)).image),
     CATALOG_FEATURE_COUNT,
   );
   const stride = Math.ceil(CATALOG_FEATURE_COUNT / count);
@@ -37,10 +37,15 @@ export async function encodeCatalogImage({
   image: Uint8Array;
   vocabulary: Uint8Array;
 }): Promise<{ records: Uint8Array; template: Uint8Array }> {
-  const rgbImage = await decodeCatalogImage(image);
-  const features = extractFeatures(convertToColorImage(rgbImage), CATALOG_FEATURE_COUNT);
-  const records = encodeFeatures(deserialize(vocabulary) as Vocabulary, features);
-  return { records: new Uint8Array(records.buffer), template: await encodeTemplate(rgbImage) };
+  const decoded = await decodeCatalogImage(image);
+  const encodeView = (view: RgbImage, featureCount: number) => {
+    const features = extractFeatures(convertToColorImage(view), featureCount);
+    return new Uint8Array(encodeFeatures(deserialize(vocabulary) as Vocabulary, features).buffer);
+  };
+  const records = [encodeView(decoded.image, CATALOG_FEATURE_COUNT)];
+  // A plain pin's features are mostly on its outline, which looks different on a dark surface.
+  if (decoded.imageOnDark) records.push(encodeView(decoded.imageOnDark, CATALOG_FEATURE_COUNT / 2));
+  return { records: Buffer.concat(records), template: await encodeTemplate(decoded.image) };
 }
 
 export async function shortlistPhoto({ photo, index }: { photo: Uint8Array; index: CatalogIndex }) {

@@ -28,6 +28,8 @@ export function createWorkerPool(threadCount: number, tasksUrl = TASKS_URL): Wor
     maxThreads: threadCount,
     execArgv: [],
   });
+  // Emitted for a worker that fails while it has no task. Without a listener it would end the process.
+  pool.on('error', (error: Error) => process.emitWarning(error));
   return {
     threadCount,
     run: (name, input) => pool.run(input, { name }),

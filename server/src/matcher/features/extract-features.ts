@@ -5,7 +5,7 @@ import { detectKeypoints, type Keypoint } from './detect-keypoints.ts';
 import { buildScaleSpace } from './scale-space.ts';
 
 export const CATALOG_FEATURE_COUNT = 320;
-export const PHOTO_FEATURE_COUNT = 1500;
+export const PHOTO_FEATURE_COUNT = 1100;
 /** Coarse features survive blur, and a pin that is small in the photo; fine ones do not. */
 const SCALE_PREFERENCE = 0.9;
 /** The pin is near the centre; the lettering of its backer card is near the edges. */

@@ -1,5 +1,5 @@
 // An image as luminance and two chromaticity planes, which depend little on exposure.
-import { blurPlane, createPlane, halvePlane, type Plane } from './plane.ts';
+import { createPlane, reducePlane, type Plane } from './plane.ts';
 
 export interface RgbImage {
   width: number;
@@ -40,7 +40,16 @@ export function mapPlanes(
 export function buildPyramid(image: ColorImage, levelCount: number): ColorImage[] {
   const levels = [image];
   while (levels.length < levelCount) {
-    levels.push(mapPlanes(levels.at(-1)!, (plane) => halvePlane(blurPlane(plane, 1))));
+    levels.push(mapPlanes(levels.at(-1)!, reducePlane));
   }
   return levels;
+}
+
+/** The largest difference in any channel between two pixels. */
+export function measureColorDifference(pixels: Uint8Array, firstIndex: number, secondIndex: number): number {
+  return Math.max(
+    Math.abs(pixels[3 * firstIndex]! - pixels[3 * secondIndex]!),
+    Math.abs(pixels[3 * firstIndex + 1]! - pixels[3 * secondIndex + 1]!),
+    Math.abs(pixels[3 * firstIndex + 2]! - pixels[3 * secondIndex + 2]!),
+  );
 }

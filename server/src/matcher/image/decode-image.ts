@@ -1,20 +1,21 @@
 // Decodes photos and catalog images to RGB at the resolution that feature extraction expects.
 import sharp, { type Sharp } from 'sharp';
-import type { RgbImage } from './color-image.ts';
+import { measureColorDifference, type RgbImage } from './color-image.ts';
 
-/** A pin that spans a third of the photo still has about the resolution of its catalog image. */
-export const PHOTO_SIZE = 576;
+/** Larger photos cost more time and, on real pins, gained no accuracy. */
+export const PHOTO_SIZE = 512;
 export const CATALOG_IMAGE_SIZE = 208;
 /** The largest channel difference from the corner colour that still counts as an empty margin. */
 const MARGIN_TOLERANCE = 28;
 /** Kept around the content, as a share of its longer side, so that the pin's outline gives features. */
 const MARGIN_SHARE = 0.04;
-/** Filters need a few pixels on both axes, whatever the aspect ratio. */
+/** Content smaller than this, in pixels, is a speck and not a pin. */
 const MINIMUM_SIDE = 16;
+const DARK_BACKGROUND = '#333';
 
-async function readRgbImage(pipeline: Sharp): Promise<RgbImage> {
+async function readRgbImage(pipeline: Sharp, background = 'white'): Promise<RgbImage> {
   const { data, info } = await pipeline
-    .flatten({ background: '#fff' })
+    .flatten({ background })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -27,13 +28,20 @@ export function openRgbImage({ width, height, pixels }: RgbImage): Sharp {
 
 /** The bounding box of everything that differs from the top left pixel, with a margin. */
 function findContentBox({ width, height, pixels }: RgbImage) {
-  let [left, top, right, bottom] = [width, height, -1, -1];
-  for (let index = 0; index < pixels.length; index++) {
-    if (Math.abs(pixels[index]! - pixels[index % 3]!) <= MARGIN_TOLERANCE) continue;
-    const x = ((index / 3) | 0) % width;
-    const y = (index / 3 / width) | 0;
-    left = Math.min(left, x);
-    right = Math.max(right, x);
+  const isContent = (x: number, y: number) =>
+    measureColorDifference(pixels, y * width + x, 0) > MARGIN_TOLERANCE;
+  let left = width;
+  let top = height;
+  let right = -1;
+  let bottom = -1;
+  for (let y = 0; y < height; y++) {
+    let first = 0;
+    while (first < width && !isContent(first, y)) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (!isContent(last, y)) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
     top = Math.min(top, y);
     bottom = y;
   }
@@ -57,16 +65,28 @@ export function decodePhoto(encodedImage: Uint8Array): Promise<RgbImage> {
   return readRgbImage(sharp(encodedImage).autoOrient().resize(PHOTO_SIZE, PHOTO_SIZE, { fit: 'inside' }));
 }
 
-/** Crops away a uniform margin, so that every pin is indexed at about the same size. */
-export async function decodeCatalogImage(encodedImage: Uint8Array): Promise<RgbImage> {
-  const image = await readRgbImage(
-    sharp(encodedImage)
-      .autoOrient()
-      .resize(2 * CATALOG_IMAGE_SIZE, 2 * CATALOG_IMAGE_SIZE, { fit: 'inside', withoutEnlargement: true }),
-  );
-  return readRgbImage(
-    openRgbImage(image)
-      .extract(findContentBox(image))
-      .resize(CATALOG_IMAGE_SIZE, CATALOG_IMAGE_SIZE, { fit: 'inside' }),
-  );
+/**
+ * Crops away a uniform margin, so that every pin is indexed at about the same size. `image` shows any
+ * transparency as white; `imageOnDark` exists only if the top left corner is transparent.
+ */
+export async function decodeCatalogImage(
+  encodedImage: Uint8Array,
+): Promise<{ image: RgbImage; imageOnDark?: RgbImage }> {
+  const source = sharp(encodedImage)
+    .autoOrient()
+    .resize(2 * CATALOG_IMAGE_SIZE, 2 * CATALOG_IMAGE_SIZE, { fit: 'inside', withoutEnlargement: true });
+  const onWhite = await readRgbImage(source);
+  const contentBox = findContentBox(onWhite);
+  const cropToContent = (image: RgbImage) =>
+    readRgbImage(
+      openRgbImage(image)
+        .extract(contentBox)
+        .resize(CATALOG_IMAGE_SIZE, CATALOG_IMAGE_SIZE, { fit: 'inside' }),
+    );
+
+  const image = await cropToContent(onWhite);
+  const onDark = (await source.metadata()).hasAlpha ? await readRgbImage(source, DARK_BACKGROUND) : onWhite;
+  return onDark.pixels[0] === onWhite.pixels[0]
+    ? { image }
+    : { image, imageOnDark: await cropToContent(onDark) };
 }

@@ -100,3 +100,28 @@ export function halvePlane({ width, height, data }: Plane): Plane {
   }
   return output;
 }
+
+/** Halves the resolution without aliasing. */
+export function reducePlane(plane: Plane): Plane {
+  return halvePlane(blurPlane(plane, 1));
+}
+
+export function mapValues(
+  { width, height, data }: Plane,
+  transform: (value: number, index: number) => number,
+): Plane {
+  const output = createPlane(width, height);
+  for (let index = 0; index < data.length; index++) output.data[index] = transform(data[index]!, index);
+  return output;
+}
+
+/** 0 if all weights are 0. */
+export function computeWeightedMean({ data: values }: Plane, { data: weights }: Plane): number {
+  let sum = 0;
+  let totalWeight = 1e-6;
+  for (let index = 0; index < values.length; index++) {
+    sum += values[index]! * weights[index]!;
+    totalWeight += weights[index]!;
+  }
+  return sum / totalWeight;
+}

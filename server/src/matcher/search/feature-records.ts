@@ -6,7 +6,7 @@ import { findWord, projectDescriptor, splitRows, VECTOR_LENGTH, type Vocabulary 
 
 const CODE_OFFSET = 2;
 const COMPONENTS_PER_INTEGER = 8;
-/** In 32-bit integers. */
+/** Lengths and offsets count 32-bit integers. */
 export const RECORD_LENGTH = CODE_OFFSET + VECTOR_LENGTH / COMPONENTS_PER_INTEGER;
 const LEVEL_COUNT = 16;
 /** The step of the optimal uniform 16-level quantiser of a Gaussian, in standard deviations. */
@@ -46,40 +46,43 @@ export function encodeFeatures(vocabulary: Vocabulary, { frames, descriptors }: 
   return records;
 }
 
-/** The squared difference between each component of `vector` and each of its quantisation levels. */
-export function createDistanceTable({ deviations }: Vocabulary, vector: Float32Array): Float32Array {
-  const table = new Float32Array(VECTOR_LENGTH * LEVEL_COUNT);
-  for (let component = 0; component < VECTOR_LENGTH; component++) {
-    const step = LEVEL_STEP * deviations[component]!;
-    for (let level = 0; level < LEVEL_COUNT; level++) {
-      const difference = vector[component]! - (level + 0.5 - LEVEL_COUNT / 2) * step;
-      table[component * LEVEL_COUNT + level] = difference * difference;
+// For each byte of a code and each of its values, the squared distance to the query in those two
+// components. One table per thread: the compiler can then drop most bounds checks from the hottest loop.
+const distanceTable = new Float32Array((VECTOR_LENGTH / 2) * LEVEL_COUNT ** 2);
+const componentDistances = new Float64Array(VECTOR_LENGTH * LEVEL_COUNT);
+
+/** Sets the vector from which `measureRecordDistance` measures. */
+export function setQueryVector({ deviations }: Vocabulary, vector: Float32Array): void {
+  for (let index = 0; index < componentDistances.length; index++) {
+    const component = index >> 4;
+    const levelValue = ((index & 15) + 0.5 - LEVEL_COUNT / 2) * LEVEL_STEP * deviations[component]!;
+    componentDistances[index] = (vector[component]! - levelValue) ** 2;
+  }
+  for (let row = 0; row < distanceTable.length / LEVEL_COUNT; row++) {
+    const lowOffset = (row >> 4) * 2 * LEVEL_COUNT;
+    const highDistance = componentDistances[lowOffset + LEVEL_COUNT + (row & 15)]!;
+    for (let low = 0; low < LEVEL_COUNT; low++) {
+      distanceTable[row * LEVEL_COUNT + low] = highDistance + componentDistances[lowOffset + low]!;
     }
   }
-  return table;
 }
 
-/**
- * The squared distance from the table's vector to a record, or some larger value as soon as it exceeds
- * `bound`. Starts with the last components: records of one word differ most in those.
- */
-export function measureRecordDistance(
-  table: Float32Array,
-  records: Int32Array,
-  offset: number,
-  bound: number,
-): number {
-  let sum = 0;
-  for (let group = RECORD_LENGTH - CODE_OFFSET - 1; group >= 0 && sum < bound; group--) {
-    const code = records[offset + CODE_OFFSET + group]!;
-    const base = group * COMPONENTS_PER_INTEGER * LEVEL_COUNT;
-    sum +=
-      table[base + (code & 15)]! +
-      table[base + 16 + ((code >>> 4) & 15)]! +
-      (table[base + 32 + ((code >>> 8) & 15)]! + table[base + 48 + ((code >>> 12) & 15)]!) +
-      (table[base + 64 + ((code >>> 16) & 15)]! +
-        table[base + 80 + ((code >>> 20) & 15)]! +
-        (table[base + 96 + ((code >>> 24) & 15)]! + table[base + 112 + (code >>> 28)]!));
-  }
-  return sum;
+function sumByteDistances(code: number, tableOffset: number): number {
+  return (
+    distanceTable[tableOffset + (code & 0xff)]! +
+    distanceTable[tableOffset + 256 + ((code >> 8) & 0xff)]! +
+    (distanceTable[tableOffset + 512 + ((code >> 16) & 0xff)]! +
+      distanceTable[tableOffset + 768 + ((code >> 24) & 0xff)]!)
+  );
+}
+
+/** The squared distance from the query vector to a record, whose code is five integers long. */
+export function measureRecordDistance(records: Int32Array, offset: number): number {
+  const start = offset + CODE_OFFSET;
+  return (
+    sumByteDistances(records[start]!, 0) +
+    sumByteDistances(records[start + 1]!, 1024) +
+    (sumByteDistances(records[start + 2]!, 2048) + sumByteDistances(records[start + 3]!, 3072)) +
+    sumByteDistances(records[start + 4]!, 4096)
+  );
 }

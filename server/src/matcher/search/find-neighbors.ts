@@ -1,17 +1,18 @@
 // Finds the catalog features nearest to one photo feature. The number of postings read is capped, so
 // the time hardly grows with the catalog.
-import { measureRecordDistance, RECORD_LENGTH } from './feature-records.ts';
+import { measureRecordDistance, RECORD_LENGTH, setQueryVector } from './feature-records.ts';
 import type { IndexSegment } from './index-segment.ts';
-import { measureSquaredDistance } from './k-means.ts';
+import { CENTROID_COUNT, measureCentroidDistances } from './k-means.ts';
 import { NearestList } from './nearest-list.ts';
-import { CENTROID_COUNT, selectHalf, type Vocabulary } from './vocabulary.ts';
+import { selectHalf, type Vocabulary } from './vocabulary.ts';
 
 const CENTROIDS_PER_HALF = 16;
 const MAXIMUM_WORD_COUNT = 64;
-const MAXIMUM_POSTING_COUNT = 3000;
+/** Twice as many found no more real pins in a catalog of 40,000. */
+const MAXIMUM_POSTING_COUNT = 1500;
 const NEIGHBOR_COUNT = 24;
 /** Between unit vectors. Few true correspondences are further apart. */
-export const MAXIMUM_SQUARED_DISTANCE = 0.8;
+const MAXIMUM_SQUARED_DISTANCE = 0.8;
 
 export interface Neighbor {
   postings: Int32Array;
@@ -23,54 +24,69 @@ export interface Neighbor {
   weight: number;
 }
 
+const centroidDistances = new Float64Array(CENTROID_COUNT);
+
 function findNearestCentroids(point: Float32Array, codebook: Float32Array): NearestList {
   const nearest = new NearestList(CENTROIDS_PER_HALF, Infinity);
+  measureCentroidDistances(point, codebook, centroidDistances);
   for (let centroid = 0; centroid < CENTROID_COUNT; centroid++) {
-    const distance = measureSquaredDistance(point, codebook, centroid * point.length, nearest.bound);
+    const distance = centroidDistances[centroid]!;
     if (distance < nearest.bound) nearest.insert(centroid, distance);
   }
   return nearest;
 }
 
-/** The words nearest to `vector`, nearest first. */
-function findNearestWords({ codebooks }: Vocabulary, vector: Float32Array): Float64Array {
+/** The words nearest to `vector`, nearest first: a merge of the rows of a table of centroid pairs. */
+function* listNearestWords({ codebooks }: Vocabulary, vector: Float32Array): Generator<number> {
   const rows = findNearestCentroids(selectHalf(vector, 0), codebooks[0]!);
   const columns = findNearestCentroids(selectHalf(vector, 1), codebooks[1]!);
-  const words = new NearestList(MAXIMUM_WORD_COUNT, Infinity);
-  for (let row = 0; row < rows.length; row++) {
-    for (
-      let column = 0;
-      column < columns.length && (row + 1) * (column + 1) <= MAXIMUM_WORD_COUNT;
-      column++
-    ) {
-      const distance = rows.distances[row]! + columns.distances[column]!;
-      if (distance < words.bound)
-        words.insert(rows.items[row]! * CENTROID_COUNT + columns.items[column]!, distance);
+  const nextColumns = new Array<number>(CENTROIDS_PER_HALF).fill(0);
+  for (let wordCount = 0; wordCount < MAXIMUM_WORD_COUNT; wordCount++) {
+    let nearestRow = 0;
+    let nearestDistance = Infinity;
+    for (let row = 0; row < CENTROIDS_PER_HALF; row++) {
+      const column = nextColumns[row]!;
+      const distance =
+        column < CENTROIDS_PER_HALF ? rows.distances[row]! + columns.distances[column]! : Infinity;
+      if (distance < nearestDistance) {
+        nearestRow = row;
+        nearestDistance = distance;
+      }
+      if (column === 0) break;
+    }
+    yield rows.items[nearestRow]! * CENTROID_COUNT + columns.items[nextColumns[nearestRow]!++]!;
+  }
+}
+
+/** Adds a word's postings to `nearest`, and returns how many there were. */
+function scanPostings(segments: IndexSegment[], word: number, nearest: NearestList): number {
+  const recordLength = RECORD_LENGTH;
+  let bound = nearest.bound;
+  let postingCount = 0;
+  for (let segment = 0; segment < segments.length; segment++) {
+    const { wordOffsets, postings } = segments[segment]!;
+    const end = wordOffsets[word + 1]!;
+    for (let offset = wordOffsets[word]!; offset < end; offset += recordLength, postingCount++) {
+      const distance = measureRecordDistance(postings, offset);
+      if (distance >= bound) continue;
+      nearest.insert(offset * segments.length + segment, distance);
+      bound = nearest.bound;
     }
   }
-  return words.items;
+  return postingCount;
 }
 
 export function findNeighbors(
   vocabulary: Vocabulary,
   segments: IndexSegment[],
   vector: Float32Array,
-  distanceTable: Float32Array,
 ): Neighbor[] {
+  setQueryVector(vocabulary, vector);
   const nearest = new NearestList(NEIGHBOR_COUNT, MAXIMUM_SQUARED_DISTANCE);
   let postingCount = 0;
-  for (const word of findNearestWords(vocabulary, vector)) {
+  for (const word of listNearestWords(vocabulary, vector)) {
+    postingCount += scanPostings(segments, word, nearest);
     if (postingCount >= MAXIMUM_POSTING_COUNT) break;
-    for (let segment = 0; segment < segments.length; segment++) {
-      const { wordOffsets, postings } = segments[segment]!;
-      const end = wordOffsets[word + 1]!;
-      for (let offset = wordOffsets[word]!; offset < end; offset += RECORD_LENGTH) {
-        const bound = nearest.bound;
-        const distance = measureRecordDistance(distanceTable, postings, offset, bound);
-        if (distance < bound) nearest.insert(offset * segments.length + segment, distance);
-        postingCount++;
-      }
-    }
   }
   const neighbors: Neighbor[] = [];
   for (let rank = 0; rank < nearest.length; rank++) {

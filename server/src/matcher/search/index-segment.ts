@@ -1,6 +1,9 @@
 // An immutable part of the inverted index. It lives in shared memory, so all workers read one copy.
+import { setImmediate } from 'node:timers/promises';
 import { RECORD_LENGTH } from './feature-records.ts';
 import { WORD_COUNT } from './vocabulary.ts';
+
+const IMAGES_PER_YIELD = 100;
 
 export interface IndexSegment {
   /** Word `w` owns `postings` from `wordOffsets[w]` up to `wordOffsets[w + 1]`. */
@@ -13,8 +16,10 @@ function allocateShared(length: number): Int32Array {
   return new Int32Array(new SharedArrayBuffer(length * Int32Array.BYTES_PER_ELEMENT));
 }
 
-/** A counting sort of the images' records by word. */
-export function buildIndexSegment(images: { id: number; records: Int32Array }[]): IndexSegment {
+/** A counting sort of the images' records by word. Yields to the event loop, so that requests are served meanwhile. */
+export async function buildIndexSegment(
+  images: { id: number; records: Int32Array }[],
+): Promise<IndexSegment> {
   const wordOffsets = allocateShared(WORD_COUNT + 1);
   for (const { records } of images) {
     for (let offset = 0; offset < records.length; offset += RECORD_LENGTH) {
@@ -25,7 +30,8 @@ export function buildIndexSegment(images: { id: number; records: Int32Array }[])
 
   const postings = allocateShared(wordOffsets[WORD_COUNT]!);
   const nextOffsets = Int32Array.from(wordOffsets);
-  for (const { id, records } of images) {
+  for (const [index, { id, records }] of images.entries()) {
+    if (index % IMAGES_PER_YIELD === 0) await setImmediate();
     for (let offset = 0; offset < records.length; offset += RECORD_LENGTH) {
       const word = records[offset]!;
       const target = nextOffsets[word]!;

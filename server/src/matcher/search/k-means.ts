@@ -1,49 +1,63 @@
-// Lloyd's k-means over flat typed arrays. Points and centroids have `dimensionCount` values each.
+// Lloyd's k-means over flat typed arrays.
 
+export const CENTROID_COUNT = 512;
 const ITERATION_COUNT = 6;
 
-/** The squared distance between two points, or some larger value as soon as it exceeds `bound`. */
-export function measureSquaredDistance(
+/** Writes the squared distance from `point`, whose length is a multiple of 4, to each centroid. */
+export function measureCentroidDistances(
   point: Float32Array,
   centroids: Float32Array,
-  offset: number,
-  bound: number,
-): number {
-  let sum = 0;
-  for (let index = 0; index < point.length && sum < bound; index += 4) {
-    const first = point[index]! - centroids[offset + index]!;
-    const second = point[index + 1]! - centroids[offset + index + 1]!;
-    const third = point[index + 2]! - centroids[offset + index + 2]!;
-    const fourth = point[index + 3]! - centroids[offset + index + 3]!;
-    sum += first * first + second * second + (third * third + fourth * fourth);
-  }
-  return sum;
-}
-
-/** `point.length` is a multiple of 4. */
-export function findNearestCentroid(point: Float32Array, centroids: Float32Array): number {
-  let nearestOffset = 0;
-  let nearestDistance = Infinity;
-  for (let offset = 0; offset < centroids.length; offset += point.length) {
-    const distance = measureSquaredDistance(point, centroids, offset, nearestDistance);
-    if (distance < nearestDistance) {
-      nearestDistance = distance;
-      nearestOffset = offset;
+  distances: Float64Array,
+): void {
+  const dimensionCount = point.length;
+  distances.fill(0);
+  // Four dimensions at a time stay in registers. This loop dominates indexing.
+  for (let dimension = 0; dimension < dimensionCount; dimension += 4) {
+    const first = point[dimension]!;
+    const second = point[dimension + 1]!;
+    const third = point[dimension + 2]!;
+    const fourth = point[dimension + 3]!;
+    for (
+      let centroid = 0, offset = dimension;
+      centroid < distances.length;
+      centroid++, offset += dimensionCount
+    ) {
+      distances[centroid]! +=
+        (first - centroids[offset]!) ** 2 +
+        (second - centroids[offset + 1]!) ** 2 +
+        ((third - centroids[offset + 2]!) ** 2 + (fourth - centroids[offset + 3]!) ** 2);
     }
   }
-  return nearestOffset / point.length;
+}
+
+const centroidDistances = new Float64Array(CENTROID_COUNT);
+
+export function findNearestCentroid(point: Float32Array, centroids: Float32Array): number {
+  measureCentroidDistances(point, centroids, centroidDistances);
+  let nearest = 0;
+  let nearestDistance = Infinity;
+  for (let centroid = 0; centroid < centroidDistances.length; centroid++) {
+    if (centroidDistances[centroid]! < nearestDistance) {
+      nearestDistance = centroidDistances[centroid]!;
+      nearest = centroid;
+    }
+  }
+  return nearest;
 }
 
 /** Deterministic: starts from evenly spaced points. `points` is not empty. */
-export function trainCentroids(points: Float32Array[], centroidCount: number): Float32Array {
+export function trainCentroids(points: Float32Array[]): Float32Array {
   const dimensionCount = points[0]!.length;
-  const centroids = new Float32Array(centroidCount * dimensionCount);
-  for (let centroid = 0; centroid < centroidCount; centroid++) {
-    centroids.set(points[Math.floor((centroid * points.length) / centroidCount)]!, centroid * dimensionCount);
+  const centroids = new Float32Array(CENTROID_COUNT * dimensionCount);
+  for (let centroid = 0; centroid < CENTROID_COUNT; centroid++) {
+    centroids.set(
+      points[Math.floor((centroid * points.length) / CENTROID_COUNT)]!,
+      centroid * dimensionCount,
+    );
   }
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const sums = new Float64Array(centroids.length);
-    const memberCounts = new Uint32Array(centroidCount);
+    const memberCounts = new Uint32Array(CENTROID_COUNT);
     for (const point of points) {
       const centroid = findNearestCentroid(point, centroids);
       memberCounts[centroid]!++;

@@ -2,12 +2,12 @@
 
 export class NearestList {
   readonly distances: Float64Array;
-  readonly items: Float64Array;
+  readonly items: Int32Array;
   length = 0;
 
   constructor(capacity: number, maximumDistance: number) {
     this.distances = new Float64Array(capacity).fill(maximumDistance);
-    this.items = new Float64Array(capacity);
+    this.items = new Int32Array(capacity);
   }
 
   /** Only an item nearer than this can enter the list. */

@@ -22,6 +22,11 @@ export interface Consensus {
   score: number;
 }
 
+/** Several times faster than Math.hypot. */
+function measureLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
 function selectAgreeing(proposal: Correspondence, correspondences: Correspondence[]): Correspondence[] {
   const scale = proposal.catalog.sigma / proposal.photo.sigma;
   const rotation = proposal.catalog.angle - proposal.photo.angle;
@@ -35,16 +40,16 @@ function selectAgreeing(proposal: Correspondence, correspondences: Correspondenc
     const photoY = photo.y - proposal.photo.y;
     const catalogX = catalog.x - proposal.catalog.x;
     const catalogY = catalog.y - proposal.catalog.y;
-    const error = Math.hypot(
+    const error = measureLength(
       cosine * photoX - sine * photoY - catalogX,
       sine * photoX + cosine * photoY - catalogY,
     );
-    return error < POSITION_TOLERANCE + POSITION_TOLERANCE_SHARE * Math.hypot(catalogX, catalogY);
+    return error < POSITION_TOLERANCE + POSITION_TOLERANCE_SHARE * measureLength(catalogX, catalogY);
   });
 }
 
 /** `inliers` is sorted by descending weight. The nth vote from one cell counts 1/n. */
-export function scoreInliers(inliers: Correspondence[]): number {
+function scoreInliers(inliers: Correspondence[]): number {
   const voteCounts = new Map<number, number>();
   let score = 0;
   for (const { catalog, weight } of inliers) {

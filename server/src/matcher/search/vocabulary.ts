@@ -2,12 +2,11 @@
 // each quantise half of the projected vector. A word is a pair of centroids (an inverted multi-index).
 import { covariance, EigenvalueDecomposition, Matrix } from 'ml-matrix';
 import { DESCRIPTOR_LENGTH } from '../features/describe-keypoint.ts';
-import { findNearestCentroid, trainCentroids } from './k-means.ts';
+import { CENTROID_COUNT, findNearestCentroid, trainCentroids } from './k-means.ts';
 
 export const VECTOR_LENGTH = 40;
 /** The leading components that select the word; the others only refine distances. */
 const WORD_COMPONENT_COUNT = 24;
-export const CENTROID_COUNT = 512;
 export const WORD_COUNT = CENTROID_COUNT ** 2;
 /** 0 keeps the components' variances and 1 equalises them; matching is best in between. */
 const WHITENING = 0.5;
@@ -32,24 +31,28 @@ export function splitRows(values: Float32Array, rowLength: number): Float32Array
 
 const centered = new Float64Array(DESCRIPTOR_LENGTH);
 
+/** `values.length` is a multiple of 4. */
+function computeDotProduct(values: Float64Array, weights: Float32Array, offset: number): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index += 4, offset += 4) {
+    sum +=
+      values[index]! * weights[offset]! +
+      values[index + 1]! * weights[offset + 1]! +
+      (values[index + 2]! * weights[offset + 2]! + values[index + 3]! * weights[offset + 3]!);
+  }
+  return sum;
+}
+
 /** Projects a descriptor to a unit vector. */
 export function projectDescriptor(
   { mean, projection }: Pick<Vocabulary, 'mean' | 'projection'>,
   descriptor: Float32Array,
 ): Float32Array {
-  for (let index = 0; index < DESCRIPTOR_LENGTH; index++) centered[index] = descriptor[index]! - mean[index]!;
+  for (let index = 0; index < centered.length; index++) centered[index] = descriptor[index]! - mean[index]!;
   const vector = new Float32Array(VECTOR_LENGTH);
   let squaredLength = 1e-12;
-  for (let component = 0; component < VECTOR_LENGTH; component++) {
-    const offset = component * DESCRIPTOR_LENGTH;
-    let sum = 0;
-    for (let index = 0; index < DESCRIPTOR_LENGTH; index += 4) {
-      sum +=
-        centered[index]! * projection[offset + index]! +
-        centered[index + 1]! * projection[offset + index + 1]! +
-        (centered[index + 2]! * projection[offset + index + 2]! +
-          centered[index + 3]! * projection[offset + index + 3]!);
-    }
+  for (let component = 0; component < vector.length; component++) {
+    const sum = computeDotProduct(centered, projection, component * centered.length);
     vector[component] = sum;
     squaredLength += sum * sum;
   }
@@ -100,11 +103,6 @@ function trainProjection(descriptors: Float32Array[]): Omit<Vocabulary, 'codeboo
 export function trainVocabulary(descriptors: Float32Array[]): Vocabulary {
   const pca = trainProjection(descriptors);
   const vectors = descriptors.map((descriptor) => projectDescriptor(pca, descriptor));
-  const codebooks = [0, 1].map((half) =>
-    trainCentroids(
-      vectors.map((vector) => selectHalf(vector, half)),
-      CENTROID_COUNT,
-    ),
-  );
+  const codebooks = [0, 1].map((half) => trainCentroids(vectors.map((vector) => selectHalf(vector, half))));
   return { ...pca, codebooks };
 }

@@ -1,28 +1,26 @@
-// Refines a homography on the pixels themselves (Lucas-Kanade with symmetric gradients), coarse to fine.
+// Refines a homography on the pixels themselves (Lucas-Kanade with symmetric gradients).
 import { Matrix, solve } from 'ml-matrix';
 import type { ColorImage } from '../image/color-image.ts';
+import { adaptBackground } from './adapt-background.ts';
 import { composeHomographies, type Homography } from './homography.ts';
 import { normalizeLocalContrast } from './local-contrast.ts';
-import { getTemplateCoordinate, type Template, type TemplateLevel } from './template.ts';
+import { getTemplateCoordinate, type Template } from './template.ts';
 import { warpPhoto, type WarpedPhoto } from './warp-photo.ts';
 
 const PARAMETER_COUNT = 8;
-const COARSE_ITERATION_COUNT = 6;
-const MEDIUM_ITERATION_COUNT = 4;
+const ITERATION_COUNT = 7;
 /** Keeps the equations solvable where a template has no texture. */
 const DAMPING = 20;
 /** Pixels that differ much (glare, another background) count less. */
 const OUTLIER_VARIANCE = 0.5;
-/** Noise in the gradients makes each step too short. */
-const STEP_GAIN = 1.5;
-/** In pixels of the level. */
-const CONVERGED_STEP = 0.1;
+const PIXEL_WIDTH = getTemplateCoordinate(1) - getTemplateCoordinate(0);
+const CONVERGED_STEP = 0.1 * PIXEL_WIDTH;
 
 /** The Gauss-Newton step: the eight changes to an identity matrix that best reduce the difference. */
-function computeStep(level: TemplateLevel, target: ColorImage, warped: WarpedPhoto): number[] {
-  const { width, height, data: foreground } = level.foreground;
+function computeStep(template: Template, target: ColorImage, warped: WarpedPhoto): number[] {
+  const { width, height, data: foreground } = template.foreground;
   const source = normalizeLocalContrast(warped.image);
-  const gradientScale = 0.25 / (getTemplateCoordinate(level, 1) - getTemplateCoordinate(level, 0));
+  const gradientScale = 0.25 / PIXEL_WIDTH;
   const hessian = new Float64Array(PARAMETER_COUNT ** 2);
   const descent = new Float64Array(PARAMETER_COUNT);
   const motionX = new Float64Array(PARAMETER_COUNT);
@@ -59,8 +57,8 @@ function computeStep(level: TemplateLevel, target: ColorImage, warped: WarpedPho
       }
       const weight = foreground[index]! / (1 + squaredError / OUTLIER_VARIANCE);
       // How this pixel moves with each parameter.
-      const x = getTemplateCoordinate(level, column);
-      const y = getTemplateCoordinate(level, row);
+      const x = getTemplateCoordinate(column);
+      const y = getTemplateCoordinate(row);
       motionX[0] = motionY[3] = x;
       motionX[1] = motionY[4] = y;
       motionX[2] = motionY[5] = 1;
@@ -77,7 +75,7 @@ function computeStep(level: TemplateLevel, target: ColorImage, warped: WarpedPho
       }
     }
   }
-  return solveSymmetric(hessian, descent).map((change) => STEP_GAIN * change);
+  return solveSymmetric(hessian, descent);
 }
 
 function solveSymmetric(upperTriangle: Float64Array, rightSide: Float64Array): number[] {
@@ -91,25 +89,16 @@ function solveSymmetric(upperTriangle: Float64Array, rightSide: Float64Array): n
   return solve(matrix, Matrix.columnVector(rightSide)).to1DArray();
 }
 
-function alignLevel(
-  pyramid: ColorImage[],
-  level: TemplateLevel,
-  initial: Homography,
-  iterationCount: number,
-): Homography {
-  const target = normalizeLocalContrast(level.image);
-  const pixelWidth = getTemplateCoordinate(level, 1) - getTemplateCoordinate(level, 0);
+export function alignTemplate(pyramid: ColorImage[], template: Template, initial: Homography): Homography {
+  let target: ColorImage | undefined;
   let homography = initial;
-  for (let iteration = 0; iteration < iterationCount; iteration++) {
-    const step = computeStep(level, target, warpPhoto(pyramid, level, homography));
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const warped = warpPhoto(pyramid, template, homography);
+    target ??= normalizeLocalContrast(adaptBackground(template, warped));
+    const step = computeStep(template, target, warped);
     const update = [1, 0, 0, 0, 1, 0, 0, 0, 1].map((value, index) => value + (step[index] ?? 0));
     homography = composeHomographies(homography, update);
-    if (Math.max(...step.map(Math.abs)) < CONVERGED_STEP * pixelWidth) break;
+    if (Math.max(...step.map(Math.abs)) < CONVERGED_STEP) break;
   }
   return homography;
-}
-
-export function alignTemplate(pyramid: ColorImage[], template: Template, initial: Homography): Homography {
-  const coarse = alignLevel(pyramid, template.coarse, initial, COARSE_ITERATION_COUNT);
-  return alignLevel(pyramid, template.medium, coarse, MEDIUM_ITERATION_COUNT);
 }

@@ -1,142 +1,96 @@
 // Measures how well the aligned photo agrees with a template, in detail and in colour.
 import type { ColorImage } from '../image/color-image.ts';
-import { blurPlane, createPlane, type Plane } from '../image/plane.ts';
-import { measureHomography, type Homography } from './homography.ts';
+import { blurPlane, computeWeightedMean, createPlane, mapValues, type Plane } from '../image/plane.ts';
+import { adaptBackground } from './adapt-background.ts';
+import { measureScale, type Homography } from './homography.ts';
 import { normalizeLocalContrast } from './local-contrast.ts';
-import type { Template, TemplateLevel } from './template.ts';
+import { TEMPLATE_PIXEL_SIZE, type Template } from './template.ts';
 import { warpPhoto } from './warp-photo.ts';
 
 const EPSILON = 1e-6;
+/** The size of the smallest region whose colour can tell two pins apart, in template pixels. */
 const REGION_SIGMA = 2.2;
-
-function computeMean(values: Float32Array, weights: Float32Array): number {
-  let sum = 0;
-  let totalWeight = EPSILON;
-  for (let index = 0; index < values.length; index++) {
-    sum += values[index]! * weights[index]!;
-    totalWeight += weights[index]!;
-  }
-  return sum / totalWeight;
-}
+/** Keeps the saturation of a grey pin from being scaled up. */
+const COLOR_NOISE_VARIANCE = 1e-4;
+/** The mean of centrality to the fourth power over a whole photo. */
+const MEAN_CENTER_WEIGHT = 0.165;
 
 /** The per-pixel dot product of two images' channels. */
 function multiplyImages(first: Plane[], second: Plane[]): Plane {
   const product = createPlane(first[0]!.width, first[0]!.height);
+  const { data } = product;
   for (let channel = 0; channel < first.length; channel++) {
     const firstData = first[channel]!.data;
     const secondData = second[channel]!.data;
-    for (let index = 0; index < firstData.length; index++)
-      product.data[index]! += firstData[index]! * secondData[index]!;
+    for (let index = 0; index < data.length; index++) data[index]! += firstData[index]! * secondData[index]!;
   }
   return product;
 }
 
-function mapValues(
-  { width, height, data }: Plane,
-  transform: (value: number, index: number) => number,
-): Plane {
-  const output = createPlane(width, height);
-  for (let index = 0; index < data.length; index++) output.data[index] = transform(data[index]!, index);
-  return output;
+function computeProducts(expected: Plane[], actual: Plane[]) {
+  return {
+    cross: multiplyImages(expected, actual),
+    expected: multiplyImages(expected, expected),
+    actual: multiplyImages(actual, actual),
+  };
 }
 
-/** Returns a function that gives the two images' correlation under any pixel weights. */
-function prepareCorrelation(first: Plane[], second: Plane[]) {
-  const product = multiplyImages(first, second);
-  const firstEnergy = multiplyImages(first, first);
-  const secondEnergy = multiplyImages(second, second);
-  const correlate = ({ data }: Plane) =>
-    computeMean(product.data, data) /
-    Math.sqrt(computeMean(firstEnergy.data, data) * computeMean(secondEnergy.data, data) + EPSILON);
-  return { product, firstEnergy, secondEnergy, correlate };
+function computeCorrelation(
+  { cross, expected, actual }: ReturnType<typeof computeProducts>,
+  weights: Plane,
+): number {
+  const energy = computeWeightedMean(expected, weights) * computeWeightedMean(actual, weights);
+  return computeWeightedMean(cross, weights) / Math.sqrt(energy + EPSILON);
 }
 
-function subtractMeans(planes: Plane[], weights: Plane): Plane[] {
-  return planes.map((plane) => {
-    const mean = computeMean(plane.data, weights.data);
-    return mapValues(plane, (value) => value - mean);
+function sumValues({ data }: Plane): number {
+  return data.reduce((sum, value) => sum + value, EPSILON);
+}
+
+/** Ignores a colour cast and a change of saturation. */
+function compareColors(template: ColorImage, photo: ColorImage, interior: Plane) {
+  const centerChromaticity = (image: ColorImage) =>
+    image.slice(1).map((plane) => {
+      const mean = computeWeightedMean(plane, interior);
+      return mapValues(plane, (value) => value - mean);
+    });
+  const products = computeProducts(centerChromaticity(template), centerChromaticity(photo));
+  const { cross, expected, actual } = products;
+  const saturationRatio = Math.sqrt(
+    (computeWeightedMean(expected, interior) + COLOR_NOISE_VARIANCE) /
+      (computeWeightedMean(actual, interior) + COLOR_NOISE_VARIANCE),
+  );
+  const errors = mapValues(cross, (product, index) => {
+    const squaredError =
+      expected.data[index]! / saturationRatio + actual.data[index]! * saturationRatio - 2 * product;
+    return interior.data[index]! * Math.sqrt(Math.max(0, squaredError));
   });
-}
-
-function compareDetails(pyramid: ColorImage[], level: TemplateLevel, homography: Homography) {
-  const { image, centrality } = warpPhoto(pyramid, level, homography);
-  const visible = mapValues(level.foreground, (value, index) => (centrality.data[index]! > 0 ? value : 0));
-  const details = prepareCorrelation(normalizeLocalContrast(level.image), normalizeLocalContrast(image));
-  return { image, centrality, visible, details };
+  return {
+    colorCorrelation: computeCorrelation(products, interior),
+    worstColorError: Math.max(...blurPlane(errors, REGION_SIGMA).data),
+  };
 }
 
 export function compareTemplate(pyramid: ColorImage[], template: Template, homography: Homography) {
-  const fine = compareDetails(pyramid, template.fine, homography);
-  const { image, centrality, visible, details } = compareDetails(pyramid, template.medium, homography);
-  const { width, height } = visible;
-  const { scale, distortion } = measureHomography(homography);
-  const photoArea = (pyramid[0]![0].width * pyramid[0]![0].height) / (scale * template.medium.pixelSize) ** 2;
-
-  const templateCenter = mapValues(
-    visible,
-    (value, index) =>
-      value * Math.exp(-16 * (((index % width) / width - 0.5) ** 2 + (index / width / height - 0.5) ** 2)),
-  );
-  const photoCenter = mapValues(visible, (value, index) => value * centrality.data[index]! ** 4);
-  const mismatch = blurPlane(
-    mapValues(
-      details.product,
-      (product, index) =>
-        visible.data[index]! *
-        (details.firstEnergy.data[index]! + details.secondEnergy.data[index]! - 2 * product),
-    ),
-    REGION_SIGMA,
-  );
+  const photo = warpPhoto(pyramid, template, homography);
+  const centrality = photo.centrality.data;
+  const visible = mapValues(template.foreground, (value, index) => (centrality[index]! > 0 ? value : 0));
+  const center = mapValues(visible, (value, index) => value * (centrality[index]! ** 2) ** 2);
   const interior = mapValues(visible, (value) => (value > 0.95 ? 1 : 0));
-  const expectedColors = subtractMeans(template.medium.image.slice(1), interior);
-  const actualColors = subtractMeans(image.slice(1), interior);
-  const colors = prepareCorrelation(expectedColors, actualColors);
-  const saturationRatio = Math.sqrt(
-    (computeMean(colors.firstEnergy.data, interior.data) + 1e-4) /
-      (computeMean(colors.secondEnergy.data, interior.data) + 1e-4),
+  const details = computeProducts(
+    normalizeLocalContrast(adaptBackground(template, photo)),
+    normalizeLocalContrast(photo.image),
   );
-  const colorError = blurPlane(
-    mapValues(
-      colors.product,
-      (product, index) =>
-        interior.data[index]! *
-        Math.sqrt(
-          Math.max(
-            0,
-            colors.firstEnergy.data[index]! / saturationRatio +
-              colors.secondEnergy.data[index]! * saturationRatio -
-              2 * product,
-          ),
-        ),
-    ),
-    REGION_SIGMA,
-  );
-  const sum = ({ data }: Plane) => data.reduce((total, value) => total + value, EPSILON);
-  const findMaximum = ({ data }: Plane) => data.reduce((maximum, value) => Math.max(maximum, value), 0);
+  const { width, height } = pyramid[0]![0];
+  const photoArea = (width * height) / (measureScale(homography) * TEMPLATE_PIXEL_SIZE) ** 2;
   return {
-    fineCorrelation: fine.details.correlate(fine.visible),
-    mediumCorrelation: details.correlate(visible),
-    interiorCorrelation: details.correlate(interior),
-    templateCenterCorrelation: details.correlate(templateCenter),
-    photoCenterCorrelation: details.correlate(photoCenter),
-    fineCenterCorrelation: fine.details.correlate(
-      mapValues(fine.visible, (value, index) => value * fine.centrality.data[index]! ** 4),
-    ),
-    worstMismatch: findMaximum(mismatch),
-    mismatchShare: computeMean(mapValues(mismatch, (value) => (value > 1 ? 1 : 0)).data, visible.data),
-    colorCorrelation: colors.correlate(interior),
-    rawColorCorrelation: prepareCorrelation(template.medium.image.slice(1), image.slice(1)).correlate(
-      interior,
-    ),
-    luminanceCorrelation: prepareCorrelation(
-      subtractMeans([template.medium.image[0]], interior),
-      subtractMeans([image[0]], interior),
-    ).correlate(interior),
-    saturationChange: Math.abs(Math.log(saturationRatio)),
-    meanColorError: computeMean(colorError.data, interior.data),
-    worstColorError: findMaximum(colorError),
-    visibleShare: sum(visible) / sum(template.medium.foreground),
-    centerCoverage: Math.sqrt(Math.min(1, sum(photoCenter) / (0.165 * photoArea))),
-    distortion: Math.min(1, distortion),
+    ...compareColors(template.image, photo.image, interior),
+    /** Agreement of detail where the pin is: in the middle of the photo. */
+    centerCorrelation: computeCorrelation(details, center),
+    /** Agreement anywhere. Above centerCorrelation, it points to the same frame or card with another pin. */
+    overallCorrelation: computeCorrelation(details, visible),
+    /** How much of the photo's middle the template explains. Low for a logo in a corner. */
+    centerCoverage: Math.sqrt(Math.min(1, sumValues(center) / (MEAN_CENTER_WEIGHT * photoArea))),
+    visibleShare: sumValues(visible) / sumValues(template.foreground),
   };
 }

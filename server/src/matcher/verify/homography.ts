@@ -28,18 +28,12 @@ export function composeHomographies(outer: Homography, inner: Homography): Homog
     .to1DArray();
 }
 
-/** Photo pixels per catalog pixel at the centre, and how far the transform is from a similarity (0 if it is one). */
-export function measureHomography(matrix: Homography): { scale: number; distortion: number } {
+/** Photo pixels per catalog pixel, at the centre of the catalog image. */
+export function measureScale(matrix: Homography): number {
   const center = transformPoint(matrix, 0, 0);
   const right = transformPoint(matrix, 2 / CATALOG_IMAGE_SIZE, 0);
   const below = transformPoint(matrix, 0, 2 / CATALOG_IMAGE_SIZE);
-  const [xx, yx, xy, yy] = [right.x - center.x, right.y - center.y, below.x - center.x, below.y - center.y];
-  const conformal = Math.hypot(xx + yy, yx - xy) / 2;
-  const shear = Math.hypot(xx - yy, yx + xy) / 2;
-  return {
-    scale: conformal,
-    distortion: shear / conformal + Math.hypot(matrix[6]!, matrix[7]!) / Math.abs(matrix[8]!),
-  };
+  return Math.hypot(right.x - center.x + below.y - center.y, right.y - center.y - below.x + center.x) / 2;
 }
 
 /** A weighted least-squares affine fit. Each frame adds four points, so one correspondence is enough. */

@@ -9,17 +9,20 @@ export interface VerifiedImage {
 
 export interface ScoreModel {
   bias: number;
-  weights: Partial<Record<keyof Evidence, number>>;
+  weights: Record<keyof Evidence, number>;
 }
 
-const SCORE_MODEL: ScoreModel = {
-  bias: -9,
+/** Printed by `npm run bench:scan:fit`. Fit it again after changing any earlier stage. */
+export const SCORE_MODEL: ScoreModel = {
+  bias: -10.47,
   weights: {
-    logVotes: 1.5,
-    fineCorrelation: 6,
-    photoCenterCorrelation: 8,
-    colorCorrelation: 3,
-    distortion: -4,
+    logVotes: 1.48,
+    colorCorrelation: 3.75,
+    worstColorError: -13.25,
+    centerCorrelation: 7.6,
+    overallCorrelation: -7.03,
+    centerCoverage: 5.45,
+    visibleShare: 1.79,
   },
 };
 
@@ -32,7 +35,7 @@ const SCORE_CURVE = [
   { probability: 1, score: 0.99 },
 ];
 
-export function computeLogit({ bias, weights }: ScoreModel, evidence: Evidence): number {
+function computeLogit({ bias, weights }: ScoreModel, evidence: Evidence): number {
   return Object.entries(weights).reduce(
     (sum, [name, weight]) => sum + weight * evidence[name as keyof Evidence],
     bias,
@@ -50,10 +53,10 @@ function convertToScore(probability: number): number {
 }
 
 /** A softmax over the pins, each represented by its best image, and "none of them", whose logit is 0. */
-export function scoreMatches(images: VerifiedImage[], model = SCORE_MODEL): Match[] {
+export function scoreMatches(images: VerifiedImage[]): Match[] {
   const oddsByPin = new Map<string, number>();
   for (const { pinId, evidence } of images) {
-    const odds = Math.exp(computeLogit(model, evidence));
+    const odds = Math.exp(computeLogit(SCORE_MODEL, evidence));
     if (odds > (oddsByPin.get(pinId) ?? 0)) oddsByPin.set(pinId, odds);
   }
   const totalOdds = [...oddsByPin.values()].reduce((sum, odds) => sum + odds, 1);

@@ -1,32 +1,36 @@
 // The small copy of a catalog image that is stored with its features and compared with photos.
-import { buildPyramid, convertToColorImage, type ColorImage, type RgbImage } from '../image/color-image.ts';
+import {
+  mapPlanes,
+  convertToColorImage,
+  measureColorDifference,
+  type ColorImage,
+  type RgbImage,
+} from '../image/color-image.ts';
 import { decodeImage, openRgbImage } from '../image/decode-image.ts';
-import { blurPlane, createPlane, halvePlane, type Plane } from '../image/plane.ts';
+import { createPlane, reducePlane, type Plane } from '../image/plane.ts';
 import { normalizeCoordinate } from './homography.ts';
 
-/** Catalog pixels per template pixel. */
-const TEMPLATE_PIXEL_SIZE = 2;
+/** Catalog pixels per template pixel. Comparing at a finer resolution gained no accuracy. */
+export const TEMPLATE_PIXEL_SIZE = 4;
+/** Stored at twice that resolution, at which a thin rim still separates the pin from its background. */
+const STORED_PIXEL_SIZE = TEMPLATE_PIXEL_SIZE / 2;
 /** The largest channel difference from a corner's colour that still counts as background. */
 const BACKGROUND_TOLERANCE = 24;
 
-export interface TemplateLevel {
+export interface Template {
   image: ColorImage;
   /** 1 on the pin, 0 on a plain background. */
   foreground: Plane;
-  /** Catalog pixels per pixel of this level. */
-  pixelSize: number;
 }
 
-export type Template = Record<'fine' | 'medium' | 'coarse', TemplateLevel>;
-
-/** The normalised catalog coordinate of a level's row or column. */
-export function getTemplateCoordinate({ pixelSize }: TemplateLevel, index: number): number {
-  return normalizeCoordinate(index * pixelSize + (TEMPLATE_PIXEL_SIZE - 1) / 2);
+/** The normalised catalog coordinate of a template's row or column. */
+export function getTemplateCoordinate(index: number): number {
+  return normalizeCoordinate(index * TEMPLATE_PIXEL_SIZE + (STORED_PIXEL_SIZE - 1) / 2);
 }
 
 export function encodeTemplate(catalogImage: RgbImage): Promise<Buffer> {
   const [width, height] = [catalogImage.width, catalogImage.height].map((side) =>
-    Math.ceil(side / TEMPLATE_PIXEL_SIZE),
+    Math.ceil(side / STORED_PIXEL_SIZE),
   );
   return openRgbImage(catalogImage).resize(width, height, { fit: 'fill' }).jpeg({ quality: 85 }).toBuffer();
 }
@@ -39,12 +43,7 @@ function findForeground({ width, height, pixels }: RgbImage): Plane {
     const stack = [corner];
     for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
       if (foreground.data[index] !== 1) continue;
-      const difference = Math.max(
-        Math.abs(pixels[3 * index]! - pixels[3 * corner]!),
-        Math.abs(pixels[3 * index + 1]! - pixels[3 * corner + 1]!),
-        Math.abs(pixels[3 * index + 2]! - pixels[3 * corner + 2]!),
-      );
-      if (difference > BACKGROUND_TOLERANCE) continue;
+      if (measureColorDifference(pixels, index, corner) > BACKGROUND_TOLERANCE) continue;
       foreground.data[index] = 0;
       if (index >= width) stack.push(index - width);
       if (index < (height - 1) * width) stack.push(index + width);
@@ -57,10 +56,8 @@ function findForeground({ width, height, pixels }: RgbImage): Plane {
 
 export async function decodeTemplate(encodedTemplate: Uint8Array): Promise<Template> {
   const rgbImage = await decodeImage(encodedTemplate);
-  let foreground = findForeground(rgbImage);
-  const [fine, medium, coarse] = buildPyramid(convertToColorImage(rgbImage), 3).map((image, level) => {
-    if (level > 0) foreground = halvePlane(blurPlane(foreground, 1));
-    return { image, foreground, pixelSize: TEMPLATE_PIXEL_SIZE * 2 ** level };
-  });
-  return { fine: fine!, medium: medium!, coarse: coarse! };
+  return {
+    image: mapPlanes(convertToColorImage(rgbImage), reducePlane),
+    foreground: reducePlane(findForeground(rgbImage)),
+  };
 }

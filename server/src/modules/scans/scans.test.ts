@@ -118,3 +118,10 @@ describe('recent scans', () => {
     expect((await collector.get(`/scans/${scan.id}`)).body).toEqual({ ...scan, imageUrl: null });
   });
 });
+
+describe('GET /health', () => {
+  it("answers 503 while the matcher's index is loading", async () => {
+    vi.spyOn(matcher, 'isReady').mockReturnValue(false);
+    expect((await server.guest.get('/health')).status).toBe(503);
+  });
+});
