@@ -1,5 +1,6 @@
 // Selects what to show for one request: its data, its error, or a skeleton. A refetch never blanks the data.
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { ErrorState } from './ErrorState';
 
 interface QueryResult {
@@ -25,6 +26,6 @@ export function QueryView<Query extends QueryResult>({
 }: QueryViewProps<Query>) {
   if (query.currentData) return children(query.currentData);
   if (query.error && !query.isFetching)
-    return <ErrorState error={query.error} onRetry={query.refetch} subject={subject} />;
+    return <ScrollView><ErrorState error={query.error} onRetry={query.refetch} subject={subject} /></ScrollView>;
   return skeleton;
 }

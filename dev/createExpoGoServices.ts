@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createPhoneServices } from '../services/createPhoneServices';
 import type { KeyValueStorage } from '../services/types';
+import { createPushStandIn } from './createPushStandIn';
 import type { DevEnvironment } from './DevApp';
 import { getDevApiUrl } from './devApiUrl';
 import { DEV_BUILD_SERVICES } from './devBuild';
@@ -24,10 +25,11 @@ function createFileStorage(): KeyValueStorage {
 
 export function createExpoGoServices(): DevEnvironment {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const storage = createFileStorage();
   const services = {
     ...createPhoneServices(getDevApiUrl(hostname)),
     ...DEV_BUILD_SERVICES,
-    storage: createFileStorage(),
+    storage, push: createPushStandIn(storage),
   };
   return { services, showsTestLogins: true };
 }

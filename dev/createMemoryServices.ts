@@ -1,6 +1,7 @@
 // In-memory services for tests and benchmarks. They import nothing native, so plain Node runs them.
 import { randomUUID } from 'node:crypto';
 import type { KeyValueStorage, Services } from '../services/types';
+import { createPushStandIn } from './createPushStandIn';
 import { DEV_BUILD_SERVICES } from './devBuild';
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -45,6 +46,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       getCoordinate: async () => ({ lat: 28.4177, lng: -81.5812 }),
     },
     Map: () => null,
+    push: createPushStandIn(createMemoryStorage()),
     ...overrides,
   };
 }

@@ -1,7 +1,7 @@
 // The notification permission. While it is granted, the server knows this session's device token.
 import { useCallback, useEffect, useState } from 'react';
 import { useSavePushTokenMutation } from '../api/generated';
-import type { Permission } from '../services/types';
+import type { Permission } from '../services/permission';
 import { selectIsOnline } from '../store/connectivity';
 import { useAppSelector } from '../store/hooks';
 import { selectAccountId } from '../store/session';

@@ -8,6 +8,7 @@ import { ScanScreen } from '../screens/scan/ScanScreen';
 import { readInitialTab, saveTabVisit } from './tabRestoration';
 import { isTabBarHidden, TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { usePushNavigation } from './usePushNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -15,6 +16,7 @@ export function Tabs() {
   const { storage, appActivity, now } = useServices();
   const [initialTab] = useState(() => readInitialTab(storage, now()));
   const focusedTab = useRef(initialTab);
+  usePushNavigation();
 
   useEffect(
     () =>

@@ -30,6 +30,7 @@ export function createLinking(): LinkingOptions<RootParamList> {
         BoardPinPicker: 'collection/boards/:boardId/:mode',
         RecentScans: 'scans',
         ScanDetail: 'scans/:scanId',
+        Activity: 'activity',
         TradingMap: 'map',
         Settings: 'settings',
         About: 'about',

@@ -2,6 +2,7 @@
 import type { ComponentType } from 'react';
 import { BoardPinPickerScreen } from '../screens/collection/BoardPinPickerScreen';
 import { BoardScreen } from '../screens/collection/BoardScreen';
+import { ActivityScreen } from '../screens/community/ActivityScreen';
 import { AlmostCompleteScreen } from '../screens/discover/AlmostCompleteScreen';
 import { BrowseScreen } from '../screens/discover/BrowseScreen';
 import { CharacterDetailScreen } from '../screens/discover/CharacterDetailScreen';
@@ -18,6 +19,7 @@ import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Tabs } from './Tabs';
 import type { RootParamList, ScreenProps } from './types';
@@ -43,10 +45,13 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   RecentScans: RecentScansScreen,
   ScanDetail: ScanDetailScreen,
 
+  Activity: ActivityScreen,
+
   TradingMap: TradingMapScreen,
   LocationForm: LocationFormScreen,
 
   Settings: SettingsScreen,
+  NotificationSettings: NotificationSettingsScreen,
   About: AboutScreen,
   CommunityRules: CommunityRulesScreen,
   EditProfile: EditProfileScreen,

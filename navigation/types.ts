@@ -39,11 +39,14 @@ export type RootParamList = {
   RecentScans: undefined;
   ScanDetail: { scanId: string };
 
+  Activity: undefined;
+
   TradingMap: undefined;
   /** A region to suggest a spot in, or a spot for a moderator to edit. */
   LocationForm: { region: Region } | { location: TradingLocation };
 
   Settings: undefined;
+  NotificationSettings: undefined;
   About: undefined;
   CommunityRules: undefined;
   EditProfile: undefined;

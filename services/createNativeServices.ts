@@ -3,6 +3,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { readBuildConfiguration } from './buildConfiguration';
 import { createCrashReporter } from './crashReporter';
 import { createPhoneServices } from './createPhoneServices';
+import { createPush } from './push';
 import type { Services } from './types';
 
 export function createNativeServices(): Services {
@@ -12,6 +13,7 @@ export function createNativeServices(): Services {
     appVersion,
     contactEmail,
     storage: createMMKV(),
+    push: createPush(),
     crashReporter: createCrashReporter(sentryDsn),
   };
 }

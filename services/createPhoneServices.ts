@@ -14,7 +14,7 @@ import type { Services } from './types';
 
 export function createPhoneServices(
   apiUrl: string,
-): Omit<Services, 'appVersion' | 'contactEmail' | 'storage' | 'crashReporter'> {
+): Omit<Services, 'appVersion' | 'contactEmail' | 'storage' | 'push' | 'crashReporter'> {
   return {
     apiUrl,
     now: Date.now,

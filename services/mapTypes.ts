@@ -1,6 +1,7 @@
 // The map component that an entry point hands to the app, and the device's location.
 import type { ComponentType, ReactElement } from 'react';
 import type { Coordinate, Region } from '../utils/geography';
+import type { Permission } from './permission';
 
 export interface MapMarker extends Coordinate {
   id: string;
@@ -22,11 +23,9 @@ export interface MapProps {
 
 export type MapComponent = ComponentType<MapProps>;
 
-export type LocationPermission = 'undetermined' | 'granted' | 'denied';
-
 export interface DeviceLocation {
-  getPermission(): Promise<LocationPermission>;
-  requestPermission(): Promise<LocationPermission>;
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
   /** Rejects where location services are off or no position arrives. */
   getCoordinate(): Promise<Coordinate>;
 }

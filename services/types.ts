@@ -2,6 +2,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { DeviceLocation, MapComponent } from './mapTypes';
+import type { Permission } from './permission';
 
 export type Unsubscribe = () => void;
 
@@ -65,6 +66,14 @@ export interface SystemSettings {
   open(): Promise<void>;
 }
 
+export interface Push {
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<void>;
+  getDeviceToken(): Promise<{ platform: 'ios' | 'android'; token: string }>;
+  /** The listener receives the app link of each tapped notification, also of the one that started the app. */
+  subscribeToTaps: (listener: (path: string) => void) => Unsubscribe;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
   setUserId(userId: string | null): void;
@@ -90,5 +99,6 @@ export interface Services {
   openUrl: (url: string) => Promise<unknown>;
   deviceLocation: DeviceLocation;
   Map: MapComponent;
+  push: Push;
   crashReporter: CrashReporter;
 }

@@ -5,10 +5,25 @@ import { appActivity } from '../../services/appActivity';
 import { deviceLocation } from '../../services/deviceLocation';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
-import type { Connectivity, Services, Sharing } from '../../services/types';
+import type { Connectivity, KeyValueStorage, Services, Sharing } from '../../services/types';
+import { createPushStandIn } from '../createPushStandIn';
 import { DEV_BUILD_SERVICES } from '../devBuild';
 import { PreviewMap } from './PreviewMap';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
+
+const storage: KeyValueStorage = {
+      getString: (key) => localStorage.getItem(key) ?? undefined,
+      set: (key, value) => localStorage.setItem(key, value),
+      remove: (key) => localStorage.removeItem(key),
+      getAllKeys: () => Object.keys(localStorage),
+};
+
+/** To tap a notification in the preview, dispatch a `notificationtap` event whose `detail` is its path. */
+function subscribeToNotificationTaps(listener: (path: string) => void) {
+  const reportTap = (event: Event) => listener((event as CustomEvent<string>).detail);
+  window.addEventListener('notificationtap', reportTap);
+  return () => window.removeEventListener('notificationtap', reportTap);
+}
 
 const connectivity: Connectivity = {
   subscribe(listener) {
@@ -35,12 +50,8 @@ export function createPreviewServices(apiUrl: string): Services {
     apiUrl,
     now: () => Date.now(),
     createId: randomUUID,
-    storage: {
-      getString: (key) => localStorage.getItem(key) ?? undefined,
-      set: (key, value) => localStorage.setItem(key, value),
-      remove: (key) => localStorage.removeItem(key),
-      getAllKeys: () => Object.keys(localStorage),
-    },
+    storage,
+    push: createPushStandIn(storage, subscribeToNotificationTaps),
     tokenStorage: {
       readToken: () => localStorage.getItem(PREVIEW_STORAGE_KEYS.token) || null,
       writeToken: async (token) => localStorage.setItem(PREVIEW_STORAGE_KEYS.token, token ?? ''),

@@ -79,7 +79,7 @@ export function TradingMapScreen({ navigation }: ScreenProps<'TradingMap'>) {
           onRegionChange={(region) => (visibleRegion.current = region)}
         />
       </View>
-      <YStack flex={5} paddingTop="$sm" backgroundColor="$background">
+      <YStack flex={5} paddingTop="$md" backgroundColor="$background">
         {selected ? (
           <LocationDetails location={selected} origin={coordinate} onClose={() => setSelectedId(null)} />
         ) : (

@@ -24,6 +24,7 @@ import { startLocalIdentityProvider } from './local-identity-provider.ts';
 import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
 import { createFakeProcessorRoutes } from './payments/fake-processor-routes.ts';
+import { createRecordingPushSenders } from './recording-push-sender.ts';
 
 const DEFAULT_ENVIRONMENT = {
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -60,6 +61,7 @@ await runEntryPoint(async () => {
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
     paymentProcessor: fakeProcessor.processor,
+    pushSenders: createRecordingPushSenders(({ title, body, path }) => console.log('Push:', { title, body, path })),
     identityProviders: identityProvider.adapters,
     appUrlPrefixes: [APP_SCHEME, 'exp://', 'http://localhost:', 'http://127.0.0.1:'],
   };

@@ -17,6 +17,7 @@ import { identityRoutes } from './modules/identities/routes.ts';
 import { locationRoutes } from './modules/locations/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { orderRoutes, processorRoutes } from './modules/orders/routes.ts';
+import { activityRoutes, pushRoutes } from './modules/notifications/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
@@ -37,6 +38,8 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   sync: syncRoutes,
   scans: scanRoutes,
   locations: locationRoutes,
+  activity: activityRoutes,
+  push: pushRoutes,
 };
 
 function createRouter(routesByTag: Record<string, Route[]>): App {

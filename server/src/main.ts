@@ -1,5 +1,6 @@
 // The production entry point: validates the configuration, creates the adapters and serves the API.
 import { createConfiguredIdentityProviders } from './adapters/configured-identity.ts';
+import { createConfiguredPushSenders } from './adapters/configured-push.ts';
 import { createSmtpMailer } from './adapters/mailer.ts';
 import { createDiskMediaStore } from './adapters/media-store.ts';
 import { createStripeProcessor } from './adapters/stripe-processor.ts';
@@ -21,6 +22,7 @@ await runEntryPoint(async () => {
   const environment = readEnvironment();
   const config = parseConfig(productionConfigSchema, environment);
   const identityProviders = createConfiguredIdentityProviders(environment);
+  const pushSenders = createConfiguredPushSenders(environment);
   const logger = createLogger(config.LOG_LEVEL);
   await migrateDatabase(config.DATABASE_URL, logger);
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
@@ -38,6 +40,7 @@ await runEntryPoint(async () => {
       secretKey: config.STRIPE_SECRET_KEY,
       webhookSecret: config.STRIPE_WEBHOOK_SECRET,
     }),
+    pushSenders,
     identityProviders,
     appUrlPrefixes: [APP_SCHEME],
   };

@@ -1,5 +1,6 @@
 // A small map with a fixed marker at its centre. The collector moves the map under the marker.
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useThemeName, View } from 'tamagui';
 import type { LocationType } from '../../api/generated';
 import { useServices } from '../../hooks/useServices';
@@ -15,9 +16,12 @@ interface MarkerPlacementProps {
 
 export function MarkerPlacement({ initialRegion, type, onChange }: MarkerPlacementProps) {
   const { Map } = useServices();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <View
       position="relative"
+      // The keyboard needs the room on a small phone.
+      display={isKeyboardVisible ? 'none' : 'flex'}
       height="30%"
       marginHorizontal="$lg"
       marginBottom="$lg"

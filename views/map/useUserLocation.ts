@@ -1,12 +1,12 @@
 // The location permission and the collector's position. Both are read again when the app returns to the foreground.
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-import type { LocationPermission } from '../../services/mapTypes';
+import type { Permission } from '../../services/permission';
 import type { Coordinate } from '../../utils/geography';
 
 export interface UserLocation {
   /** "unavailable": allowed, but the device found no position. */
-  status: LocationPermission | 'checking' | 'unavailable';
+  status: Permission | 'checking' | 'unavailable';
   coordinate: Coordinate | null;
 }
 
@@ -15,7 +15,7 @@ export function useUserLocation() {
   const [location, setLocation] = useState<UserLocation>({ status: 'checking', coordinate: null });
 
   const readLocation = useCallback(
-    async (permission: LocationPermission): Promise<UserLocation> => {
+    async (permission: Permission): Promise<UserLocation> => {
       if (permission !== 'granted') return { status: permission, coordinate: null };
       const coordinate = await deviceLocation.getCoordinate().catch(() => null);
       return { status: coordinate ? 'granted' : 'unavailable', coordinate };

@@ -3,6 +3,9 @@ import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
 import { deleteExpiredEmailCodesJob } from '../modules/auth/email-codes.ts';
 import { deleteExpiredSignInAttemptsJob } from '../modules/identities/attempts.ts';
 import { revokeGrantJob } from '../modules/identities/delete-identities.ts';
+import { notifyIsoMatchesJob } from '../modules/listings/notify-iso-matches.ts';
+import { deleteOldActivityJob } from '../modules/notifications/activity.ts';
+import { sendPushJob } from '../modules/notifications/send-push.ts';
 import { sendOrderEmailJob } from '../modules/orders/order-emails.ts';
 import { cancelUnpaidOrdersJob, finishOverdueOrdersJob } from '../modules/orders/order-sweeps.ts';
 import { expireOldSalesJob, refreshSaleValuesJob } from '../modules/orders/sale-values.ts';
@@ -16,6 +19,9 @@ export const JOBS: Job[] = [
   deleteExpiredEmailCodesJob,
   deleteExpiredSignInAttemptsJob,
   revokeGrantJob,
+  sendPushJob,
+  deleteOldActivityJob,
+  notifyIsoMatchesJob,
   cancelUnpaidOrdersJob,
   finishOverdueOrdersJob,
   settleOrderJob,

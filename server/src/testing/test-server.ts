@@ -7,6 +7,7 @@ import { afterAll, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.ts';
 import { createFixedScoreMatcher } from '../../dev/fixed-score-matcher.ts';
 import { createFakeProcessor } from '../../dev/payments/fake-processor.ts';
+import { createRecordingPushSenders, type RecordedPush } from '../../dev/recording-push-sender.ts';
 import type { Email } from '../adapters/mailer.ts';
 import { createDiskMediaStore } from '../adapters/media-store.ts';
 import { addMilliseconds } from '../clock.ts';
@@ -50,6 +51,7 @@ export async function startTestServer(environment: Environment = {}) {
   const logger = createLogger(config.LOG_LEVEL);
   const database = openDatabase(databaseUrl, config.DATABASE_POOL_SIZE, logger);
   const clock = createFakeClock();
+  const sentPushes: RecordedPush[] = [];
   const sentEmails: Email[] = [];
   const fakeProcessor = await createFakeProcessor(database, url, url);
   const dependencies: Dependencies = {
@@ -59,6 +61,7 @@ export async function startTestServer(environment: Environment = {}) {
     clock,
     mediaStore: createDiskMediaStore(mediaDirectory),
     matcher: createFixedScoreMatcher(database),
+    pushSenders: createRecordingPushSenders((push) => sentPushes.push(push)),
     identityProviders: [],
     appUrlPrefixes: [APP_SCHEME],
     mailer: { send: (email) => Promise.resolve(void sentEmails.push(email)) },
@@ -81,6 +84,7 @@ export async function startTestServer(environment: Environment = {}) {
     database,
     clock,
     sentEmails,
+    sentPushes,
     fakeProcessor,
     guest: createTestClient(url),
     runDueJobs: () => runDueJobs(dependencies),

@@ -5,6 +5,7 @@ import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { sendNotification, withdrawNotifications } from '../notifications/send-notification.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import { requireListing } from './load-listings.ts';
 import type { Comment } from './schemas.ts';
@@ -46,13 +47,14 @@ export function createComment(
   body: string,
 ): Promise<Comment> {
   return database.transaction(async (transaction) => {
-    await requireListing(transaction, listingId);
+    const listing = await requireListing(transaction, listingId);
     const row = getOnlyRow(
       await transaction
         .insert(comments)
         .values({ listingId, userId, body, createdAt: clock.now() })
         .returning(COMMENT_SELECTION),
     );
+    await sendNotification(transaction, { recipientIds: [listing.seller.id], category: 'comment', actorId: userId, summary: `commented on ${listing.pin.name}`, preview: body, path: `/listings/${listingId}`, imageUrl: listing.thumbnailUrl, groupKey: `comment:${row.id}` }, row.createdAt);
     return { ...row, createdAt: row.createdAt.toISOString() };
   });
 }
@@ -68,4 +70,5 @@ export async function deleteComment(
     .where(and(eq(comments.id, commentId), eq(comments.userId, userId)))
     .returning({ id: comments.id });
   requireFound(row, `Comment ${commentId} of this user`);
+  await withdrawNotifications(database, `comment:${commentId}`);
 }

@@ -10,6 +10,7 @@ import { requireOwnUploads } from '../media/uploads.ts';
 import { getOwnedQuantity, lockOwnListing } from './change-listing-status.ts';
 import { OPEN_STATUSES } from './listing-transitions.ts';
 import { requireListing } from './load-listings.ts';
+import { notifyIsoMatchesJob } from './notify-iso-matches.ts';
 import type { Listing, ListingInput } from './schemas.ts';
 import { getSellerSettings } from './shipping.ts';
 import { listings } from './tables.ts';
@@ -80,6 +81,7 @@ export async function createListing(
         })
         .returning({ id: listings.id }),
     );
+    await notifyIsoMatchesJob.enqueue(transaction, { listingId: id });
     return requireListing(transaction, id);
   });
 }

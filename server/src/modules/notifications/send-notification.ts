@@ -56,7 +56,7 @@ export async function sendNotification(executor: Executor, { recipientIds, previ
     .insert(notifications)
     .values(recipients.map(({ userId }) => ({ ...event, userId, preview: preview && shortenPreview(preview), createdAt: now })))
     .onConflictDoUpdate({
-      target: [notifications.userId, notifications.groupKey],
+      target: [notifications.groupKey, notifications.userId],
       set: createUpsertSet(notifications, ['actorId', 'summary', 'preview', 'path', 'imageUrl', 'createdAt', 'readAt']),
     })
     .returning({ id: notifications.id });
@@ -65,6 +65,6 @@ export async function sendNotification(executor: Executor, { recipientIds, previ
 }
 
 /** Removes the entries of an event that no longer stands, such as a deleted comment. */
-export async function withdrawNotifications(executor: Executor, recipientId: string, groupKey: string): Promise<void> {
-  await executor.delete(notifications).where(and(eq(notifications.userId, recipientId), eq(notifications.groupKey, groupKey)));
+export async function withdrawNotifications(executor: Executor, groupKey: string): Promise<void> {
+  await executor.delete(notifications).where(eq(notifications.groupKey, groupKey));
 }

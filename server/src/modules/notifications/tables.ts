@@ -32,7 +32,7 @@ export const notifications = pgTable(
     index('notifications_user').on(table.userId, table.createdAt, table.id),
     index('notifications_unread').on(table.userId).where(sql`${table.readAt} is null`),
     index('notifications_actor').on(table.actorId),
-    unique('notifications_group').on(table.userId, table.groupKey),
+    unique('notifications_group').on(table.groupKey, table.userId),
   ],
 );
 

@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/database.ts';
 import { getNextStatus } from '../../state-machine.ts';
 import { removeCartItems } from '../cart/edit-cart.ts';
 import { releaseUnits, returnUnits, takeReservedUnits } from '../inventory/reservations.ts';
+import { notifyOrderEvent } from './notify-order-event.ts';
 import { enqueueOrderEmails } from './order-emails.ts';
 import { listOrderItems, updateOrder } from './order-rows.ts';
 import { ORDER_TRANSITIONS, type OrderEvent } from './order-transitions.ts';
@@ -53,5 +54,6 @@ export async function applyOrderEvent(
   if (changesMarketValue)
     await refreshSaleValuesJob.enqueue(transaction, { pinIds: items.map((item) => item.pinId) });
   await enqueueOrderEmails(transaction, order.id, event);
+  await notifyOrderEvent(transaction, { ...order, items }, event, now);
   return updateOrder(transaction, order.id, { status, settlement, [timeColumn]: now });
 }
