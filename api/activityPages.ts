@@ -4,6 +4,8 @@ import { createPagedDefinition, type Cursor } from './paging';
 
 export const { useActivityPagesInfiniteQuery } = generatedApi.injectEndpoints({
   endpoints: (build) => ({
-    activityPages: build.infiniteQuery<ActivityPage, void, Cursor>(createPagedDefinition('activity', () => ({ url: '/activity' }))),
+    activityPages: build.infiniteQuery<ActivityPage, void, Cursor>(
+      createPagedDefinition('activity', () => ({ url: '/activity' })),
+    ),
   }),
 });

@@ -12,6 +12,8 @@ export const addTagTypes = [
   "sync",
   "scans",
   "locations",
+  "activity",
+  "push",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -566,6 +568,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["locations"],
       }),
+      listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
+        query: (queryArg) => ({
+          url: `/activity`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["activity"],
+      }),
+      countUnreadActivity: build.query<
+        CountUnreadActivityApiResponse,
+        CountUnreadActivityApiArg
+      >({
+        query: () => ({ url: `/activity/unread` }),
+        providesTags: ["activity"],
+      }),
+      markActivityRead: build.mutation<
+        MarkActivityReadApiResponse,
+        MarkActivityReadApiArg
+      >({
+        query: () => ({ url: `/activity/unread`, method: "DELETE" }),
+        invalidatesTags: ["activity"],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/me/notification-preferences` }),
+        providesTags: ["push"],
+      }),
+      saveNotificationPreferences: build.mutation<
+        SaveNotificationPreferencesApiResponse,
+        SaveNotificationPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-preferences`,
+          method: "PUT",
+          body: queryArg.notificationPreferences,
+        }),
+        invalidatesTags: ["push"],
+      }),
+      savePushToken: build.mutation<
+        SavePushTokenApiResponse,
+        SavePushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/push-token`,
+          method: "PUT",
+          body: queryArg.pushToken,
+        }),
+        invalidatesTags: ["push"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -849,6 +904,28 @@ export type UpdateLocationApiResponse =
 export type UpdateLocationApiArg = {
   locationId: string;
   locationInput: LocationInput;
+};
+export type ListActivityApiResponse = /** status 200 Success */ ActivityPage;
+export type ListActivityApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CountUnreadActivityApiResponse =
+  /** status 200 Success */ UnreadActivity;
+export type CountUnreadActivityApiArg = void;
+export type MarkActivityReadApiResponse = unknown;
+export type MarkActivityReadApiArg = void;
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 Success */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type SaveNotificationPreferencesApiResponse =
+  /** status 200 Success */ NotificationPreferences;
+export type SaveNotificationPreferencesApiArg = {
+  notificationPreferences: NotificationPreferences;
+};
+export type SavePushTokenApiResponse = unknown;
+export type SavePushTokenApiArg = {
+  pushToken: PushToken;
 };
 export type Health = {
   status: "ok";
@@ -1414,6 +1491,41 @@ export type LocationInput = {
   hoursNote: string;
   pinsNote: string;
 };
+export type NotificationCategory =
+  | "message"
+  | "iso_match"
+  | "comment"
+  | "follower"
+  | "order"
+  | "trade"
+  | "moderation";
+export type Activity = {
+  id: string;
+  category: NotificationCategory;
+  actor: CollectorSummary | null;
+  /** Follows the actor’s name where there is an actor */
+  summary: string;
+  preview: string | null;
+  /** The app link to open */
+  path: string;
+  imageUrl: string | null;
+  createdAt: string;
+  isRead: boolean;
+};
+export type ActivityPage = {
+  items: Activity[];
+  nextCursor: string | null;
+};
+export type UnreadActivity = {
+  count: number;
+};
+export type NotificationPreferences = {
+  mutedCategories: NotificationCategory[];
+};
+export type PushToken = {
+  platform: "ios" | "android";
+  token: string;
+};
 export const {
   useGetHealthQuery,
   useRequestEmailCodeMutation,
@@ -1475,4 +1587,10 @@ export const {
   useListLocationsQuery,
   useSuggestLocationMutation,
   useUpdateLocationMutation,
+  useListActivityQuery,
+  useCountUnreadActivityQuery,
+  useMarkActivityReadMutation,
+  useGetNotificationPreferencesQuery,
+  useSaveNotificationPreferencesMutation,
+  useSavePushTokenMutation,
 } = injectedRtkApi;

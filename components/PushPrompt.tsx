@@ -14,7 +14,14 @@ export function PushPrompt({ message, showsWhenDenied = false }: PushPromptProps
   const { systemSettings } = useServices();
   const { permission, requestPermission } = usePushPermission();
   if (permission === 'undetermined') {
-    return <Notice tone="selected" icon="notifications-outline" message={message} action={{ label: 'Turn on', onPress: requestPermission }} />;
+    return (
+      <Notice
+        tone="selected"
+        icon="notifications-outline"
+        message={message}
+        action={{ label: 'Turn on', onPress: requestPermission }}
+      />
+    );
   }
   if (permission !== 'denied' || !showsWhenDenied) return null;
   return (

@@ -26,6 +26,10 @@ export function QueryView<Query extends QueryResult>({
 }: QueryViewProps<Query>) {
   if (query.currentData) return children(query.currentData);
   if (query.error && !query.isFetching)
-    return <ScrollView><ErrorState error={query.error} onRetry={query.refetch} subject={subject} /></ScrollView>;
+    return (
+      <ScrollView>
+        <ErrorState error={query.error} onRetry={query.refetch} subject={subject} />
+      </ScrollView>
+    );
   return skeleton;
 }

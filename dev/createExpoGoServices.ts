@@ -29,7 +29,8 @@ export function createExpoGoServices(): DevEnvironment {
   const services = {
     ...createPhoneServices(getDevApiUrl(hostname)),
     ...DEV_BUILD_SERVICES,
-    storage, push: createPushStandIn(storage),
+    storage,
+    push: createPushStandIn(storage),
   };
   return { services, showsTestLogins: true };
 }

@@ -3,10 +3,14 @@ import type { KeyValueStorage, Push } from '../services/types';
 
 const PERMISSION_KEY = 'dev.pushPermission';
 
-export function createPushStandIn(storage: KeyValueStorage, subscribeToTaps: Push['subscribeToTaps'] = () => () => {}): Push {
+export function createPushStandIn(
+  storage: KeyValueStorage,
+  subscribeToTaps: Push['subscribeToTaps'] = () => () => {},
+): Push {
   return {
     getPermission: async () => (storage.getString(PERMISSION_KEY) ? 'granted' : 'undetermined'),
-    requestPermission: async () => storage.set(PERMISSION_KEY, `device-${Math.random().toString(36).slice(2)}`),
+    requestPermission: async () =>
+      storage.set(PERMISSION_KEY, `device-${Math.random().toString(36).slice(2)}`),
     getDeviceToken: async () => ({ platform: 'ios', token: storage.getString(PERMISSION_KEY) ?? '' }),
     subscribeToTaps,
   };

@@ -8,10 +8,18 @@ const CHANNEL_ID = 'default';
 
 export function createPush(): Push {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
   });
   if (Platform.OS === 'android') {
-    void Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: 'Activity', importance: Notifications.AndroidImportance.HIGH });
+    void Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Activity',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
   }
 
   return {

@@ -8,5 +8,9 @@ export const NOTIFICATION_CATEGORIES = {
   follower: { label: 'Followers', caption: 'When someone follows you', icon: 'person-add-outline' },
   order: { label: 'Orders', caption: 'Sales, shipping and refunds', icon: 'cube-outline' },
   trade: { label: 'Trades', caption: 'Offers and each step of a swap', icon: 'swap-horizontal' },
-  moderation: { label: 'Suggestions and reports', caption: 'When a moderator decides', icon: 'shield-checkmark-outline' },
+  moderation: {
+    label: 'Suggestions and reports',
+    caption: 'When a moderator decides',
+    icon: 'shield-checkmark-outline',
+  },
 } as const satisfies Record<NotificationCategory, object>;

@@ -12,10 +12,10 @@ import { PreviewMap } from './PreviewMap';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 const storage: KeyValueStorage = {
-      getString: (key) => localStorage.getItem(key) ?? undefined,
-      set: (key, value) => localStorage.setItem(key, value),
-      remove: (key) => localStorage.removeItem(key),
-      getAllKeys: () => Object.keys(localStorage),
+  getString: (key) => localStorage.getItem(key) ?? undefined,
+  set: (key, value) => localStorage.setItem(key, value),
+  remove: (key) => localStorage.removeItem(key),
+  getAllKeys: () => Object.keys(localStorage),
 };
 
 /** To tap a notification in the preview, dispatch a `notificationtap` event whose `detail` is its path. */

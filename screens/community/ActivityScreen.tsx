@@ -19,15 +19,26 @@ import { ActivityRow } from '../../views/community/ActivityRow';
 
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
   const hasAccount = useAppSelector(selectAccountId) !== null;
-  const query = useActivityPagesInfiniteQuery(undefined, { skip: !hasAccount, refetchOnMountOrArgChange: true });
+  const query = useActivityPagesInfiniteQuery(undefined, {
+    skip: !hasAccount,
+    refetchOnMountOrArgChange: true,
+  });
   const [markActivityRead] = useMarkActivityReadMutation();
   const hasUnread = query.data?.pages[0]?.items.some(({ isRead }) => !isRead) ?? false;
-  useFocusEffect(useCallback(() => (hasUnread ? () => void markActivityRead() : undefined), [hasUnread, markActivityRead]));
+  useFocusEffect(
+    useCallback(() => (hasUnread ? () => void markActivityRead() : undefined), [hasUnread, markActivityRead]),
+  );
 
   return (
     <Screen>
       <StackHeader title="Activity">
-        {hasAccount && <IconButton icon="options-outline" label="Notification settings" onPress={() => navigation.navigate('NotificationSettings')} />}
+        {hasAccount && (
+          <IconButton
+            icon="options-outline"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
       </StackHeader>
       {hasAccount ? (
         <PagedList
@@ -38,14 +49,29 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
             </View>
           }
           empty={
-            <EmptyState icon="notifications-outline" pin="owl" material="green" title="All quiet" message="Wishlist matches, messages, followers and orders show up here.">
-              <Button label="Find pins to wish for" variant="secondary" onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })} />
+            <EmptyState
+              icon="notifications-outline"
+              pin="owl"
+              material="green"
+              title="All quiet"
+              message="Wishlist matches, messages, followers and orders show up here."
+            >
+              <Button
+                label="Find pins to wish for"
+                variant="secondary"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
+              />
             </EmptyState>
           }
           renderItem={(activity) => <ActivityRow activity={activity} />}
         />
       ) : (
-        <GuestState pin="owl" material="green" title="Never miss a grail" message="Sign in to hear when a pin you want is listed." />
+        <GuestState
+          pin="owl"
+          material="green"
+          title="Never miss a grail"
+          message="Sign in to hear when a pin you want is listed."
+        />
       )}
     </Screen>
   );

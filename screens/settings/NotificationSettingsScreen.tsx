@@ -1,6 +1,10 @@
 // Chooses which categories are pushed to the collector's phones.
 import { useState } from 'react';
-import { useGetNotificationPreferencesQuery, useSaveNotificationPreferencesMutation, type NotificationCategory } from '../../api/generated';
+import {
+  useGetNotificationPreferencesQuery,
+  useSaveNotificationPreferencesMutation,
+  type NotificationCategory,
+} from '../../api/generated';
 import { ErrorNotice } from '../../components/Notice';
 import { PushPrompt } from '../../components/PushPrompt';
 import { QueryView } from '../../components/QueryView';
@@ -22,7 +26,9 @@ function CategorySwitches({ savedCategories }: { savedCategories: NotificationCa
   const mutedCategories = chosenCategories ?? savedCategories;
 
   async function setIsPushed(category: NotificationCategory, isPushed: boolean) {
-    const nextCategories = isPushed ? mutedCategories.filter((muted) => muted !== category) : [...mutedCategories, category];
+    const nextCategories = isPushed
+      ? mutedCategories.filter((muted) => muted !== category)
+      : [...mutedCategories, category];
     setChosenCategories(nextCategories);
     const result = await savePreferences({ notificationPreferences: { mutedCategories: nextCategories } });
     if (result.error) setChosenCategories(null);

@@ -30,7 +30,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           </RowGroup>
         )}
         <RowGroup title="App">
-          {profile && <ListRow icon="notifications-outline" label="Notifications" onPress={() => navigation.navigate('NotificationSettings')} />}
+          {profile && (
+            <ListRow
+              icon="notifications-outline"
+              label="Notifications"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          )}
           <AppearanceRow />
           <ListRow
             icon="information-circle-outline"

@@ -61,7 +61,9 @@ await runEntryPoint(async () => {
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Lanyard <hello@example.com>'),
     paymentProcessor: fakeProcessor.processor,
-    pushSenders: createRecordingPushSenders(({ title, body, path }) => console.log('Push:', { title, body, path })),
+    pushSenders: createRecordingPushSenders(({ title, body, path }) =>
+      console.log('Push:', { title, body, path }),
+    ),
     identityProviders: identityProvider.adapters,
     appUrlPrefixes: [APP_SCHEME, 'exp://', 'http://localhost:', 'http://127.0.0.1:'],
   };

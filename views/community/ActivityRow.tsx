@@ -11,7 +11,12 @@ import { useServices } from '../../hooks/useServices';
 import { formatTimeAgo } from '../../utils/dates';
 import { NOTIFICATION_CATEGORIES } from '../../utils/notificationLabels';
 
-const SQUARE_STYLE = { width: '$touch', height: '$touch', overflow: 'hidden', backgroundColor: '$surfaceMuted' } as const;
+const SQUARE_STYLE = {
+  width: '$touch',
+  height: '$touch',
+  overflow: 'hidden',
+  backgroundColor: '$surfaceMuted',
+} as const;
 
 export function ActivityRow({ activity }: { activity: Activity }) {
   const { actor, summary, preview, imageUrl, category, isRead } = activity;
@@ -20,7 +25,9 @@ export function ActivityRow({ activity }: { activity: Activity }) {
   const timeAgo = formatTimeAgo(activity.createdAt, now());
   return (
     <Touchable
-      label={[!isRead && 'New:', actor?.displayName, `${summary}.`, preview, timeAgo].filter(Boolean).join(' ')}
+      label={[!isRead && 'New:', actor?.displayName, `${summary}.`, preview, timeAgo]
+        .filter(Boolean)
+        .join(' ')}
       flexDirection="row"
       alignItems="center"
       gap="$md"
@@ -44,7 +51,11 @@ export function ActivityRow({ activity }: { activity: Activity }) {
             “{preview}”
           </Text>
         )}
-        <Text variant="caption" weight={isRead ? 'regular' : 'semibold'} color={isRead ? '$textSecondary' : '$link'}>
+        <Text
+          variant="caption"
+          weight={isRead ? 'regular' : 'semibold'}
+          color={isRead ? '$textSecondary' : '$link'}
+        >
           {isRead ? timeAgo : `New · ${timeAgo}`}
         </Text>
       </YStack>

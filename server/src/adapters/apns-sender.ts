@@ -22,7 +22,10 @@ const TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
 export function createApnsSender({ origin, teamId, keyId, privateKey, bundleId }: ApnsSettings): PushSender {
   const signingKey = createPrivateKey(privateKey);
   const getProviderToken = cacheCredential(TOKEN_LIFETIME_MS, () =>
-    new SignJWT({ iss: teamId }).setIssuedAt().setProtectedHeader({ alg: 'ES256', kid: keyId }).sign(signingKey),
+    new SignJWT({ iss: teamId })
+      .setIssuedAt()
+      .setProtectedHeader({ alg: 'ES256', kid: keyId })
+      .sign(signingKey),
   );
 
   // Apple asks providers to keep one connection open. A request reports a connection's failure itself.

@@ -6,7 +6,10 @@ import { createApnsSender } from './apns-sender.ts';
 import { createFcmSender, serviceAccountSchema } from './fcm-sender.ts';
 import type { PushSender, PushSenders } from './push-sender.ts';
 
-const APNS_ORIGINS = { production: 'https://api.push.apple.com', sandbox: 'https://api.sandbox.push.apple.com' };
+const APNS_ORIGINS = {
+  production: 'https://api.push.apple.com',
+  sandbox: 'https://api.sandbox.push.apple.com',
+};
 
 const apnsConfigSchema = z.object({
   APNS_KEY_ID: z.string(),
@@ -32,7 +35,9 @@ export function createConfiguredPushSenders(environment: Environment): PushSende
   return {
     ios: APNS_KEY_ID ? createConfiguredApnsSender(environment) : undefined,
     android: FCM_SERVICE_ACCOUNT_FILE
-      ? createFcmSender(serviceAccountSchema.parse(JSON.parse(readFileSync(FCM_SERVICE_ACCOUNT_FILE, 'utf8'))))
+      ? createFcmSender(
+          serviceAccountSchema.parse(JSON.parse(readFileSync(FCM_SERVICE_ACCOUNT_FILE, 'utf8'))),
+        )
       : undefined,
   };
 }

@@ -18,10 +18,17 @@ const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 /** An access token lasts an hour. */
 const TOKEN_LIFETIME_MS = 50 * MINUTE_MS;
 
-export function createFcmSender(account: z.infer<typeof serviceAccountSchema>, origin = FCM_ORIGIN): PushSender {
+export function createFcmSender(
+  account: z.infer<typeof serviceAccountSchema>,
+  origin = FCM_ORIGIN,
+): PushSender {
   const signingKey = createPrivateKey(account.private_key);
   const getAccessToken = cacheCredential(TOKEN_LIFETIME_MS, async () => {
-    const assertion = await new SignJWT({ iss: account.client_email, aud: account.token_uri, scope: MESSAGING_SCOPE })
+    const assertion = await new SignJWT({
+      iss: account.client_email,
+      aud: account.token_uri,
+      scope: MESSAGING_SCOPE,
+    })
       .setIssuedAt()
       .setExpirationTime('1h')
       .setProtectedHeader({ alg: 'RS256' })

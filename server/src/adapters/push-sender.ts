@@ -24,10 +24,14 @@ export type PushSenders = Partial<Record<PushPlatform, PushSender>>;
 export const PUSH_TIMEOUT_MS = 10_000;
 
 /** Returns a function that reuses the credential from `createCredential` for `lifetimeMs`. */
-export function cacheCredential(lifetimeMs: number, createCredential: () => Promise<string>): () => Promise<string> {
+export function cacheCredential(
+  lifetimeMs: number,
+  createCredential: () => Promise<string>,
+): () => Promise<string> {
   let cached: { value: string; expiresAt: number } | undefined;
   return async () => {
-    if (!cached || cached.expiresAt <= Date.now()) cached = { value: await createCredential(), expiresAt: Date.now() + lifetimeMs };
+    if (!cached || cached.expiresAt <= Date.now())
+      cached = { value: await createCredential(), expiresAt: Date.now() + lifetimeMs };
     return cached.value;
   };
 }

@@ -17,7 +17,9 @@ async function startApnsMock() {
   const received: unknown[] = [];
   const server = createServer((request, response) => {
     void (async () => {
-      await jwtVerify(request.headers.authorization?.replace('bearer ', '') ?? '', keys.publicKey, { issuer: 'TEAM' });
+      await jwtVerify(request.headers.authorization?.replace('bearer ', '') ?? '', keys.publicKey, {
+        issuer: 'TEAM',
+      });
       received.push({ topic: request.headers['apns-topic'], payload: await json(request) });
       response.writeHead({ '/3/device/valid': 200, '/3/device/expired': 410 }[request.url] ?? 503).end();
     })();
@@ -26,7 +28,10 @@ async function startApnsMock() {
   afterAll(() => void server.close());
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const privateKey = await exportPKCS8(keys.privateKey);
-  return { received, sender: createApnsSender({ origin, teamId: 'TEAM', keyId: 'KEY', privateKey, bundleId: 'app.test' }) };
+  return {
+    received,
+    sender: createApnsSender({ origin, teamId: 'TEAM', keyId: 'KEY', privateKey, bundleId: 'app.test' }),
+  };
 }
 
 async function startFcmMock() {
@@ -38,19 +43,28 @@ async function startFcmMock() {
     new Hono()
       .post('/token', async (context) => {
         const assertion = new URLSearchParams(await context.req.text()).get('assertion') ?? '';
-        await jwtVerify(assertion, keys.publicKey, { issuer: 'sender@example.com', audience: `${origin}/token` });
+        await jwtVerify(assertion, keys.publicKey, {
+          issuer: 'sender@example.com',
+          audience: `${origin}/token`,
+        });
         return context.json({ access_token: 'access' });
       })
       .post('/v1/projects/test/*', async (context) => {
         if (context.req.header('Authorization') !== 'Bearer access') return context.body(null, 401);
         const { message } = await context.req.json<{ message: { token: string; data: unknown } }>();
         received.push(message.data);
-        if (message.token === 'expired') return context.json({ error: { details: [{ errorCode: 'UNREGISTERED' }] } }, 404);
+        if (message.token === 'expired')
+          return context.json({ error: { details: [{ errorCode: 'UNREGISTERED' }] } }, 404);
         return context.json({}, message.token === 'valid' ? 200 : 503);
       }),
   );
   afterAll(server.close);
-  const account = { project_id: 'test', client_email: 'sender@example.com', private_key: await exportPKCS8(keys.privateKey), token_uri: `${origin}/token` };
+  const account = {
+    project_id: 'test',
+    client_email: 'sender@example.com',
+    private_key: await exportPKCS8(keys.privateKey),
+    token_uri: `${origin}/token`,
+  };
   return { received, sender: createFcmSender(account, origin) };
 }
 
@@ -84,5 +98,9 @@ test('an APNs payload holds the text unchanged, and the path where expo-notifica
 
 test('an FCM payload holds the text unchanged, and the path where expo-notifications reads it', async () => {
   await fcm.sender.send('valid', MESSAGE);
-  expect(fcm.received.at(-1)).toMatchObject({ title: 'Theo', message: MESSAGE.body, body: '{"path":"/orders/1"}' });
+  expect(fcm.received.at(-1)).toMatchObject({
+    title: 'Theo',
+    message: MESSAGE.body,
+    body: '{"path":"/orders/1"}',
+  });
 });

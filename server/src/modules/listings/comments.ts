@@ -54,7 +54,20 @@ export function createComment(
         .values({ listingId, userId, body, createdAt: clock.now() })
         .returning(COMMENT_SELECTION),
     );
-    await sendNotification(transaction, { recipientIds: [listing.seller.id], category: 'comment', actorId: userId, summary: `commented on ${listing.pin.name}`, preview: body, path: `/listings/${listingId}`, imageUrl: listing.thumbnailUrl, groupKey: `comment:${row.id}` }, row.createdAt);
+    await sendNotification(
+      transaction,
+      {
+        recipientIds: [listing.seller.id],
+        category: 'comment',
+        actorId: userId,
+        summary: `commented on ${listing.pin.name}`,
+        preview: body,
+        path: `/listings/${listingId}`,
+        imageUrl: listing.thumbnailUrl,
+        groupKey: `comment:${row.id}`,
+      },
+      row.createdAt,
+    );
     return { ...row, createdAt: row.createdAt.toISOString() };
   });
 }

@@ -12,21 +12,34 @@ const RETENTION_MS = 90 * DAY_MS;
 
 const isUnreadBy = (userId: string) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-export async function listActivity(executor: Executor, userId: string, query: PageQuery): Promise<Page<Activity>> {
+export async function listActivity(
+  executor: Executor,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Activity>> {
   const keyset = createKeyset(query, 'desc', [
     [notifications.createdAt, 'timestamptz'],
     [notifications.id, 'uuid'],
   ]);
   const { items, nextCursor } = keyset.createPage(
     await executor
-      .select({ row: notifications, actor: selectCollectorSummary(notifications.actorId), sortKey: keyset.sortKey })
+      .select({
+        row: notifications,
+        actor: selectCollectorSummary(notifications.actorId),
+        sortKey: keyset.sortKey,
+      })
       .from(notifications)
       .where(and(eq(notifications.userId, userId), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
   );
   return {
-    items: items.map(({ row, actor }) => ({ ...row, actor, createdAt: row.createdAt.toISOString(), isRead: row.readAt !== null })),
+    items: items.map(({ row, actor }) => ({
+      ...row,
+      actor,
+      createdAt: row.createdAt.toISOString(),
+      isRead: row.readAt !== null,
+    })),
     nextCursor,
   };
 }
@@ -36,7 +49,12 @@ export async function countUnreadActivity(executor: Executor, userId: string): P
 }
 
 /** With `groupKey`, only that entry, as when its conversation has been opened. */
-export async function markActivityRead(executor: Executor, userId: string, now: Date, groupKey?: string): Promise<void> {
+export async function markActivityRead(
+  executor: Executor,
+  userId: string,
+  now: Date,
+  groupKey?: string,
+): Promise<void> {
   await executor
     .update(notifications)
     .set({ readAt: now })
@@ -47,6 +65,8 @@ export const deleteOldActivityJob = defineCronJob({
   name: 'delete_old_activity',
   cron: '41 3 * * *',
   async run({ database, clock }) {
-    await database.delete(notifications).where(lt(notifications.createdAt, addMilliseconds(clock.now(), -RETENTION_MS)));
+    await database
+      .delete(notifications)
+      .where(lt(notifications.createdAt, addMilliseconds(clock.now(), -RETENTION_MS)));
   },
 });

@@ -19,13 +19,21 @@ async function createRecipient(deviceToken: string = randomUUID()) {
 }
 
 async function notifyCollector({ id }: TestCollector, event: Partial<NotificationEvent> = {}) {
-  const defaults = { recipientIds: [id], category: 'follower', actorId: actor.id, summary: 'followed you', path: '/' } satisfies NotificationEvent;
+  const defaults = {
+    recipientIds: [id],
+    category: 'follower',
+    actorId: actor.id,
+    summary: 'followed you',
+    path: '/',
+  } satisfies NotificationEvent;
   await sendNotification(server.database, { ...defaults, ...event }, server.clock.now());
   await server.runDueJobs();
 }
 
-const listPushes = ({ deviceToken }: { deviceToken: string }) => server.sentPushes.filter((push) => push.deviceToken === deviceToken);
-const listActivity = async (collector: TestCollector) => (await collector.get<Page<Activity>>('/activity')).body.items;
+const listPushes = ({ deviceToken }: { deviceToken: string }) =>
+  server.sentPushes.filter((push) => push.deviceToken === deviceToken);
+const listActivity = async (collector: TestCollector) =>
+  (await collector.get<Page<Activity>>('/activity')).body.items;
 
 describe('push', () => {
   test('reaches the recipient’s device with the actor’s name', async () => {

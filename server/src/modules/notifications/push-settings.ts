@@ -9,7 +9,11 @@ export async function getPreferences(executor: Executor, userId: string): Promis
   return { mutedCategories: mutes.map(({ category }) => category) };
 }
 
-export function savePreferences(database: Database, userId: string, { mutedCategories }: NotificationPreferences): Promise<NotificationPreferences> {
+export function savePreferences(
+  database: Database,
+  userId: string,
+  { mutedCategories }: NotificationPreferences,
+): Promise<NotificationPreferences> {
   return database.transaction(async (transaction) => {
     await transaction.delete(notificationMutes).where(eq(notificationMutes.userId, userId));
     if (mutedCategories.length > 0) {
@@ -25,7 +29,12 @@ export function savePreferences(database: Database, userId: string, { mutedCateg
 /** A device's token moves to its newest session, so an account that signed out offline stops pushing to it. */
 export function savePushToken(database: Database, sessionId: string, device: PushToken): Promise<void> {
   return database.transaction(async (transaction) => {
-    await transaction.delete(pushTokens).where(or(eq(pushTokens.sessionId, sessionId), eq(pushTokens.token, device.token)));
-    await transaction.insert(pushTokens).values({ sessionId, ...device }).onConflictDoNothing();
+    await transaction
+      .delete(pushTokens)
+      .where(or(eq(pushTokens.sessionId, sessionId), eq(pushTokens.token, device.token)));
+    await transaction
+      .insert(pushTokens)
+      .values({ sessionId, ...device })
+      .onConflictDoNothing();
   });
 }

@@ -33,7 +33,13 @@ export const preferencesSchema = z
   .openapi('NotificationPreferences');
 
 export const pushTokenSchema = z
-  .object({ platform: z.enum(PUSH_PLATFORMS), token: z.string().max(MAX_DEVICE_TOKEN_LENGTH).regex(/^[\w:.-]+$/) })
+  .object({
+    platform: z.enum(PUSH_PLATFORMS),
+    token: z
+      .string()
+      .max(MAX_DEVICE_TOKEN_LENGTH)
+      .regex(/^[\w:.-]+$/),
+  })
   .openapi('PushToken');
 
 export type Activity = z.infer<typeof activitySchema>;

@@ -28,14 +28,21 @@ const MAX_PREVIEW_LENGTH = 140;
 
 function shortenPreview(preview: string): string {
   const characters = Array.from(preview);
-  return characters.length > MAX_PREVIEW_LENGTH ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join('')}…` : preview;
+  return characters.length > MAX_PREVIEW_LENGTH
+    ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
+    : preview;
 }
 
 function listPushTargets(executor: Executor, notificationIds: string[]) {
   const selectMute = executor
     .select()
     .from(notificationMutes)
-    .where(and(eq(notificationMutes.userId, notifications.userId), eq(notificationMutes.category, notifications.category)));
+    .where(
+      and(
+        eq(notificationMutes.userId, notifications.userId),
+        eq(notificationMutes.category, notifications.category),
+      ),
+    );
   return executor
     .select({ notificationId: notifications.id, sessionId: pushTokens.sessionId })
     .from(notifications)
@@ -44,23 +51,51 @@ function listPushTargets(executor: Executor, notificationIds: string[]) {
     .where(and(isAnyId(notifications.id, notificationIds), notExists(selectMute)));
 }
 
-export async function sendNotification(executor: Executor, { recipientIds, preview, ...event }: NotificationEvent, now: Date): Promise<void> {
+export async function sendNotification(
+  executor: Executor,
+  { recipientIds, preview, ...event }: NotificationEvent,
+  now: Date,
+): Promise<void> {
   const recipients = await executor
     .select({ userId: users.id })
     .from(users)
-    .where(and(isAnyId(users.id, recipientIds), isNull(users.deletedAt), event.actorId ? ne(users.id, event.actorId) : undefined))
+    .where(
+      and(
+        isAnyId(users.id, recipientIds),
+        isNull(users.deletedAt),
+        event.actorId ? ne(users.id, event.actorId) : undefined,
+      ),
+    )
     .orderBy(users.id);
   if (recipients.length === 0) return;
 
   const stored = await executor
     .insert(notifications)
-    .values(recipients.map(({ userId }) => ({ ...event, userId, preview: preview && shortenPreview(preview), createdAt: now })))
+    .values(
+      recipients.map(({ userId }) => ({
+        ...event,
+        userId,
+        preview: preview && shortenPreview(preview),
+        createdAt: now,
+      })),
+    )
     .onConflictDoUpdate({
       target: [notifications.groupKey, notifications.userId],
-      set: createUpsertSet(notifications, ['actorId', 'summary', 'preview', 'path', 'imageUrl', 'createdAt', 'readAt']),
+      set: createUpsertSet(notifications, [
+        'actorId',
+        'summary',
+        'preview',
+        'path',
+        'imageUrl',
+        'createdAt',
+        'readAt',
+      ]),
     })
     .returning({ id: notifications.id });
-  const targets = await listPushTargets(executor, stored.map(({ id }) => id));
+  const targets = await listPushTargets(
+    executor,
+    stored.map(({ id }) => id),
+  );
   for (const target of targets) await sendPushJob.enqueue(executor, target);
 }
 

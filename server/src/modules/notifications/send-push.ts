@@ -21,6 +21,7 @@ export const sendPushJob = defineQueuedJob({
     const sentence = row.actorName ? `${row.actorName} ${summary}` : summary;
     const text = preview ? { title: sentence, body: preview } : { title: 'Lanyard', body: sentence };
     const outcome = await pushSenders[row.device.platform]?.send(row.device.token, { id, path, ...text });
-    if (outcome === 'unregistered') await database.delete(pushTokens).where(eq(pushTokens.token, row.device.token));
+    if (outcome === 'unregistered')
+      await database.delete(pushTokens).where(eq(pushTokens.token, row.device.token));
   },
 });

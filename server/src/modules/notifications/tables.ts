@@ -6,7 +6,15 @@ import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { sessions } from '../auth/tables.ts';
 import { users } from '../users/tables.ts';
 
-export const notificationCategoryEnum = pgEnum('notification_category', ['message', 'iso_match', 'comment', 'follower', 'order', 'trade', 'moderation']);
+export const notificationCategoryEnum = pgEnum('notification_category', [
+  'message',
+  'iso_match',
+  'comment',
+  'follower',
+  'order',
+  'trade',
+  'moderation',
+]);
 export const pushPlatformEnum = pgEnum('push_platform', PUSH_PLATFORMS);
 
 export type NotificationCategory = (typeof notificationCategoryEnum.enumValues)[number];
@@ -30,7 +38,9 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_user').on(table.userId, table.createdAt, table.id),
-    index('notifications_unread').on(table.userId).where(sql`${table.readAt} is null`),
+    index('notifications_unread')
+      .on(table.userId)
+      .where(sql`${table.readAt} is null`),
     index('notifications_actor').on(table.actorId),
     unique('notifications_group').on(table.groupKey, table.userId),
   ],
