@@ -25,6 +25,7 @@ import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
 import { createFakeProcessorRoutes } from './payments/fake-processor-routes.ts';
 import { createRecordingPushSenders } from './recording-push-sender.ts';
+import { loadSampleMarket } from './sample-market/load-sample-market.ts';
 
 const DEFAULT_ENVIRONMENT = {
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -71,6 +72,7 @@ await runEntryPoint(async () => {
   if (environment.SAMPLE_DATA !== 'false') {
     console.log('Loading the sample data');
     await loadSampleData(dependencies);
+    await loadSampleMarket(dependencies, fakeProcessor);
   }
 
   const jobRunner = await startJobRunner(dependencies);
@@ -95,5 +97,7 @@ await runEntryPoint(async () => {
   ]);
   process.on('disconnect', shutDown);
   console.log(`API:        ${url}\nMail inbox: ${inbox.inboxUrl}`);
-  process.send?.({ url, inboxUrl: inbox.inboxUrl });
+  // The parent may have exited while the sample data loaded.
+  if (process.send && !process.connected) shutDown();
+  else process.send?.({ url, inboxUrl: inbox.inboxUrl });
 });

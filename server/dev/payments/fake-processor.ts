@@ -100,13 +100,13 @@ export async function createFakeProcessor(database: Database, publicUrl: string,
     createWebhook,
     sendWebhook: (orderId: string) =>
       fetch(`${serverUrl}/webhooks/payments`, { method: 'POST', ...createWebhook(orderId) }),
-    async completeOnboarding(accountRef: string): Promise<void> {
+    completeOnboarding: async (accountRef: string): Promise<void> => {
       await database
         .update(fakeAccounts)
         .set({ isReady: true })
         .where(eq(fakeAccounts.accountRef, accountRef));
     },
-    async listTransferAmounts(orderId: string): Promise<number[]> {
+    listTransferAmounts: async (orderId: string): Promise<number[]> => {
       const rows = await database.select().from(fakeTransfers).where(eq(fakeTransfers.orderId, orderId));
       return rows.map((row) => row.amountCents);
     },
