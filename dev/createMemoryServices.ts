@@ -37,7 +37,8 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       convertToJpeg: async (uri, { maxDimension }) => ({ uri, width: maxDimension, height: maxDimension }),
     },
     imageCache: { prefetch: async () => true },
-    sharing: { shareViewAsPicture: async () => {} },
+    sharing: { shareViewAsPicture: async () => {}, shareLink: async () => {} },
+    browser: { openPage: async () => {} },
     systemSettings: { open: async () => {} },
     openUrl: async () => {},
     deviceLocation: {

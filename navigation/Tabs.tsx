@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { MarketScreen } from '../screens/market/MarketScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { readInitialTab, saveTabVisit } from './tabRestoration';
 import { isTabBarHidden, TabBar } from './TabBar';
@@ -36,6 +37,7 @@ export function Tabs() {
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Scan" component={ScanScreen} />
+      <Tab.Screen name="Market" component={MarketScreen} />
     </Tab.Navigator>
   );
 }

@@ -14,6 +14,18 @@ import { SeriesDetailScreen } from '../screens/discover/SeriesDetailScreen';
 import { SetDetailScreen } from '../screens/discover/SetDetailScreen';
 import { LocationFormScreen } from '../screens/map/LocationFormScreen';
 import { TradingMapScreen } from '../screens/map/TradingMapScreen';
+import { CartScreen } from '../screens/market/CartScreen';
+import { CheckoutScreen } from '../screens/market/CheckoutScreen';
+import { ChooseListingPinScreen } from '../screens/market/ChooseListingPinScreen';
+import { CreateListingScreen } from '../screens/market/CreateListingScreen';
+import { EditListingScreen } from '../screens/market/EditListingScreen';
+import { ListingScreen } from '../screens/market/ListingScreen';
+import { MyListingsScreen } from '../screens/market/MyListingsScreen';
+import { OrderScreen } from '../screens/market/OrderScreen';
+import { OrdersScreen } from '../screens/market/OrdersScreen';
+import { PayoutsScreen } from '../screens/market/PayoutsScreen';
+import { PinListingsScreen } from '../screens/market/PinListingsScreen';
+import { ShippingSettingsScreen } from '../screens/market/ShippingSettingsScreen';
 import { RecentScansScreen } from '../screens/scan/RecentScansScreen';
 import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -49,6 +61,19 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
 
   TradingMap: TradingMapScreen,
   LocationForm: LocationFormScreen,
+
+  PinListings: PinListingsScreen,
+  Listing: ListingScreen,
+  ChooseListingPin: ChooseListingPinScreen,
+  CreateListing: CreateListingScreen,
+  EditListing: EditListingScreen,
+  MyListings: MyListingsScreen,
+  ShippingSettings: ShippingSettingsScreen,
+  Payouts: PayoutsScreen,
+  Cart: CartScreen,
+  Checkout: CheckoutScreen,
+  Orders: OrdersScreen,
+  Order: OrderScreen,
 
   Settings: SettingsScreen,
   NotificationSettings: NotificationSettingsScreen,

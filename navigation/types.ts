@@ -45,6 +45,19 @@ export type RootParamList = {
   /** A region to suggest a spot in, or a spot for a moderator to edit. */
   LocationForm: { region: Region } | { location: TradingLocation };
 
+  PinListings: { pinId: string };
+  Listing: { listingId: string };
+  ChooseListingPin: undefined;
+  CreateListing: { pinId: string };
+  EditListing: { listingId: string };
+  MyListings: undefined;
+  ShippingSettings: undefined;
+  Payouts: undefined;
+  Cart: undefined;
+  Checkout: { sellerId: string };
+  Orders: { role?: 'buyer' | 'seller' } | undefined;
+  Order: { orderId: string };
+
   Settings: undefined;
   NotificationSettings: undefined;
   About: undefined;

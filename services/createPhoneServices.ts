@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { appActivity } from './appActivity';
+import { browser } from './browser';
 import { createConnectivity } from './connectivity';
 import { deviceLocation } from './deviceLocation';
 import { imageCache } from './imageCache';
@@ -27,6 +28,7 @@ export function createPhoneServices(
     photos,
     imageCache,
     sharing,
+    browser,
     systemSettings: { open: openSettings },
     openUrl: openURL,
     deviceLocation,

@@ -60,6 +60,12 @@ export interface ImageCache {
 export interface Sharing {
   /** Opens the share sheet with a picture of the mounted view. */
   shareViewAsPicture(viewRef: RefObject<View | null>, title: string): Promise<void>;
+  shareLink(url: string, title: string): Promise<void>;
+}
+
+export interface Browser {
+  /** Resolves when the page returns to the app or the collector closes it. */
+  openPage(url: string): Promise<void>;
 }
 
 export interface SystemSettings {
@@ -94,6 +100,7 @@ export interface Services {
   photos: Photos;
   imageCache: ImageCache;
   sharing: Sharing;
+  browser: Browser;
   systemSettings: SystemSettings;
   /** Rejects where no app on the device opens `url`. */
   openUrl: (url: string) => Promise<unknown>;

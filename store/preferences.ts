@@ -1,11 +1,17 @@
 // Choices that belong to the device and survive a restart.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ListListingsApiArg } from '../api/generated';
 import type { PinSort } from './collection/pinLists';
 import type { Condition } from './collection/types';
 import { endSession } from './session';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type CollectionSegment = 'owned' | 'boards' | 'wishlist' | 'forTrade' | 'missing';
+
+export type MarketFilters = Pick<
+  ListListingsApiArg,
+  'minPriceCents' | 'maxPriceCents' | 'condition' | 'country' | 'shipping' | 'sort'
+>;
 
 export interface PreferencesState {
   appearance: Appearance;
@@ -15,6 +21,7 @@ export interface PreferencesState {
   lastBoardIds: string[];
   collectionSegment: CollectionSegment;
   collectionSort: PinSort;
+  marketFilters: MarketFilters;
 }
 
 export const defaultPreferences: PreferencesState = {
@@ -24,6 +31,7 @@ export const defaultPreferences: PreferencesState = {
   lastBoardIds: [],
   collectionSegment: 'owned',
   collectionSort: 'recent',
+  marketFilters: {},
 };
 
 const MAX_RECENT_SEARCH_COUNT = 8;

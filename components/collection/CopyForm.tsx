@@ -18,6 +18,7 @@ import { Notice } from '../Notice';
 import { Stepper } from '../Stepper';
 import { SwitchRow } from '../SwitchRow';
 import type { SheetFormProps } from './FormSheet';
+import { ListingClampNotice } from './ListingClampNotice';
 import { PinSheetContent } from './PinSheetContent';
 
 type FormValues = CopyValues & { note: string };
@@ -88,6 +89,7 @@ export function CopyForm({ pin, row, onDirtyChange, onDone }: SheetFormProps & {
       {tradeQuantity > quantity && (
         <Notice tone="warning" message={`Only ${quantity} will stay for trade.`} />
       )}
+      <ListingClampNotice row={row} remainingQuantity={condition === row.condition ? quantity : 0} />
       {!isReserved && (
         <ChoiceChips
           label="Condition"

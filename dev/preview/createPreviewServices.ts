@@ -5,7 +5,7 @@ import { appActivity } from '../../services/appActivity';
 import { deviceLocation } from '../../services/deviceLocation';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
-import type { Connectivity, KeyValueStorage, Services, Sharing } from '../../services/types';
+import type { Browser, Connectivity, KeyValueStorage, Services, Sharing } from '../../services/types';
 import { createPushStandIn } from '../createPushStandIn';
 import { DEV_BUILD_SERVICES } from '../devBuild';
 import { PreviewMap } from './PreviewMap';
@@ -42,6 +42,17 @@ const sharing: Sharing = {
     const href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
     Object.assign(document.createElement('a'), { href, download: `${title}.png` }).click();
   },
+  shareLink: async (url) => void window.open(url),
+};
+
+const POPUP_CHECK_INTERVAL_MS = 300;
+
+const browser: Browser = {
+  async openPage(url) {
+    const popup = window.open(url, '_blank', 'popup,width=420,height=760');
+    if (!popup) throw new Error('The browser blocked the popup.');
+    while (!popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_CHECK_INTERVAL_MS));
+  },
 };
 
 export function createPreviewServices(apiUrl: string): Services {
@@ -62,6 +73,7 @@ export function createPreviewServices(apiUrl: string): Services {
     photos,
     imageCache,
     sharing,
+    browser,
     openUrl: async (url) =>
       url.startsWith('geo:')
         ? window.alert(`On a phone this opens the maps app at ${url}`)

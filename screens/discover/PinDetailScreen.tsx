@@ -16,6 +16,7 @@ import { MyCopies } from '../../views/discover/MyCopies';
 import { PinActionFooter } from '../../views/discover/PinActionFooter';
 import { PinFacts } from '../../views/discover/PinFacts';
 import { PinHero } from '../../views/discover/PinHero';
+import { PinMarketRows } from '../../views/discover/PinMarketRows';
 import { PinSkeleton } from '../../views/discover/PinSkeleton';
 import { PinSummary } from '../../views/discover/PinSummary';
 import { RestOfSet } from '../../views/discover/RestOfSet';
@@ -38,6 +39,7 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
               <YStack gap="$md" paddingHorizontal="$lg">
                 <PinSummary pin={pin} />
                 <MarketValueCard value={pin.marketValue} />
+                <PinMarketRows pinId={pin.id} />
                 <MyCopies pinId={pin.id} />
                 <AuthenticityNote />
                 {pin.description && <Text marginVertical="$xs">{pin.description}</Text>}

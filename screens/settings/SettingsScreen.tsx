@@ -29,6 +29,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             />
           </RowGroup>
         )}
+        {profile && (
+          <RowGroup title="Selling">
+            <ListRow
+              icon="cube-outline"
+              label="Shipping fees"
+              onPress={() => navigation.navigate('ShippingSettings')}
+            />
+            <ListRow icon="wallet-outline" label="Payouts" onPress={() => navigation.navigate('Payouts')} />
+          </RowGroup>
+        )}
         <RowGroup title="App">
           {profile && (
             <ListRow

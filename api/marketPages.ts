@@ -1,0 +1,46 @@
+// The market's lists as infinite queries.
+import {
+  generatedApi,
+  type CommentPage,
+  type ListingPage,
+  type ListListingsApiArg,
+  type ListOrdersApiArg,
+  type ListOwnListingsApiArg,
+  type OrderPage,
+} from './generated';
+import { createPagedDefinition, type Cursor, type PagedArgs } from './paging';
+
+const COMMENT_PAGE_SIZE = 10;
+
+const defineMarketList = (url: string) =>
+  createPagedDefinition('market', (params: object) => ({ url, params }));
+
+export const {
+  useListingPagesInfiniteQuery,
+  useOwnListingPagesInfiniteQuery,
+  useOrderPagesInfiniteQuery,
+  useCommentPagesInfiniteQuery,
+} = generatedApi.injectEndpoints({
+  endpoints: (build) => ({
+    listingPages: build.infiniteQuery<ListingPage, PagedArgs<ListListingsApiArg>, Cursor>(
+      defineMarketList('/listings'),
+    ),
+    ownListingPages: build.infiniteQuery<ListingPage, PagedArgs<ListOwnListingsApiArg>, Cursor>(
+      defineMarketList('/me/listings'),
+    ),
+    orderPages: build.infiniteQuery<OrderPage, PagedArgs<ListOrdersApiArg>, Cursor>(
+      defineMarketList('/orders'),
+    ),
+    commentPages: build.infiniteQuery<CommentPage, { listingId: string }, Cursor>(
+      createPagedDefinition('comments', ({ listingId }: { listingId: string }) => ({
+        url: `/listings/${encodeURIComponent(listingId)}/comments`,
+        params: { limit: COMMENT_PAGE_SIZE },
+      })),
+    ),
+  }),
+});
+
+/** Query options for data that other collectors change at any moment, such as stock and order status. */
+export const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true } as const;
+
+export const invalidateMarket = () => generatedApi.util.invalidateTags(['market']);

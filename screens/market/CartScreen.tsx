@@ -1,0 +1,43 @@
+// My cart, grouped by seller.
+import { useGetCartQuery } from '../../api/generated';
+import { ALWAYS_REFETCH } from '../../api/marketPages';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineNotice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { ScrollBody } from '../../components/ScrollBody';
+import { RowsSkeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/types';
+import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { CartGroupCard } from '../../views/market/CartGroupCard';
+
+export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
+  const query = useGetCartQuery({}, { ...ALWAYS_REFETCH, ...useSkipForGuest() });
+  return (
+    <AccountScreen title="Cart">
+      <QueryView query={query} skeleton={<RowsSkeleton rowCount={4} />}>
+        {({ groups }) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <OfflineNotice detail="Checkout needs a connection." />
+            {groups.map((group) => (
+              <CartGroupCard key={group.seller.id} group={group} />
+            ))}
+            {groups.length === 0 && (
+              <EmptyState
+                icon="cart-outline"
+                pin="popcorn"
+                title="Your cart is empty"
+                message="Pins from one seller ship together, for one fee."
+              >
+                <Button
+                  label="Browse the Market"
+                  onPress={() => navigation.popTo('Tabs', { screen: 'Market' })}
+                />
+              </EmptyState>
+            )}
+          </ScrollBody>
+        )}
+      </QueryView>
+    </AccountScreen>
+  );
+}

@@ -1,0 +1,89 @@
+// One listing: its photos, price, pin, seller and comments.
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { YStack } from 'tamagui';
+import { getErrorCode } from '../../api/errors';
+import { useGetListingQuery } from '../../api/generated';
+import { ALWAYS_REFETCH } from '../../api/marketPages';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { MediaImage } from '../../components/MediaImage';
+import { PhotoPager } from '../../components/PhotoPager';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { RowsSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/types';
+import { CartButton } from '../../views/market/CartButton';
+import { ListingComments } from '../../views/market/ListingComments';
+import { ListingFooter } from '../../views/market/ListingFooter';
+import { ListingSummary } from '../../views/market/ListingSummary';
+import { ShareListingButton } from '../../views/market/ShareListingButton';
+
+const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.44;
+
+export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
+  const query = useGetListingQuery({ listingId: route.params.listingId }, ALWAYS_REFETCH);
+  const photoHeight = useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
+  const topInset = useSafeAreaInsets().top;
+
+  if (getErrorCode(query.error) === 'listing_removed') {
+    return (
+      <Screen>
+        <StackHeader />
+        <EmptyState
+          icon="pricetag-outline"
+          pin="ghost"
+          material="plum"
+          title="This listing was removed"
+          message="There may be another of the same pin in the Market."
+        >
+          <Button
+            label="Browse the Market"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Market' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const skeleton = (
+    <YStack gap="$md">
+      <Skeleton>
+        <SkeletonBlock height={photoHeight - topInset} marginHorizontal="$lg" />
+      </Skeleton>
+      <RowsSkeleton rowCount={3} />
+    </YStack>
+  );
+  return (
+    <Screen>
+      <StackHeader title={query.currentData?.pin.name}>
+        {query.currentData && <ShareListingButton listing={query.currentData} />}
+        <CartButton />
+      </StackHeader>
+      <QueryView query={query} subject="listing" skeleton={skeleton}>
+        {(listing) => (
+          <>
+            <ScrollBody isFullBleed onRefresh={query.refetch}>
+              <YStack backgroundColor="$surfaceMuted">
+                <PhotoPager
+                  title={listing.pin.name}
+                  urls={listing.photoUrls}
+                  height={photoHeight - topInset}
+                  renderPhoto={(url) => <MediaImage url={url} />}
+                />
+              </YStack>
+              <YStack gap="$md" paddingHorizontal="$lg">
+                <ListingSummary listing={listing} />
+                <ListingComments listing={listing} />
+              </YStack>
+            </ScrollBody>
+            <ListingFooter listing={listing} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

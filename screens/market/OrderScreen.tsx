@@ -1,0 +1,50 @@
+// Order status: where one purchase or sale stands, and what can be done with it.
+import { YStack } from 'tamagui';
+import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { ScrollBody } from '../../components/ScrollBody';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { AccountScreen } from '../../views/market/AccountScreen';
+import { OrderDetails } from '../../views/market/OrderDetails';
+import { OrderFooter } from '../../views/market/OrderFooter';
+import { describeOrder, listOrderSteps } from '../../views/market/orderLabels';
+import { OrderTimeline } from '../../views/market/OrderTimeline';
+import { useOrder } from '../../views/market/useOrder';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>) {
+  const { now } = useServices();
+  const query = useOrder(route.params.orderId);
+  return (
+    <AccountScreen title={query.currentData ? `Order ${query.currentData.number}` : 'Order'}>
+      <QueryView query={query} subject="order" skeleton={<RowsSkeleton rowCount={4} />}>
+        {(order) => {
+          const [title, message] = describeOrder(order, now());
+          return (
+            <>
+              <ScrollBody onRefresh={query.refetch}>
+                <YStack gap="$xxs" aria-live="polite">
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                  <Text secondary>{message}</Text>
+                </YStack>
+                {order.isHeld && !order.settledAt && (
+                  <Notice
+                    tone="warning"
+                    message="A moderator is looking into this order. The payout waits until they decide."
+                  />
+                )}
+                <OrderTimeline steps={listOrderSteps(order, now())} />
+                <OrderDetails order={order} />
+              </ScrollBody>
+              <OrderFooter order={order} />
+            </>
+          );
+        }}
+      </QueryView>
+    </AccountScreen>
+  );
+}

@@ -1,0 +1,133 @@
+// A listing's comments, newest first, with the field that posts one.
+import { useState } from 'react';
+import { View, XStack, YStack } from 'tamagui';
+import { getErrorMessage } from '../../api/errors';
+import {
+  useCreateCommentMutation,
+  useDeleteCommentMutation,
+  type Comment,
+  type Listing,
+} from '../../api/generated';
+import { LIMITS } from '../../api/generatedLimits';
+import { ALWAYS_REFETCH, useCommentPagesInfiniteQuery } from '../../api/marketPages';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { ErrorNotice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRequestToast } from '../../hooks/useRequestToast';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccountId } from '../../store/session';
+import { formatTimeAgo } from '../../utils/dates';
+import { SubmitButton } from './SubmitButton';
+
+function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string }) {
+  const { now } = useServices();
+  const isOwn = useAppSelector(selectAccountId) === comment.author.id;
+  const [deleteComment, { isLoading }] = useDeleteCommentMutation();
+  const reportRequest = useRequestToast();
+  const confirmation = useDisclosure();
+  return (
+    <XStack gap="$md">
+      <Avatar collector={comment.author} size="small" />
+      <YStack flex={1}>
+        <XStack alignItems="center" flexWrap="wrap" columnGap="$sm">
+          <Text variant="label" weight="semibold" numberOfLines={1} flexShrink={1}>
+            {comment.author.displayName}
+          </Text>
+          {comment.author.id === sellerId && (
+            <View>
+              <Badge tone="selected" label="Seller" />
+            </View>
+          )}
+          <Text variant="caption" secondary>
+            {formatTimeAgo(comment.createdAt, now())}
+          </Text>
+        </XStack>
+        <Text>{comment.body}</Text>
+      </YStack>
+      {isOwn && (
+        <IconButton
+          icon="trash-outline"
+          label="Delete my comment"
+          variant="plain"
+          disabled={isLoading}
+          onPress={confirmation.open}
+        />
+      )}
+      <ConfirmSheet
+        {...confirmation.sheetProps}
+        title="Delete your comment?"
+        message="This can’t be undone."
+        confirmLabel="Delete"
+        onConfirm={() => void reportRequest(deleteComment({ commentId: comment.id }))}
+      />
+    </XStack>
+  );
+}
+
+function CommentComposer({ listingId }: { listingId: string }) {
+  const requireAccount = useRequireAccount();
+  const [text, setText] = useState('');
+  const [createComment, { isLoading, error }] = useCreateCommentMutation();
+
+  async function postComment() {
+    const result = await createComment({ listingId, commentInput: { body: text } });
+    if (!result.error) setText('');
+  }
+
+  return (
+    <TextField
+      label="Add a comment"
+      placeholder="Ask the seller a question"
+      value={text}
+      onChangeText={setText}
+      maxLength={LIMITS.commentLength}
+      error={error && getErrorMessage(error)}
+      trailing={
+        <SubmitButton
+          label="Post"
+          variant="link"
+          disabled={text.trim() === ''}
+          isLoading={isLoading}
+          onPress={() => requireAccount(() => void postComment())}
+        />
+      }
+    />
+  );
+}
+
+export function ListingComments({ listing }: { listing: Listing }) {
+  const query = useCommentPagesInfiniteQuery({ listingId: listing.id }, ALWAYS_REFETCH);
+  const comments = query.currentData?.pages.flatMap((page) => page.items);
+  return (
+    <YStack gap="$lg">
+      <YStack>
+        <SectionHeader title="Comments" />
+        <CommentComposer listingId={listing.id} />
+      </YStack>
+      {!comments && query.isFetching && <RowsSkeleton rowCount={1} />}
+      {comments?.length === 0 && <Text secondary>No comments yet. Anyone can read what you post here.</Text>}
+      {comments?.map((comment) => (
+        <CommentRow key={comment.id} comment={comment} sellerId={listing.seller.id} />
+      ))}
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier comments"
+          variant="link"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,108 @@
+// A listing's main action: Add to cart for a buyer, or why they can't; Edit, Pause and Delete for its seller.
+import { useNavigation } from '@react-navigation/native';
+import { XStack } from 'tamagui';
+import { useSetCartQuantityMutation, type ListingDetail } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { Notice, OfflineNotice } from '../../components/Notice';
+import { useRequestToast } from '../../hooks/useRequestToast';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { playImpactHaptic } from '../../services/haptics';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccountId } from '../../store/session';
+import { DeleteListingButton, PauseListingButton } from './listingStatusButtons';
+import { SubmitButton } from './SubmitButton';
+
+function explainUnavailability({ status, availableQuantity }: ListingDetail): string | null {
+  if (status === 'sold') return 'This one has been sold.';
+  if (status === 'paused') return 'The seller has paused this listing.';
+  return availableQuantity === 0
+    ? 'In someone’s checkout. It comes back if they don’t go through with it.'
+    : null;
+}
+
+function BuyerActions({ listing }: { listing: ListingDetail }) {
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const reportRequest = useRequestToast();
+  const [setCartQuantity, { isLoading }] = useSetCartQuantityMutation();
+  const explanation = explainUnavailability(listing);
+
+  async function addToCart() {
+    const request = setCartQuantity({ listingId: listing.id, body: { quantity: 1 } });
+    if (await reportRequest(request, { message: 'Added to your cart' })) playImpactHaptic();
+  }
+
+  if (listing.cartQuantity > 0 && listing.status === 'active') {
+    return (
+      <Button
+        label="View in cart"
+        icon="checkmark"
+        variant="secondary"
+        onPress={() => navigation.navigate('Cart')}
+      />
+    );
+  }
+  if (explanation) {
+    return (
+      <>
+        <Notice tone="muted" message={explanation} />
+        <Button
+          label="See other listings"
+          variant="secondary"
+          onPress={() => navigation.navigate('PinListings', { pinId: listing.pin.id })}
+        />
+      </>
+    );
+  }
+  if (listing.kind === 'trade')
+    return <Notice icon="swap-horizontal" message="This pin is offered for trade, not for sale." />;
+  return (
+    <SubmitButton
+      label="Add to cart"
+      isLoading={isLoading}
+      onPress={() => requireAccount(() => void addToCart())}
+    />
+  );
+}
+
+function SellerActions({ listing }: { listing: ListingDetail }) {
+  const navigation = useNavigation();
+  const isSold = listing.status === 'sold';
+  return (
+    <>
+      {listing.status === 'paused' && (
+        <Notice tone="muted" icon="pause" message="Paused. It doesn’t show in the Market." />
+      )}
+      <XStack gap="$sm">
+        <DeleteListingButton listingId={listing.id} onDeleted={() => navigation.goBack()} />
+        {isSold ? (
+          <Button
+            label="See your sales"
+            flex={1}
+            onPress={() => navigation.navigate('Orders', { role: 'seller' })}
+          />
+        ) : (
+          <>
+            <PauseListingButton listing={listing} />
+            <Button
+              label="Edit"
+              flex={1}
+              onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
+            />
+          </>
+        )}
+      </XStack>
+    </>
+  );
+}
+
+export function ListingFooter({ listing }: { listing: ListingDetail }) {
+  const isOwn = useAppSelector(selectAccountId) === listing.seller.id;
+  return (
+    <Footer>
+      <OfflineNotice />
+      {isOwn ? <SellerActions listing={listing} /> : <BuyerActions listing={listing} />}
+    </Footer>
+  );
+}

@@ -1,0 +1,140 @@
+// What the buyer or the seller can do with an order in its current status.
+import { useNavigation } from '@react-navigation/native';
+import { XStack } from 'tamagui';
+import {
+  useCancelOrderMutation,
+  useCompleteOrderMutation,
+  useGetPayoutsQuery,
+  useRefundOrderMutation,
+  type Order,
+} from '../../api/generated';
+import type { ButtonProps } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Footer } from '../../components/Footer';
+import { Notice, OfflineNotice } from '../../components/Notice';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRequestToast } from '../../hooks/useRequestToast';
+import { formatPrice } from '../../utils/format';
+import { ShipOrderSheet } from './ShipOrderSheet';
+import { SubmitButton } from './SubmitButton';
+import { useProcessorPage } from './useProcessorPage';
+
+interface ConfirmedActionProps extends Pick<ButtonProps, 'label' | 'variant' | 'isLoading'> {
+  question: { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
+  sendRequest: () => { unwrap: () => Promise<unknown> };
+}
+
+function ConfirmedAction({ question, sendRequest, ...buttonProps }: ConfirmedActionProps) {
+  const confirmation = useDisclosure();
+  const reportRequest = useRequestToast();
+  return (
+    <>
+      <SubmitButton {...buttonProps} flex={1} onPress={confirmation.open} />
+      <ConfirmSheet
+        {...confirmation.sheetProps}
+        {...question}
+        cancelLabel="Not now"
+        onConfirm={() => void reportRequest(sendRequest())}
+      />
+    </>
+  );
+}
+
+function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency } }: { order: Order }) {
+  const [cancelOrder, { isLoading }] = useCancelOrderMutation();
+  const openProcessorPage = useProcessorPage();
+  return (
+    <XStack gap="$sm">
+      <ConfirmedAction
+        label="Cancel order"
+        variant="outline"
+        isLoading={isLoading}
+        question={{
+          title: 'Cancel this order?',
+          message: 'The pins stay in your cart, but others can buy them again.',
+          confirmLabel: 'Yes, cancel it',
+        }}
+        sendRequest={() => cancelOrder({ orderId })}
+      />
+      {paymentUrl && (
+        <SubmitButton
+          label={`Pay ${formatPrice(totalCents, currency)}`}
+          flex={1}
+          onPress={() => void openProcessorPage(paymentUrl)}
+        />
+      )}
+    </XStack>
+  );
+}
+
+function ArrivalAction({ order }: { order: Order }) {
+  const [completeOrder, { isLoading }] = useCompleteOrderMutation();
+  const message = `This completes the order and pays ${order.seller.displayName}. Check the pins first.`;
+  return (
+    <XStack>
+      <ConfirmedAction
+        label="My pins arrived"
+        isLoading={isLoading}
+        question={{
+          title: 'Is everything as described?',
+          message,
+          confirmLabel: 'Yes, complete the order',
+          isDestructive: false,
+        }}
+        sendRequest={() => completeOrder({ orderId: order.id })}
+      />
+    </XStack>
+  );
+}
+
+function SellerActions({ order }: { order: Order }) {
+  const navigation = useNavigation();
+  const [refundOrder, { isLoading }] = useRefundOrderMutation();
+  const accountStatus = useGetPayoutsQuery().data?.accountStatus;
+  const shipSheet = useDisclosure();
+  const needsAccount = accountStatus !== undefined && accountStatus !== 'ready';
+  const message = `${order.buyer.displayName} gets ${formatPrice(order.totalCents, order.currency)} back, and the pins return to your collection. This can’t be undone.`;
+  return (
+    <>
+      {needsAccount && (
+        <Notice tone="warning" icon="wallet-outline" message="Connect a payout account before you ship." />
+      )}
+      <XStack gap="$sm">
+        <ConfirmedAction
+          label="Refund"
+          variant="outline"
+          isLoading={isLoading}
+          question={{ title: 'Refund this order?', message, confirmLabel: 'Refund in full' }}
+          sendRequest={() => refundOrder({ orderId: order.id })}
+        />
+        {needsAccount ? (
+          <SubmitButton label="Set up payouts" flex={2} onPress={() => navigation.navigate('Payouts')} />
+        ) : (
+          <SubmitButton
+            label={order.status === 'paid' ? 'Mark as shipped' : 'Edit tracking note'}
+            variant={order.status === 'paid' ? 'primary' : 'secondary'}
+            flex={2}
+            onPress={shipSheet.open}
+          />
+        )}
+      </XStack>
+      <ShipOrderSheet order={order} {...shipSheet.sheetProps} />
+    </>
+  );
+}
+
+const ACTIONS: Record<Order['role'], Partial<Record<Order['status'], typeof SellerActions>>> = {
+  buyer: { pending_payment: PaymentActions, shipped: ArrivalAction },
+  seller: { paid: SellerActions, shipped: SellerActions },
+};
+
+export function OrderFooter({ order }: { order: Order }) {
+  const Actions = ACTIONS[order.role][order.status];
+  if (!Actions) return null;
+  return (
+    <Footer>
+      <OfflineNotice />
+      <Actions order={order} />
+    </Footer>
+  );
+}

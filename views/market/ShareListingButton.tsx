@@ -1,0 +1,85 @@
+// Shares a listing as a link or as the picture that its sheet previews.
+import { useRef, useState } from 'react';
+import { View as NativeView } from 'react-native';
+import { View, XStack, YStack } from 'tamagui';
+import type { ListingDetail } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MediaImage } from '../../components/MediaImage';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { SheetContent } from '../../components/SheetContent';
+import { Text } from '../../components/Text';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useServices } from '../../hooks/useServices';
+import { CONDITION_LABELS } from '../../utils/collectionLabels';
+import { joinDetails } from '../../utils/format';
+import { formatListingPrice } from '../../utils/listingLabels';
+
+function ListingPicture({ listing }: { listing: ListingDetail }) {
+  return (
+    <YStack backgroundColor="$surface" borderWidth={1} borderColor="$border">
+      <View aspectRatio={1.2}>
+        <MediaImage url={listing.photoUrls[0] ?? listing.thumbnailUrl} />
+      </View>
+      <XStack alignItems="center" gap="$md" padding="$md">
+        <YStack flex={1}>
+          <Text weight="semibold" numberOfLines={2}>
+            {listing.pin.name}
+          </Text>
+          <Text variant="caption" secondary>
+            {joinDetails(CONDITION_LABELS[listing.condition], `@${listing.seller.handle} on Lanyard`)}
+          </Text>
+        </YStack>
+        <Text variant="heading">{listing.status === 'sold' ? 'Sold' : formatListingPrice(listing)}</Text>
+      </XStack>
+    </YStack>
+  );
+}
+
+function ShareListingContent({ listing, onDone }: { listing: ListingDetail; onDone: () => void }) {
+  const { sharing } = useServices();
+  const pictureRef = useRef<NativeView>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const finishSharing = (request: Promise<void>) => void request.then(onDone, () => setHasFailed(true));
+  return (
+    <SheetContent
+      title="Share listing"
+      footer={
+        <>
+          {hasFailed && <Notice tone="danger" message="That couldn’t be shared. Please try again." />}
+          <XStack gap="$sm">
+            <Button
+              label="Share picture"
+              variant="secondary"
+              flex={1}
+              onPress={() => finishSharing(sharing.shareViewAsPicture(pictureRef, listing.pin.name))}
+            />
+            <Button
+              label="Share link"
+              flex={1}
+              onPress={() => finishSharing(sharing.shareLink(listing.shareUrl, listing.pin.name))}
+            />
+          </XStack>
+        </>
+      }
+    >
+      <NativeView ref={pictureRef} collapsable={false}>
+        <ListingPicture listing={listing} />
+      </NativeView>
+    </SheetContent>
+  );
+}
+
+export function ShareListingButton({ listing }: { listing: ListingDetail }) {
+  const sheet = useDisclosure();
+  if (listing.status === 'paused') return null;
+  return (
+    <>
+      <IconButton icon="share-outline" label="Share listing" onPress={sheet.open} />
+      <Sheet {...sheet.sheetProps}>
+        <ShareListingContent listing={listing} onDone={sheet.sheetProps.onClose} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+// Adds, uploads, reorders and removes the photos of a listing draft.
+import { useState } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { getErrorMessage } from '../../api/errors';
+import { LIMITS } from '../../api/generatedLimits';
+import { useUploadMediaMutation } from '../../api/uploads';
+import { usePhotoPicker, type PhotoSource } from '../../hooks/usePhotoPicker';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { validatePhotos, type DraftPhoto, type ListingDraft } from './listingDraft';
+
+export function useDraftPhotos({ control, getValues }: UseFormReturn<ListingDraft>) {
+  const { files } = useServices();
+  const { showToast } = useToast();
+  const pickPhotos = usePhotoPicker();
+  const [uploadMedia] = useUploadMediaMutation();
+  const [uploadingUris, setUploadingUris] = useState<string[]>([]);
+  const { field, fieldState } = useController({
+    control,
+    name: 'photos',
+    rules: { validate: validatePhotos },
+  });
+
+  // Uploads finish after later renders, so each change starts from the form's current value.
+  const changePhotos = (change: (photos: DraftPhoto[]) => DraftPhoto[]) =>
+    field.onChange(change(getValues('photos')));
+
+  async function uploadPhoto(uri: string) {
+    setUploadingUris((uris) => [...uris, uri]);
+    try {
+      const { url } = await uploadMedia({ body: { file: await files.readUploadPart(uri) } }).unwrap();
+      changePhotos((photos) => photos.map((photo) => (photo.uri === uri ? { uri, url } : photo)));
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), isError: true });
+    } finally {
+      setUploadingUris((uris) => uris.filter((other) => other !== uri));
+    }
+  }
+
+  async function addPhotos(source: PhotoSource) {
+    const freeCount = LIMITS.listingPhotoCount - field.value.length;
+    const uris = (await pickPhotos(source, freeCount)).slice(0, freeCount).map((photo) => photo.uri);
+    changePhotos((photos) => [...photos, ...uris.map((uri) => ({ uri, url: null }))]);
+    await Promise.all(uris.map(uploadPhoto));
+  }
+
+  function movePhoto(uri: string, toIndex: number) {
+    changePhotos((photos) => {
+      const others = photos.filter((photo) => photo.uri !== uri);
+      return [
+        ...others.slice(0, toIndex),
+        ...photos.filter((photo) => photo.uri === uri),
+        ...others.slice(toIndex),
+      ];
+    });
+  }
+
+  return {
+    photos: field.value,
+    error: fieldState.error?.message,
+    uploadingUris,
+    addPhotos,
+    uploadPhoto,
+    movePhoto,
+    removePhoto: (uri: string) => changePhotos((photos) => photos.filter((photo) => photo.uri !== uri)),
+  };
+}

@@ -1,0 +1,28 @@
+// Loads an order and, while it is unpaid, polls it, because payment happens outside the app.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { generatedApi, useGetOrderQuery } from '../../api/generated';
+import { ALWAYS_REFETCH, invalidateMarket } from '../../api/marketPages';
+import { useAppDispatch } from '../../store/hooks';
+import { syncCollection } from '../../store/sync/connectCollection';
+import { useSkipForGuest } from './AccountScreen';
+
+const POLLING_INTERVAL_MS = 3_000;
+
+export function useOrder(orderId: string) {
+  const dispatch = useAppDispatch();
+  const status = generatedApi.endpoints.getOrder.useQueryState({ orderId }).currentData?.status;
+  const pollingInterval = useIsFocused() && status === 'pending_payment' ? POLLING_INTERVAL_MS : 0;
+  const previousStatus = useRef(status);
+
+  // A change of status moves stock, in the cart, the listings and the seller's collection.
+  useEffect(() => {
+    if (previousStatus.current && previousStatus.current !== status) {
+      dispatch(invalidateMarket());
+      void dispatch(syncCollection());
+    }
+    previousStatus.current = status;
+  }, [status, dispatch]);
+
+  return useGetOrderQuery({ orderId }, { ...ALWAYS_REFETCH, ...useSkipForGuest(), pollingInterval });
+}
