@@ -1,7 +1,12 @@
 // The CPU-heavy steps of indexing and scanning. Worker threads run these by name.
 import { deserialize, serialize } from 'node:v8';
 import { DESCRIPTOR_LENGTH } from './features/describe-keypoint.ts';
-import { CATALOG_FEATURE_COUNT, extractFeatures, PHOTO_FEATURE_COUNT } from './features/extract-features.ts';
+import {
+  CATALOG_FEATURE_COUNT,
+  extractFeatures,
+  measureSquaredRadius,
+  PHOTO_FEATURE_COUNT,
+} from './features/extract-features.ts';
 import { buildPyramid, convertToColorImage, type RgbImage } from './image/color-image.ts';
 import { decodeCatalogImage, decodePhoto } from './image/decode-image.ts';
 import type { CatalogIndex } from './load-index.ts';
@@ -53,6 +58,7 @@ export async function shortlistPhoto({ photo, index }: { photo: Uint8Array; inde
   const { frames, descriptors } = extractFeatures(convertToColorImage(rgbImage), PHOTO_FEATURE_COUNT);
   const features = splitRows(descriptors, DESCRIPTOR_LENGTH).map((descriptor, feature) => ({
     frame: frames[feature]!,
+    squaredRadius: measureSquaredRadius(rgbImage, frames[feature]!.x, frames[feature]!.y),
     vector: projectDescriptor(index.vocabulary, descriptor),
   }));
   return { rgbImage, candidates: shortlistImages(index.vocabulary, index.segments, features) };

@@ -25,10 +25,14 @@ export interface Features {
   descriptors: Float32Array;
 }
 
+/** The squared distance of a point from the image's centre: 1 at the middle of an edge. */
+export function measureSquaredRadius(size: { width: number; height: number }, x: number, y: number): number {
+  return ((2 * x) / size.width - 1) ** 2 + ((2 * y) / size.height - 1) ** 2;
+}
+
 export function extractFeatures(image: ColorImage, maximumCount: number): Features {
-  const { width, height } = image[0];
   const getPriority = ({ octave: { pixelSize }, x, y, sigma, response }: Keypoint) => {
-    const squaredRadius = ((2 * x * pixelSize) / width - 1) ** 2 + ((2 * y * pixelSize) / height - 1) ** 2;
+    const squaredRadius = measureSquaredRadius(image[0], x * pixelSize, y * pixelSize);
     return (
       Math.log(response) + SCALE_PREFERENCE * Math.log(sigma * pixelSize) - CENTER_PREFERENCE * squaredRadius
     );

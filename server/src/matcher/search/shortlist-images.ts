@@ -10,10 +10,13 @@ import type { Vocabulary } from './vocabulary.ts';
 const POSE_CHECK_COUNT = 600;
 /** Verifying an image is expensive, and the right one is nearly always among the first few. */
 const SHORTLIST_LENGTH = 12;
+/** Votes from the photo's edges count less: they are mostly for pins on the same backer card. */
+const CENTER_FALLOFF = 1.2;
 
 export interface PhotoFeature {
   frame: Frame;
   vector: Float32Array;
+  squaredRadius: number;
 }
 
 export interface Candidate extends Consensus {
@@ -23,9 +26,10 @@ export interface Candidate extends Consensus {
 interface Vote {
   frame: Frame;
   neighbor: Neighbor;
+  weight: number;
 }
 
-function convertToCorrespondence({ frame, neighbor: { postings, offset, weight } }: Vote): Correspondence {
+function convertToCorrespondence({ frame, neighbor: { postings, offset }, weight }: Vote): Correspondence {
   return { photo: frame, catalog: decodeFrame(postings, offset), weight };
 }
 
@@ -35,14 +39,16 @@ export function shortlistImages(
   features: PhotoFeature[],
 ): Candidate[] {
   const votesByImage = new Map<number, { total: number; votes: Vote[] }>();
-  for (const { frame, vector } of features) {
+  for (const { frame, vector, squaredRadius } of features) {
+    const centrality = Math.exp(-CENTER_FALLOFF * squaredRadius);
     for (const neighbor of findNeighbors(vocabulary, segments, vector)) {
       const imageId = neighbor.postings[neighbor.offset]!;
+      const weight = neighbor.weight * centrality;
       let tally = votesByImage.get(imageId);
       if (!tally) votesByImage.set(imageId, (tally = { total: 0, votes: [] }));
       // A repeated pattern gets one vote from each photo feature.
-      if (tally.votes.at(-1)?.frame !== frame) tally.total += neighbor.weight;
-      tally.votes.push({ frame, neighbor });
+      if (tally.votes.at(-1)?.frame !== frame) tally.total += weight;
+      tally.votes.push({ frame, neighbor, weight });
     }
   }
   const totals = Float64Array.from(votesByImage.values(), (tally) => tally.total).sort();

@@ -14,24 +14,27 @@ export interface ScoreModel {
 
 /** Printed by `npm run bench:scan:fit`. Fit it again after changing any earlier stage. */
 export const SCORE_MODEL: ScoreModel = {
-  bias: -10.47,
+  bias: -12.04,
   weights: {
-    logVotes: 1.48,
-    colorCorrelation: 3.75,
-    worstColorError: -13.25,
-    centerCorrelation: 7.6,
-    overallCorrelation: -7.03,
-    centerCoverage: 5.45,
-    visibleShare: 1.79,
+    logVotes: 1.22,
+    colorCorrelation: 3.1,
+    worstColorError: -11.67,
+    centerCorrelation: 7.07,
+    overallCorrelation: -4.9,
+    centerCoverage: 6.82,
+    visibleShare: 2.11,
   },
 };
 
-/** Probabilities and the scores shown for them, with straight lines in between. */
+/**
+ * Probabilities and the scores shown for them, with straight lines in between. The probabilities are
+ * cautious, because the catalog that they were fitted on has some pins under two ids.
+ */
 const SCORE_CURVE = [
   { probability: 0, score: 0 },
-  { probability: 0.02, score: 0.4 },
+  { probability: 0.01, score: 0.4 },
   { probability: 0.5, score: 0.6 },
-  { probability: 0.9, score: 0.8 },
+  { probability: 0.85, score: 0.8 },
   { probability: 1, score: 0.99 },
 ];
 
