@@ -19,6 +19,7 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   code_attempts_exceeded: 'Too many tries with that code. Send yourself a new one.',
   email_unavailable: 'We couldn’t send the email. Please try again in a moment.',
   identity_invalid: 'That sign-in couldn’t be confirmed. Please try again.',
+  collector_unavailable: 'This collector isn’t available.',
   handle_taken: 'Someone already has that handle.',
 
   scanner_busy: 'Lots of collectors are scanning right now. Please try again in a moment.',

@@ -13,6 +13,7 @@ import { listenForHttp } from '../src/http/http-server.ts';
 import { startJobRunner } from '../src/jobs/job-runner.ts';
 import { createLogger } from '../src/logger.ts';
 import { loadCuratedLocations } from '../src/modules/locations/load-curated-locations.ts';
+import { startSocketServer } from '../src/modules/messages/socket-server.ts';
 import { startMatcher } from '../src/modules/scans/start-matcher.ts';
 import { registerShutdown } from '../src/shutdown.ts';
 import { runEntryPoint, StartupError } from '../src/startup-error.ts';
@@ -76,6 +77,7 @@ await runEntryPoint(async () => {
   }
 
   const jobRunner = await startJobRunner(dependencies);
+  const socketServer = await startSocketServer(dependencies, httpServer.server);
   const api = createApp(dependencies, [
     ...createDevRoutes(clock),
     ...createFakeProcessorRoutes(fakeProcessor),
@@ -88,6 +90,7 @@ await runEntryPoint(async () => {
   );
 
   const shutDown = registerShutdown(logger, [
+    socketServer.close,
     httpServer.close,
     () => jobRunner.stop(),
     inbox.close,

@@ -16,8 +16,12 @@ import { commentRoutes, listingRoutes } from './modules/listings/routes.ts';
 import { identityRoutes } from './modules/identities/routes.ts';
 import { locationRoutes } from './modules/locations/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
+import { messageRoutes } from './modules/messages/routes.ts';
+import { clientFrameSchema } from './modules/messages/schemas.ts';
 import { orderRoutes, processorRoutes } from './modules/orders/routes.ts';
 import { activityRoutes, pushRoutes } from './modules/notifications/routes.ts';
+import { socialRoutes } from './modules/social/routes.ts';
+import { sharePageRoutes } from './modules/social/share-pages.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
@@ -40,6 +44,9 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   locations: locationRoutes,
   activity: activityRoutes,
   push: pushRoutes,
+  social: socialRoutes,
+  messages: messageRoutes,
+  share: sharePageRoutes,
 };
 
 function createRouter(routesByTag: Record<string, Route[]>): App {
@@ -89,6 +96,7 @@ export function createApp(dependencies: Dependencies, extraRoutes: Route[] = [])
 export function createOpenApiDocument() {
   const router = createRouter(ROUTES_BY_TAG);
   router.openAPIRegistry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
+  router.openAPIRegistry.register('ClientFrame', clientFrameSchema);
   return router.getOpenAPI31Document({
     openapi: '3.1.0',
     info: { title: 'Lanyard API', version: '1.0.0', 'x-limits': LIMITS },

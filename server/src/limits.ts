@@ -30,6 +30,11 @@ export const LIMITS = {
   boardPinCount: 500,
   pushMutationCount: 100,
 
+  feedBurstPinCount: 100,
+  messageLength: 2_000,
+  socketFrameBytes: 16_384,
+  socketHeartbeatSeconds: 25,
+
   listingPhotoCount: 6,
   listingDescriptionLength: 1_000,
   commentLength: 500,

@@ -14,6 +14,7 @@ import { listenForHttp } from './http/http-server.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { createLogger } from './logger.ts';
 import { loadCuratedLocations } from './modules/locations/load-curated-locations.ts';
+import { startSocketServer } from './modules/messages/socket-server.ts';
 import { startMatcher } from './modules/scans/start-matcher.ts';
 import { registerShutdown } from './shutdown.ts';
 import { runEntryPoint } from './startup-error.ts';
@@ -48,10 +49,12 @@ await runEntryPoint(async () => {
 
   const jobRunner = await startJobRunner(dependencies);
   const httpServer = await listenForHttp(config.PORT);
+  const socketServer = await startSocketServer(dependencies, httpServer.server);
   httpServer.serve(createApp(dependencies));
   logger.info({ port: httpServer.port }, 'Listening');
 
   registerShutdown(logger, [
+    socketServer.close,
     httpServer.close,
     () => jobRunner.stop(),
     () => dependencies.matcher.close(),

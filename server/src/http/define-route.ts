@@ -26,7 +26,7 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
   operationId: string;
   summary: string;
   access: RouteAccess;
-  /** Counted per user, or per IP address for a guest. */
+  /** Counted per user, or per IP address for a guest. A signed-in write defaults to WRITE_RATE_LIMIT. */
   rateLimit?: RateLimit;
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
@@ -47,6 +47,7 @@ export type Route = (app: OpenAPIHono<AppEnvironment>, tag: string) => void;
 export const imageFormSchema = z.object({ file: z.file().openapi({ type: 'string', format: 'binary' }) });
 
 const MULTIPART_OVERHEAD_BYTES = 16_384;
+const WRITE_RATE_LIMIT: RateLimit = { name: 'writes', maxCount: 600, windowSeconds: 60 };
 
 const limitImageBody = bodyLimit({
   maxSize: LIMITS.imageBytes + MULTIPART_OVERHEAD_BYTES,
@@ -84,6 +85,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
   const isUpload = Object.is(body, imageFormSchema);
   const middleware: MiddlewareHandler<AppEnvironment>[] = [authenticate(access)];
   if (rateLimit) middleware.push(limitRate(rateLimit));
+  else if (method !== 'get' && access !== 'guest') middleware.push(limitRate(WRITE_RATE_LIMIT));
   if (method !== 'get') middleware.push(isUpload ? limitImageBody : limitJsonBody);
 
   async function handleRequest(context: Context<AppEnvironment>): Promise<Response> {

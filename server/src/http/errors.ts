@@ -18,6 +18,7 @@ const STATUS_BY_ERROR_CODE = {
   code_attempts_exceeded: 400,
   identity_invalid: 400,
   handle_taken: 409,
+  collector_unavailable: 404,
   email_unavailable: 503,
 
   image_corrupt: 400,

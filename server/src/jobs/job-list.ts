@@ -11,6 +11,7 @@ import { cancelUnpaidOrdersJob, finishOverdueOrdersJob } from '../modules/orders
 import { expireOldSalesJob, refreshSaleValuesJob } from '../modules/orders/sale-values.ts';
 import { settleOrderJob } from '../modules/orders/settle-order.ts';
 import { deleteExpiredScanImagesJob } from '../modules/scans/scan-images.ts';
+import { deleteOldFeedEventsJob } from '../modules/social/feed-events.ts';
 import type { Job } from './define-job.ts';
 
 export const JOBS: Job[] = [
@@ -21,6 +22,7 @@ export const JOBS: Job[] = [
   revokeGrantJob,
   sendPushJob,
   deleteOldActivityJob,
+  deleteOldFeedEventsJob,
   notifyIsoMatchesJob,
   cancelUnpaidOrdersJob,
   finishOverdueOrdersJob,

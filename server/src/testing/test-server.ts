@@ -19,6 +19,7 @@ import { APP_SCHEME } from '../html/app-pages.ts';
 import { listenForHttp } from '../http/http-server.ts';
 import { runDueJobs } from '../jobs/job-runner.ts';
 import { createLogger } from '../logger.ts';
+import { startSocketServer } from '../modules/messages/socket-server.ts';
 import { createTestClient } from './test-client.ts';
 
 /** A clock that moves only when a test advances it. */
@@ -67,9 +68,11 @@ export async function startTestServer(environment: Environment = {}) {
     mailer: { send: (email) => Promise.resolve(void sentEmails.push(email)) },
     paymentProcessor: fakeProcessor.processor,
   };
+  const socketServer = await startSocketServer(dependencies, httpServer.server);
   httpServer.serve(createApp(dependencies));
 
   afterAll(async () => {
+    await socketServer.close();
     httpServer.server.closeAllConnections();
     await httpServer.close();
     await database.$client.end();

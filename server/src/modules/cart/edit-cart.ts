@@ -1,11 +1,12 @@
 // Adds listings to a cart, changes their quantities and removes them.
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { isAnyId } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
-import { requireListing } from '../listings/load-listings.ts';
+import { requireVisibleListing } from '../listings/load-listings.ts';
+import { listings } from '../listings/tables.ts';
 import { getMaxQuantity, listUnpaidItems } from './get-cart.ts';
 import { cartItems } from './tables.ts';
 
@@ -15,7 +16,7 @@ export async function setCartQuantity(
   listingId: string,
   quantity: number,
 ): Promise<void> {
-  const listing = await requireListing(database, listingId);
+  const listing = await requireVisibleListing(database, userId, listingId);
   if (listing.seller.id === userId || listing.priceCents === null) {
     throw new ApiError(
       'listing_not_purchasable',
@@ -51,4 +52,18 @@ export async function removeCartItems(
   await executor
     .delete(cartItems)
     .where(and(eq(cartItems.userId, userId), isAnyId(cartItems.listingId, listingIds)));
+}
+
+export async function removeSellerFromCart(
+  executor: Executor,
+  userId: string,
+  sellerId: string,
+): Promise<void> {
+  const listingIds = executor
+    .select({ id: listings.id })
+    .from(listings)
+    .where(eq(listings.sellerId, sellerId));
+  await executor
+    .delete(cartItems)
+    .where(and(eq(cartItems.userId, userId), inArray(cartItems.listingId, listingIds)));
 }

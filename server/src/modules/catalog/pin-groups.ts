@@ -57,9 +57,13 @@ export async function listSets(executor: Executor, query: PinSetQuery): Promise<
   );
 }
 
-export async function getSet(executor: Executor, setId: string): Promise<PinSet> {
+export async function findSet(executor: Executor, setId: string): Promise<PinSet | undefined> {
   const { items } = await selectSets(executor, { limit: 1 }, eq(pinSets.id, setId));
-  return requireFound(items[0], `Set ${setId}`);
+  return items[0];
+}
+
+export async function getSet(executor: Executor, setId: string): Promise<PinSet> {
+  return requireFound(await findSet(executor, setId), `Set ${setId}`);
 }
 
 export async function listGroups(

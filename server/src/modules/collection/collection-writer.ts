@@ -2,6 +2,7 @@
 import { and, asc, eq, max } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow, isAnyId } from '../../db/queries.ts';
+import { type PinAddition, recordPinAdditions } from '../social/feed-events.ts';
 import { users } from '../users/tables.ts';
 import type { RejectionCode } from './schemas.ts';
 import { boards, collectionEntries, collectionRevisions } from './tables.ts';
@@ -12,6 +13,8 @@ export interface CollectionWriter {
   revision: number;
   changedPinIds: Set<string>;
   changedBoardIds: Set<string>;
+  /** Pins that the collector did not own before, for the feed. */
+  additions: PinAddition[];
   /** Row counts for the limits, each read once a transaction and then kept up to date. */
   rowCounts: { owned?: number; wishes?: number };
 }
@@ -76,10 +79,12 @@ export async function writeCollection<Result>(
     revision: (latestRevision ?? 0) + 1,
     changedPinIds: new Set(),
     changedBoardIds: new Set(),
+    additions: [],
     rowCounts: {},
   };
 
   const result = await write(writer);
   if (writer.changedPinIds.size + writer.changedBoardIds.size > 0) await recordRevision(writer);
+  await recordPinAdditions(transaction, userId, writer.additions);
   return result;
 }

@@ -39,4 +39,8 @@ export async function editStock(writer: CollectionWriter, edit: StockEdit, edite
       .where(eq(stockEdits.id, laterEdit.id));
   }
   await saveStock(writer, pinId, rows, stock);
+
+  const isAddition = edit.type === 'changeQuantity' && edit.delta > 0 && !edit.isUndo;
+  if (isAddition && rows.every((row) => row.quantity === 0))
+    writer.additions.push({ pinId, addedAt: editedAt });
 }

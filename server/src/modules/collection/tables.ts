@@ -52,6 +52,10 @@ export const ownedPins = pgTable(
     index('owned_pins_for_trade')
       .on(table.pinId)
       .where(sql`${table.tradeQuantity} > 0`),
+    index('owned_pins_newest').on(table.userId, table.addedAt),
+    index('owned_pins_newest_for_trade')
+      .on(table.userId, table.addedAt)
+      .where(sql`${table.tradeQuantity} > 0`),
     check('owned_pins_trade_quantity', sql`${table.tradeQuantity} between 0 and ${table.quantity}`),
     check('owned_pins_reserved_quantity', sql`${table.reservedQuantity} between 0 and ${table.quantity}`),
   ],
@@ -99,7 +103,12 @@ export const boards = pgTable(
     createdAt: timestampColumn().notNull(),
     deletedAt: timestampColumn(),
   },
-  (table) => [index('boards_revision').on(table.userId, table.revision)],
+  (table) => [
+    index('boards_revision').on(table.userId, table.revision),
+    index('boards_public')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.isPublic} and ${table.deletedAt} is null`),
+  ],
 );
 
 /** A board shows the pin of `ownedPinId` while its collector owns that pin in any condition. */

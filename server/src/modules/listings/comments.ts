@@ -6,8 +6,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
 import { sendNotification, withdrawNotifications } from '../notifications/send-notification.ts';
+import { isNotBlocked } from '../social/visibility.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
-import { requireListing } from './load-listings.ts';
+import { requireVisibleListing } from './load-listings.ts';
 import type { Comment } from './schemas.ts';
 import { comments } from './tables.ts';
 
@@ -21,10 +22,11 @@ const COMMENT_SELECTION = {
 /** Newest first. */
 export async function listComments(
   executor: Executor,
+  viewerId: string | undefined,
   listingId: string,
   query: PageQuery,
 ): Promise<Page<Comment>> {
-  await requireListing(executor, listingId);
+  await requireVisibleListing(executor, viewerId, listingId);
   const keyset = createKeyset(query, 'desc', [
     [comments.createdAt, 'timestamptz'],
     [comments.id, 'uuid'],
@@ -33,7 +35,14 @@ export async function listComments(
     await executor
       .select({ ...COMMENT_SELECTION, sortKey: keyset.sortKey })
       .from(comments)
-      .where(and(eq(comments.listingId, listingId), isNull(comments.deletedAt), keyset.where))
+      .where(
+        and(
+          eq(comments.listingId, listingId),
+          isNull(comments.deletedAt),
+          isNotBlocked(comments.userId, viewerId),
+          keyset.where,
+        ),
+      )
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
   );
@@ -47,7 +56,7 @@ export function createComment(
   body: string,
 ): Promise<Comment> {
   return database.transaction(async (transaction) => {
-    const listing = await requireListing(transaction, listingId);
+    const listing = await requireVisibleListing(transaction, userId, listingId);
     const row = getOnlyRow(
       await transaction
         .insert(comments)

@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { cartItems } from '../cart/tables.ts';
 import { orders, SOLD_STATUSES } from '../orders/tables.ts';
-import { requireListing } from './load-listings.ts';
+import { requireVisibleListing } from './load-listings.ts';
 import type { ListingDetail } from './schemas.ts';
 
 export async function getListingDetail(
@@ -11,7 +11,7 @@ export async function getListingDetail(
   viewerId: string | undefined,
   listingId: string,
 ): Promise<ListingDetail> {
-  const listing = await requireListing(database, listingId);
+  const listing = await requireVisibleListing(database, viewerId, listingId);
   const [sellerSaleCount, [cartItem]] = await Promise.all([
     database.$count(
       orders,

@@ -8,6 +8,7 @@ import type { SessionUser } from '../auth/find-session-user.ts';
 import { prepareSearch } from '../catalog/search.ts';
 import { pins } from '../catalog/tables.ts';
 import { wishItems } from '../collection/tables.ts';
+import { isNotBlocked, isVisibleCollector } from '../social/visibility.ts';
 import { users } from '../users/tables.ts';
 import { loadListings } from './load-listings.ts';
 import type { Listing, ListingQuery, OwnListingQuery } from './schemas.ts';
@@ -24,6 +25,7 @@ export function isIsoMatch(userId: string): SQL | undefined {
   return and(
     eq(listings.status, 'active'),
     ne(listings.sellerId, userId),
+    isNotBlocked(listings.sellerId, userId),
     sql`${listings.pinId} in (select pin_id ${selectWishes(userId)})`,
   );
 }
@@ -100,6 +102,7 @@ export async function listListings(
   const search = await prepareSearch(executor, query.query);
   const filter = and(
     eq(listings.status, 'active'),
+    isVisibleCollector(listings.sellerId, viewer?.id),
     filterSegment(query.segment, viewer),
     filterSeller(query, viewer),
     pinId ? eq(listings.pinId, pinId) : undefined,

@@ -6,6 +6,7 @@ import { ApiError, requireFound } from '../../http/errors.ts';
 import { attachPins } from '../catalog/load-pins.ts';
 import { ownedPins } from '../collection/tables.ts';
 import { getThumbnailUrl } from '../media/media-urls.ts';
+import { canSeeCollector } from '../social/visibility.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import type { Listing } from './schemas.ts';
 import { listings, shippingFees } from './tables.ts';
@@ -51,4 +52,15 @@ export async function requireListing(executor: Executor, listingId: string): Pro
   const listing = requireFound((await loadListings(executor, [listingId]))[0], `Listing ${listingId}`);
   if (listing.status === 'removed') throw new ApiError('listing_removed', `Listing ${listingId} was removed`);
   return listing;
+}
+
+/** Like `requireListing`, and a listing whose seller the viewer cannot see does not exist. */
+export async function requireVisibleListing(
+  executor: Executor,
+  viewerId: string | undefined,
+  listingId: string,
+): Promise<Listing> {
+  const listing = await requireListing(executor, listingId);
+  const isVisible = await canSeeCollector(executor, viewerId, listing.seller.id);
+  return requireFound(isVisible ? listing : null, `Listing ${listingId}`);
 }

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { formatMoney } from '../../format-money.ts';
 import { renderSharePage, renderUnavailablePage } from '../../html/app-pages.ts';
 import type { Condition } from '../collection/schemas.ts';
+import { canSeeCollector } from '../social/visibility.ts';
 import { loadListings } from './load-listings.ts';
 import type { Listing } from './schemas.ts';
 
@@ -25,7 +26,8 @@ export async function renderListingPage(
   listingId: string,
 ): Promise<Response> {
   const [listing] = await loadListings(database, [listingId]);
-  if (listing?.status !== 'active' && listing?.status !== 'sold')
+  const isPublic = listing?.status === 'active' || listing?.status === 'sold';
+  if (!isPublic || !(await canSeeCollector(database, undefined, listing.seller.id)))
     return renderUnavailablePage('This listing isn’t available');
   return renderSharePage(config.PUBLIC_URL, {
     title: listing.pin.name,

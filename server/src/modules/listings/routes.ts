@@ -132,7 +132,8 @@ export const commentRoutes = [
     params: schemas.listingParamsSchema,
     query: pageQuerySchema,
     response: schemas.commentPageSchema,
-    handle: ({ database }, { params, query }) => listComments(database, params.listingId, query),
+    handle: ({ database }, { user, params, query }) =>
+      listComments(database, user?.id, params.listingId, query),
   }),
   defineRoute({
     method: 'post',

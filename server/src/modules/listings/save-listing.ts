@@ -7,6 +7,7 @@ import { ApiError, createValidationError } from '../../http/errors.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { getOwnedPinId } from '../collection/owned-rows.ts';
 import { requireOwnUploads } from '../media/uploads.ts';
+import { recordListing } from '../social/feed-events.ts';
 import { getOwnedQuantity, lockOwnListing } from './change-listing-status.ts';
 import { OPEN_STATUSES } from './listing-transitions.ts';
 import { requireListing } from './load-listings.ts';
@@ -81,6 +82,7 @@ export async function createListing(
         })
         .returning({ id: listings.id }),
     );
+    await recordListing(transaction, sellerId, id, now);
     await notifyIsoMatchesJob.enqueue(transaction, { listingId: id });
     return requireListing(transaction, id);
   });

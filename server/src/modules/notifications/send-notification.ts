@@ -1,8 +1,9 @@
 // Adds an event to collectors' activity lists and queues its push notifications, in the caller's transaction.
-import { and, eq, isNull, ne, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { createUpsertSet, isAnyId } from '../../db/queries.ts';
 import { sessions } from '../auth/tables.ts';
+import { isNotBlocked } from '../social/visibility.ts';
 import { users } from '../users/tables.ts';
 import { sendPushJob } from './send-push.ts';
 import { type NotificationCategory, notificationMutes, notifications, pushTokens } from './tables.ts';
@@ -22,6 +23,9 @@ export interface NotificationEvent {
   /** A recipient has one entry per key: a later event replaces the earlier one. */
   groupKey?: string;
 }
+
+/** A block silences these. Orders and trades that are under way still notify both sides. */
+const SOCIAL_CATEGORIES: NotificationCategory[] = ['message', 'iso_match', 'comment', 'follower'];
 
 /** Keeps a push payload far below the platforms' limit of 4,096 bytes. */
 const MAX_PREVIEW_LENGTH = 140;
@@ -64,6 +68,7 @@ export async function sendNotification(
         isAnyId(users.id, recipientIds),
         isNull(users.deletedAt),
         event.actorId ? ne(users.id, event.actorId) : undefined,
+        SOCIAL_CATEGORIES.includes(event.category) ? isNotBlocked(users.id, event.actorId) : undefined,
       ),
     )
     .orderBy(users.id);
@@ -102,4 +107,20 @@ export async function sendNotification(
 /** Removes the entries of an event that no longer stands, such as a deleted comment. */
 export async function withdrawNotifications(executor: Executor, groupKey: string): Promise<void> {
   await executor.delete(notifications).where(eq(notifications.groupKey, groupKey));
+}
+
+export async function withdrawSocialNotifications(
+  executor: Executor,
+  userId: string,
+  actorId: string,
+): Promise<void> {
+  await executor
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.actorId, actorId),
+        inArray(notifications.category, SOCIAL_CATEGORIES),
+      ),
+    );
 }

@@ -10,6 +10,7 @@ import { LIMITS } from '../../limits.ts';
 import { loadCartGroups } from '../cart/get-cart.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { reserveUnits } from '../inventory/reservations.ts';
+import { requireVisibleCollector } from '../social/visibility.ts';
 import { callProcessor } from './call-processor.ts';
 import { loadOrder } from './load-orders.ts';
 import { listOrderItems, lockOrder, updateOrder } from './order-rows.ts';
@@ -73,6 +74,7 @@ async function reserveOrder(
   const { sellerId, address } = checkout;
   const now = dependencies.clock.now();
   await lockCollections(transaction, [buyerId, sellerId]);
+  await requireVisibleCollector(transaction, buyerId, sellerId);
   const { items, amounts } = await priceCheckout(transaction, buyerId, checkout);
 
   const unpaidOrders = await transaction

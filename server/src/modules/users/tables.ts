@@ -1,6 +1,6 @@
 // Accounts. The profile columns are null until profile setup is complete.
 import { sql } from 'drizzle-orm';
-import { check, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 
 export const roleEnum = pgEnum('role', ['collector', 'moderator']);
@@ -16,10 +16,12 @@ export const users = pgTable(
     avatarUrl: text(),
     bio: text().notNull().default(''),
     country: text(),
+    searchText: text().generatedAlwaysAs(sql`normalize_search_text(handle || ' ' || display_name)`),
     createdAt: timestampColumn().notNull(),
     deletedAt: timestampColumn(),
   },
   (table) => [
+    index('users_search').using('gin', table.searchText.op('gin_trgm_ops')),
     check(
       'users_profile_complete',
       sql`${table.handle} is null or (${table.displayName} is not null and ${table.country} is not null)`,

@@ -1,0 +1,73 @@
+// Reads the additions and listings of the collectors whom the viewer follows, as they are shared now.
+import { and, sql } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { loadPinsById } from '../catalog/load-pins.ts';
+import { loadListings } from '../listings/load-listings.ts';
+import { listings } from '../listings/tables.ts';
+import { selectCollectorSummary } from '../users/collector-summary.ts';
+import { isSharedPin } from './privacy.ts';
+import type { FeedItem } from './schemas.ts';
+import { feedEvents, follows } from './tables.ts';
+import { isVisibleCollector } from './visibility.ts';
+
+const PREVIEW_PIN_COUNT = 6;
+
+// `offset 0` keeps each pin's check an index probe, which the planner would otherwise turn into a join.
+const FROM_SHARED_PINS = sql`from unnest(${feedEvents.pinIds}) with ordinality as added (pin_id, position)
+  where (select ${isSharedPin(feedEvents.actorId, sql`added.pin_id`)} offset 0)`;
+
+const IS_SHOWN = sql`case when ${feedEvents.listingId} is null then exists (select ${FROM_SHARED_PINS})
+  else (select status = 'active' from ${listings} where id = ${feedEvents.listingId}) end`;
+
+export async function listFeed(
+  executor: Executor,
+  viewerId: string,
+  query: PageQuery,
+): Promise<Page<FeedItem>> {
+  const keyset = createKeyset(query, 'desc', [
+    [feedEvents.createdAt, 'timestamptz'],
+    [feedEvents.id, 'uuid'],
+  ]);
+  const { items: rows, nextCursor } = keyset.createPage(
+    await executor
+      .select({
+        id: feedEvents.id,
+        actor: selectCollectorSummary(feedEvents.actorId),
+        listingId: feedEvents.listingId,
+        pinIds: sql<string[]>`array(select added.pin_id ${FROM_SHARED_PINS} order by added.position)`,
+        createdAt: feedEvents.createdAt,
+        sortKey: keyset.sortKey,
+      })
+      .from(feedEvents)
+      .where(
+        and(
+          sql`${feedEvents.actorId} in (select followee_id from ${follows} where follower_id = ${viewerId})`,
+          isVisibleCollector(feedEvents.actorId, viewerId),
+          IS_SHOWN,
+          keyset.where,
+        ),
+      )
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit),
+  );
+  const [pinsById, shownListings] = await Promise.all([
+    loadPinsById(
+      executor,
+      rows.flatMap(({ pinIds }) => pinIds.slice(0, PREVIEW_PIN_COUNT)),
+    ),
+    loadListings(
+      executor,
+      rows.flatMap(({ listingId }) => listingId ?? []),
+    ),
+  ]);
+
+  const items = rows.map(({ id, actor, listingId, pinIds, createdAt }): FeedItem => {
+    const event = { id, actor, createdAt: createdAt.toISOString() };
+    const listing = shownListings.find((candidate) => candidate.id === listingId);
+    if (listing) return { ...event, type: 'listing_created', listing };
+    const pins = pinIds.slice(0, PREVIEW_PIN_COUNT).flatMap((pinId) => pinsById.get(pinId) ?? []);
+    return { ...event, type: 'pin_added', pinCount: pinIds.length, pins };
+  });
+  return { items, nextCursor };
+}
