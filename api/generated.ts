@@ -14,6 +14,9 @@ export const addTagTypes = [
   "locations",
   "activity",
   "push",
+  "social",
+  "messages",
+  "share",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -621,6 +624,269 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["push"],
       }),
+      listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+        query: (queryArg) => ({
+          url: `/feed`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      listCollectors: build.query<
+        ListCollectorsApiResponse,
+        ListCollectorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/collectors`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      getCollector: build.query<GetCollectorApiResponse, GetCollectorApiArg>({
+        query: (queryArg) => ({
+          url: `/collectors/${encodeURIComponent(String(queryArg.collectorId))}`,
+        }),
+        providesTags: ["social"],
+      }),
+      listFollows: build.query<ListFollowsApiResponse, ListFollowsApiArg>({
+        query: (queryArg) => ({
+          url: `/collectors/${encodeURIComponent(String(queryArg.collectorId))}/follows`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            relation: queryArg.relation,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      listSharedPins: build.query<
+        ListSharedPinsApiResponse,
+        ListSharedPinsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/collectors/${encodeURIComponent(String(queryArg.collectorId))}/pins`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            list: queryArg.list,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      listTraders: build.query<ListTradersApiResponse, ListTradersApiArg>({
+        query: (queryArg) => ({
+          url: `/pins/${encodeURIComponent(String(queryArg.pinId))}/traders`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      listPublicBoards: build.query<
+        ListPublicBoardsApiResponse,
+        ListPublicBoardsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            collectorId: queryArg.collectorId,
+            setId: queryArg.setId,
+            seriesId: queryArg.seriesId,
+            characterId: queryArg.characterId,
+            country: queryArg.country,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      getPublicBoard: build.query<
+        GetPublicBoardApiResponse,
+        GetPublicBoardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards/${encodeURIComponent(String(queryArg.boardId))}`,
+        }),
+        providesTags: ["social"],
+      }),
+      followCollector: build.mutation<
+        FollowCollectorApiResponse,
+        FollowCollectorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/following/${encodeURIComponent(String(queryArg.collectorId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["social"],
+      }),
+      unfollowCollector: build.mutation<
+        UnfollowCollectorApiResponse,
+        UnfollowCollectorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/following/${encodeURIComponent(String(queryArg.collectorId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["social"],
+      }),
+      listBlockedCollectors: build.query<
+        ListBlockedCollectorsApiResponse,
+        ListBlockedCollectorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      blockCollector: build.mutation<
+        BlockCollectorApiResponse,
+        BlockCollectorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.collectorId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["social"],
+      }),
+      unblockCollector: build.mutation<
+        UnblockCollectorApiResponse,
+        UnblockCollectorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.collectorId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["social"],
+      }),
+      getSharingSettings: build.query<
+        GetSharingSettingsApiResponse,
+        GetSharingSettingsApiArg
+      >({
+        query: () => ({ url: `/me/sharing` }),
+        providesTags: ["social"],
+      }),
+      updateSharingSettings: build.mutation<
+        UpdateSharingSettingsApiResponse,
+        UpdateSharingSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/sharing`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["social"],
+      }),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/socket` }),
+        providesTags: ["messages"],
+      }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      startConversation: build.mutation<
+        StartConversationApiResponse,
+        StartConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      countUnreadMessages: build.query<
+        CountUnreadMessagesApiResponse,
+        CountUnreadMessagesApiArg
+      >({
+        query: () => ({ url: `/me/unread-messages` }),
+        providesTags: ["messages"],
+      }),
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ["messages"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          method: "POST",
+          body: queryArg.messageInput,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      getPinPage: build.query<GetPinPageApiResponse, GetPinPageApiArg>({
+        query: (queryArg) => ({
+          url: `/share/pins/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["share"],
+      }),
+      getSetPage: build.query<GetSetPageApiResponse, GetSetPageApiArg>({
+        query: (queryArg) => ({
+          url: `/share/sets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["share"],
+      }),
+      getBoardPage: build.query<GetBoardPageApiResponse, GetBoardPageApiArg>({
+        query: (queryArg) => ({
+          url: `/share/boards/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["share"],
+      }),
+      getCollectorPage: build.query<
+        GetCollectorPageApiResponse,
+        GetCollectorPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/collectors/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["share"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -927,6 +1193,146 @@ export type SavePushTokenApiResponse = unknown;
 export type SavePushTokenApiArg = {
   pushToken: PushToken;
 };
+export type ListFeedApiResponse = /** status 200 Success */ FeedPage;
+export type ListFeedApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListCollectorsApiResponse = /** status 200 Success */ CollectorPage;
+export type ListCollectorsApiArg = {
+  limit?: number;
+  cursor?: string;
+  /** Without it, the list has suggestions */
+  query?: string;
+};
+export type GetCollectorApiResponse =
+  /** status 200 Success */ CollectorProfile;
+export type GetCollectorApiArg = {
+  collectorId: string;
+};
+export type ListFollowsApiResponse = /** status 200 Success */ CollectorPage;
+export type ListFollowsApiArg = {
+  collectorId: string;
+  limit?: number;
+  cursor?: string;
+  relation: "followers" | "following";
+};
+export type ListSharedPinsApiResponse = /** status 200 Success */ SharedPinPage;
+export type ListSharedPinsApiArg = {
+  collectorId: string;
+  limit?: number;
+  cursor?: string;
+  list: "trade" | "collection" | "wishlist";
+};
+export type ListTradersApiResponse = /** status 200 Success */ TraderPage;
+export type ListTradersApiArg = {
+  pinId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type ListPublicBoardsApiResponse =
+  /** status 200 Success */ PublicBoardPage;
+export type ListPublicBoardsApiArg = {
+  limit?: number;
+  cursor?: string;
+  collectorId?: string;
+  setId?: string;
+  seriesId?: string;
+  characterId?: string;
+  country?: string;
+};
+export type GetPublicBoardApiResponse = /** status 200 Success */ PublicBoard;
+export type GetPublicBoardApiArg = {
+  boardId: string;
+};
+export type FollowCollectorApiResponse = unknown;
+export type FollowCollectorApiArg = {
+  collectorId: string;
+};
+export type UnfollowCollectorApiResponse = unknown;
+export type UnfollowCollectorApiArg = {
+  collectorId: string;
+};
+export type ListBlockedCollectorsApiResponse =
+  /** status 200 Success */ CollectorPage;
+export type ListBlockedCollectorsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type BlockCollectorApiResponse = unknown;
+export type BlockCollectorApiArg = {
+  collectorId: string;
+};
+export type UnblockCollectorApiResponse = unknown;
+export type UnblockCollectorApiArg = {
+  collectorId: string;
+};
+export type GetSharingSettingsApiResponse =
+  /** status 200 Success */ SharingSettings;
+export type GetSharingSettingsApiArg = void;
+export type UpdateSharingSettingsApiResponse = unknown;
+export type UpdateSharingSettingsApiArg = {
+  body: {
+    isCollectionShared?: boolean;
+    isWishlistShared?: boolean;
+  };
+};
+export type OpenSocketApiResponse = /** status 200 Success */ ServerFrame;
+export type OpenSocketApiArg = void;
+export type ListConversationsApiResponse =
+  /** status 200 Success */ ConversationPage;
+export type ListConversationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type StartConversationApiResponse =
+  /** status 200 Success */ Conversation;
+export type StartConversationApiArg = {
+  body: {
+    collectorId: string;
+  };
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Success */ UnreadMessages;
+export type CountUnreadMessagesApiArg = void;
+export type GetConversationApiResponse = /** status 200 Success */ Conversation;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Success */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type SendMessageApiResponse = /** status 200 Success */ Message;
+export type SendMessageApiArg = {
+  conversationId: string;
+  messageInput: MessageInput;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  body: {
+    sequence: number;
+  };
+};
+export type GetPinPageApiResponse = /** status 200 Success */ string;
+export type GetPinPageApiArg = {
+  id: string;
+};
+export type GetSetPageApiResponse = /** status 200 Success */ string;
+export type GetSetPageApiArg = {
+  id: string;
+};
+export type GetBoardPageApiResponse = /** status 200 Success */ string;
+export type GetBoardPageApiArg = {
+  id: string;
+};
+export type GetCollectorPageApiResponse = /** status 200 Success */ string;
+export type GetCollectorPageApiArg = {
+  id: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -946,6 +1352,7 @@ export type ErrorCode =
   | "code_attempts_exceeded"
   | "identity_invalid"
   | "handle_taken"
+  | "collector_unavailable"
   | "email_unavailable"
   | "image_corrupt"
   | "image_too_large"
@@ -1526,6 +1933,195 @@ export type PushToken = {
   platform: "ios" | "android";
   token: string;
 };
+export type FeedItem =
+  | {
+      type: "pin_added";
+      id: string;
+      actor: CollectorSummary;
+      createdAt: string;
+      /** At most the feedBurstPinCount limit */
+      pinCount: number;
+      /** The newest six */
+      pins: Pin[];
+    }
+  | {
+      type: "listing_created";
+      id: string;
+      actor: CollectorSummary;
+      createdAt: string;
+      listing: Listing;
+    };
+export type FeedPage = {
+  items: FeedItem[];
+  nextCursor: string | null;
+};
+export type Collector = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarUrl: string | null;
+  country: string;
+  bio: string;
+  /** The caller follows this collector */
+  isFollowing: boolean;
+};
+export type CollectorPage = {
+  items: Collector[];
+  nextCursor: string | null;
+};
+export type CollectorProfile = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarUrl: string | null;
+  country: string;
+  bio: string;
+  /** The caller follows this collector */
+  isFollowing: boolean;
+  isCollectionShared: boolean;
+  isWishlistShared: boolean;
+  /** This collector follows the caller */
+  isFollower: boolean;
+  followerCount: number;
+  followingCount: number;
+};
+export type SharedPin = {
+  id: string;
+  pin: Pin;
+  offer: {
+    condition: Condition;
+    quantity: number;
+  } | null;
+  priority: WishPriority | null;
+};
+export type SharedPinPage = {
+  items: SharedPin[];
+  nextCursor: string | null;
+};
+export type Trader = {
+  id: string;
+  collector: CollectorSummary;
+  condition: Condition;
+  quantity: number;
+};
+export type TraderPage = {
+  items: Trader[];
+  nextCursor: string | null;
+};
+export type PublicBoard = {
+  id: string;
+  name: string;
+  background: BoardBackground;
+  owner: CollectorSummary;
+  pinCount: number;
+  /** In a list, only the first four */
+  pins: Pin[];
+};
+export type PublicBoardPage = {
+  items: PublicBoard[];
+  nextCursor: string | null;
+};
+export type SharingSettings = {
+  isCollectionShared: boolean;
+  isWishlistShared: boolean;
+};
+export type ServerFrame =
+  | {
+      type: "ready";
+    }
+  | {
+      type: "heartbeat";
+    }
+  | {
+      type: "message";
+      id: string;
+      conversationId: string;
+      sequence: number;
+      senderId: string;
+      clientId: string;
+      body: string;
+      card:
+        | {
+            type: "pin";
+            pin: Pin;
+          }
+        | {
+            type: "listing";
+            listing: Listing;
+          }
+        | {
+            type: "unavailable";
+          }
+        | null;
+      createdAt: string;
+      isRemoved: boolean;
+    }
+  | {
+      type: "read";
+      conversationId: string;
+    }
+  | {
+      type: "error";
+      clientId?: string;
+      code: ErrorCode;
+      message: string;
+    };
+export type Message = {
+  id: string;
+  conversationId: string;
+  sequence: number;
+  senderId: string;
+  clientId: string;
+  body: string;
+  card:
+    | {
+        type: "pin";
+        pin: Pin;
+      }
+    | {
+        type: "listing";
+        listing: Listing;
+      }
+    | {
+        type: "unavailable";
+      }
+    | null;
+  createdAt: string;
+  isRemoved: boolean;
+};
+export type Conversation = {
+  id: string;
+  peer: CollectorSummary;
+  canSend: boolean;
+  unreadCount: number;
+  lastMessage: Message | null;
+};
+export type ConversationPage = {
+  items: Conversation[];
+  nextCursor: string | null;
+};
+export type UnreadMessages = {
+  count: number;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type MessageCardInput =
+  | {
+      type: "pin";
+      pinId: string;
+    }
+  | {
+      type: "listing";
+      listingId: string;
+    };
+export type MessageInput = {
+  /** Sending the same clientId again stores nothing */
+  clientId?: string;
+  body: string;
+  card?: MessageCardInput;
+};
 export const {
   useGetHealthQuery,
   useRequestEmailCodeMutation,
@@ -1593,4 +2189,31 @@ export const {
   useGetNotificationPreferencesQuery,
   useSaveNotificationPreferencesMutation,
   useSavePushTokenMutation,
+  useListFeedQuery,
+  useListCollectorsQuery,
+  useGetCollectorQuery,
+  useListFollowsQuery,
+  useListSharedPinsQuery,
+  useListTradersQuery,
+  useListPublicBoardsQuery,
+  useGetPublicBoardQuery,
+  useFollowCollectorMutation,
+  useUnfollowCollectorMutation,
+  useListBlockedCollectorsQuery,
+  useBlockCollectorMutation,
+  useUnblockCollectorMutation,
+  useGetSharingSettingsQuery,
+  useUpdateSharingSettingsMutation,
+  useOpenSocketQuery,
+  useListConversationsQuery,
+  useStartConversationMutation,
+  useCountUnreadMessagesQuery,
+  useGetConversationQuery,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useMarkConversationReadMutation,
+  useGetPinPageQuery,
+  useGetSetPageQuery,
+  useGetBoardPageQuery,
+  useGetCollectorPageQuery,
 } = injectedRtkApi;
