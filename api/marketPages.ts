@@ -2,13 +2,14 @@
 import {
   generatedApi,
   type CommentPage,
+  type Listing,
   type ListingPage,
   type ListListingsApiArg,
   type ListOrdersApiArg,
   type ListOwnListingsApiArg,
   type OrderPage,
 } from './generated';
-import { createPagedDefinition, type Cursor, type PagedArgs } from './paging';
+import { createPagedDefinition, fetchAllPages, type Cursor, type PagedArgs } from './paging';
 
 const COMMENT_PAGE_SIZE = 10;
 
@@ -18,6 +19,7 @@ const defineMarketList = (url: string) =>
 export const {
   useListingPagesInfiniteQuery,
   useOwnListingPagesInfiniteQuery,
+  useAllActiveOwnListingsQuery,
   useOrderPagesInfiniteQuery,
   useCommentPagesInfiniteQuery,
 } = generatedApi.injectEndpoints({
@@ -28,6 +30,11 @@ export const {
     ownListingPages: build.infiniteQuery<ListingPage, PagedArgs<ListOwnListingsApiArg>, Cursor>(
       defineMarketList('/me/listings'),
     ),
+    allActiveOwnListings: build.query<Listing[], void>({
+      queryFn: (_args, _api, _options, sendRequest) =>
+        fetchAllPages<Listing>(sendRequest, '/me/listings', { status: 'active' }),
+      providesTags: ['market'],
+    }),
     orderPages: build.infiniteQuery<OrderPage, PagedArgs<ListOrdersApiArg>, Cursor>(
       defineMarketList('/orders'),
     ),

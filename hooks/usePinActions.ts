@@ -2,8 +2,14 @@
 import { createContext, useContext } from 'react';
 import type { OwnedRow, Pin } from '../api/generated';
 
+export interface AddToCollectionOptions {
+  /** What the sheet starts with, in place of one unit in the last condition. */
+  initialCopy?: Pick<OwnedRow, 'quantity' | 'condition'>;
+  onAdded?: () => void;
+}
+
 export interface PinActions {
-  openAddToCollection: (pin: Pin, options?: { onAdded?: () => void }) => void;
+  openAddToCollection: (pin: Pin, options?: AddToCollectionOptions) => void;
   openAddToWishlist: (pin: Pin) => void;
   openMarkForTrade: (pin: Pin) => void;
   /** The actions behind a long press. */

@@ -21,7 +21,7 @@ export function formatShipping(listing: Listing, destination: string): string {
   if (listing.kind === 'trade') return `From ${origin}`;
   const cents = getShippingCents(listing, destination);
   if (cents === null) return `Ships within ${origin}`;
-  return cents === 0 ? 'Free shipping' : `+ ${formatPrice(cents, listing.currency)} shipping`;
+  return cents === 0 ? 'Free shipping' : `${formatPrice(cents, listing.currency)} shipping`;
 }
 
 /** Why nobody can have the listing now, or null if they can. */

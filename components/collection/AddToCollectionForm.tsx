@@ -1,6 +1,7 @@
 // Asks for the quantity, condition and boards of a pin to add. It remembers the last condition and boards.
 import { useState } from 'react';
 import { LIMITS } from '../../api/generatedLimits';
+import type { AddToCollectionOptions } from '../../hooks/usePinActions';
 import type { CopyAddition } from '../../store/collection/pinPlans';
 import { selectOwnedRows } from '../../store/collection/selectors';
 import type { Pin } from '../../store/collection/types';
@@ -15,17 +16,17 @@ import { Stepper } from '../Stepper';
 import { BoardStrip } from './BoardStrip';
 import { PinSheetContent } from './PinSheetContent';
 
-interface AddToCollectionFormProps {
+interface AddToCollectionFormProps extends Pick<AddToCollectionOptions, 'initialCopy'> {
   pin: Pin;
   onSubmit: (addition: Omit<CopyAddition, 'pinId'>) => void;
 }
 
-export function AddToCollectionForm({ pin, onSubmit }: AddToCollectionFormProps) {
+export function AddToCollectionForm({ pin, initialCopy, onSubmit }: AddToCollectionFormProps) {
   const dispatch = useAppDispatch();
   const { lastCondition, lastBoardIds } = useAppSelector(selectPreferences);
   const ownedRows = useAppSelector((state) => selectOwnedRows(state, pin.id));
-  const [requestedQuantity, setRequestedQuantity] = useState(1);
-  const [condition, setCondition] = useState(lastCondition);
+  const [requestedQuantity, setRequestedQuantity] = useState(initialCopy?.quantity ?? 1);
+  const [condition, setCondition] = useState(initialCopy?.condition ?? lastCondition);
   const [boardIds, setBoardIds] = useState(lastBoardIds);
 
   const maxQuantity =

@@ -1,4 +1,5 @@
 // The actions behind a long press on a pin.
+import { useListingPauseWarning } from '../../hooks/useListingPauseWarning';
 import { usePinStatus } from '../../hooks/usePinStatus';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { planRemovePins } from '../../store/collection/pinPlans';
@@ -24,6 +25,7 @@ export function PinMenuSheet({ pin, onClose, onOpenSheet }: PinMenuSheetProps) {
   const { tradeQuantity, wishPriority } = usePinStatus(pinId);
   const rows = useAppSelector((state) => selectOwnedRows(state, pinId));
   const isOwned = rows.length > 0;
+  const listingWarning = useListingPauseWarning(isOwned ? [pinId] : []);
 
   const listActions = (pin: Pin): (MenuAction | false)[] => [
     {
@@ -56,6 +58,7 @@ export function PinMenuSheet({ pin, onClose, onOpenSheet }: PinMenuSheetProps) {
     },
     isOwned && {
       label: 'Remove from collection',
+      caption: listingWarning,
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () => commitWithUndo(`Removed ${pin.name}`, (data) => planRemovePins(data, [pin.id])),

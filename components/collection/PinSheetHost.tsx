@@ -30,6 +30,7 @@ export function PinSheetHost() {
           <AddToCollectionForm
             key={sheet.pin.id}
             pin={sheet.pin}
+            initialCopy={sheet.initialCopy}
             onSubmit={(addition) => {
               closeSheet();
               addCopies(sheet.pin, addition);

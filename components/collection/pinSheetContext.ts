@@ -1,10 +1,11 @@
 // What PinActionsProvider tells PinSheetHost to show.
 import { createContext } from 'react';
+import type { AddToCollectionOptions } from '../../hooks/usePinActions';
 import type { CopyAddition } from '../../store/collection/pinPlans';
 import type { OwnedRow, Pin } from '../../store/collection/types';
 
 export type PinSheet =
-  | { kind: 'add'; pin: Pin; onAdded?: () => void }
+  | ({ kind: 'add'; pin: Pin } & AddToCollectionOptions)
   | { kind: 'wish' | 'trade' | 'menu' | 'boards'; pin: Pin }
   | { kind: 'copy'; pin: Pin; row: OwnedRow };
 

@@ -14,19 +14,22 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { SIZE } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { CartButton } from '../../views/market/CartButton';
 import { ListingComments } from '../../views/market/ListingComments';
 import { ListingFooter } from '../../views/market/ListingFooter';
 import { ListingSummary } from '../../views/market/ListingSummary';
 import { ShareListingButton } from '../../views/market/ShareListingButton';
+import { StatusBarFade } from '../../views/market/StatusBarFade';
 
-const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.44;
+const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.41;
 
 export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const query = useGetListingQuery({ listingId: route.params.listingId }, ALWAYS_REFETCH);
   const photoHeight = useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
   const topInset = useSafeAreaInsets().top;
+  const hasPhotos = query.currentData !== undefined;
 
   if (getErrorCode(query.error) === 'listing_removed') {
     return (
@@ -52,14 +55,14 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const skeleton = (
     <YStack gap="$md">
       <Skeleton>
-        <SkeletonBlock height={photoHeight - topInset} marginHorizontal="$lg" />
+        <SkeletonBlock height={photoHeight - SIZE.control} marginHorizontal="$lg" />
       </Skeleton>
       <RowsSkeleton rowCount={3} />
     </YStack>
   );
   return (
-    <Screen>
-      <StackHeader title={query.currentData?.pin.name}>
+    <Screen isFullBleed={hasPhotos}>
+      <StackHeader isFloating={hasPhotos}>
         {query.currentData && <ShareListingButton listing={query.currentData} />}
         <CartButton />
       </StackHeader>
@@ -71,7 +74,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
                 <PhotoPager
                   title={listing.pin.name}
                   urls={listing.photoUrls}
-                  height={photoHeight - topInset}
+                  height={photoHeight + topInset}
                   renderPhoto={(url) => <MediaImage url={url} />}
                 />
               </YStack>
@@ -80,6 +83,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
                 <ListingComments listing={listing} />
               </YStack>
             </ScrollBody>
+            <StatusBarFade />
             <ListingFooter listing={listing} />
           </>
         )}

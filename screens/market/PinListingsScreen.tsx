@@ -20,7 +20,7 @@ export function PinListingsScreen({ route }: ScreenProps<'PinListings'>) {
   const [filters, setFilters] = useState<MarketFilters>({ sort: 'price_low' });
   return (
     <Screen>
-      <StackHeader title={pin ? `Listings of ${pin.name}` : 'Listings'}>
+      <StackHeader title={pin?.name ?? 'Listings'}>
         <CartButton />
       </StackHeader>
       <ListingGrid

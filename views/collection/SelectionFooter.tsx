@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useListingPauseWarning } from '../../hooks/useListingPauseWarning';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { planMarkForTrade, planRemovePins, planStopTrading } from '../../store/collection/pinPlans';
 import { formatCount, formatNumber } from '../../utils/format';
@@ -31,6 +32,7 @@ export function SelectionFooter({
   useBackButton(useIsFocused(), endSelection);
 
   const pinIds = listedIds.filter((pinId) => selectedIds?.has(pinId));
+  const listingWarning = useListingPauseWarning(pinIds);
   const isEverySelected = pinIds.length === listedIds.length;
   const subject = formatCount(pinIds.length, 'pin');
   const buttonProps = { compact: true, flexGrow: 1, disabled: pinIds.length === 0 };
@@ -53,6 +55,11 @@ export function SelectionFooter({
         />
         <Button label="Done" variant="link" onPress={endSelection} />
       </XStack>
+      {listingWarning && (
+        <Text variant="caption" secondary>
+          {listingWarning}
+        </Text>
+      )}
       <XStack flexWrap="wrap" gap="$sm">
         <Button label="Add to board" onPress={boardPicker.open} {...buttonProps} />
         {isTradeList ? (

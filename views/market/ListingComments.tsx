@@ -1,4 +1,4 @@
-// A listing's comments, newest first, with the field that posts one.
+// A listing's comments in the order they were written, with the field that posts one.
 import { useState } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 import { getErrorMessage } from '../../api/errors';
@@ -107,19 +107,10 @@ function CommentComposer({ listingId }: { listingId: string }) {
 
 export function ListingComments({ listing }: { listing: Listing }) {
   const query = useCommentPagesInfiniteQuery({ listingId: listing.id }, ALWAYS_REFETCH);
-  const comments = query.currentData?.pages.flatMap((page) => page.items);
+  const comments = query.currentData?.pages.flatMap((page) => page.items).reverse();
   return (
-    <YStack gap="$lg">
-      <YStack>
-        <SectionHeader title="Comments" />
-        <CommentComposer listingId={listing.id} />
-      </YStack>
-      {!comments && query.isFetching && <RowsSkeleton rowCount={1} />}
-      {comments?.length === 0 && <Text secondary>No comments yet. Anyone can read what you post here.</Text>}
-      {comments?.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} sellerId={listing.seller.id} />
-      ))}
-      <ErrorNotice error={query.error} onRetry={query.refetch} />
+    <YStack gap="$md">
+      <SectionHeader title="Comments" />
       {query.hasNextPage && (
         <Button
           label="Show earlier comments"
@@ -128,6 +119,13 @@ export function ListingComments({ listing }: { listing: Listing }) {
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      {!comments && query.isFetching && <RowsSkeleton rowCount={1} />}
+      {comments?.length === 0 && <Text secondary>No comments yet. Anyone can read what you post here.</Text>}
+      {comments?.map((comment) => (
+        <CommentRow key={comment.id} comment={comment} sellerId={listing.seller.id} />
+      ))}
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+      <CommentComposer listingId={listing.id} />
     </YStack>
   );
 }

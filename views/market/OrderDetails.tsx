@@ -27,7 +27,7 @@ function AddPurchaseButton({ item }: { item: OrderItem }) {
       variant={ownedQuantity > 0 ? 'outline' : 'secondary'}
       label={label}
       accessibilityLabel={`${label}, ${item.pinName}`}
-      onPress={() => openAddToCollection(pin)}
+      onPress={() => openAddToCollection(pin, { initialCopy: item })}
     />
   );
 }

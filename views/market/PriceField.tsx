@@ -35,7 +35,7 @@ export function PriceField<Values extends FieldValues>({
       {...fieldProps}
       prefix={formatPrice(0, currency).replace(/[\d.\s]/g, '')}
       inputMode="decimal"
-      placeholder={isOptional ? 'Any' : '0.00'}
+      placeholder={isOptional ? undefined : '0.00'}
       maxLength={12}
       rules={{ validate: validatePrice }}
     />

@@ -1,17 +1,19 @@
 // Marks a sale as shipped, or changes its tracking note.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useShipOrderMutation, type Order } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
+import { FormSheet, type SheetFormProps } from '../../components/collection/FormSheet';
 import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { SheetContent } from '../../components/SheetContent';
 import { TextField } from '../../components/TextField';
 import { SubmitButton } from './SubmitButton';
 
-function ShipOrderForm({ order, onDone }: { order: Order; onDone: () => void }) {
-  const [trackingNote, setTrackingNote] = useState(order.trackingNote ?? '');
+function ShipOrderForm({ order, onDirtyChange, onDone }: SheetFormProps & { order: Order }) {
+  const savedNote = order.trackingNote ?? '';
+  const [trackingNote, setTrackingNote] = useState(savedNote);
   const [shipOrder, { isLoading, error }] = useShipOrderMutation();
   const isShipped = order.status === 'shipped';
+  useEffect(() => onDirtyChange(trackingNote !== savedNote), [trackingNote, savedNote, onDirtyChange]);
 
   async function submitShipment() {
     const result = await shipOrder({ orderId: order.id, shipment: { trackingNote } });
@@ -47,16 +49,13 @@ function ShipOrderForm({ order, onDone }: { order: Order; onDone: () => void }) 
 
 export function ShipOrderSheet({
   order,
-  isOpen,
-  onClose,
+  ...sheetProps
 }: {
   order: Order;
   isOpen: boolean;
   onClose: () => void;
 }) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
-      <ShipOrderForm order={order} onDone={onClose} />
-    </Sheet>
+    <FormSheet {...sheetProps} renderForm={(formProps) => <ShipOrderForm order={order} {...formProps} />} />
   );
 }

@@ -3,7 +3,6 @@ import dayjs from 'dayjs';
 import type { Order, OrderStatus } from '../../api/generated';
 import type { Tone } from '../../constants/theme';
 import { formatDay } from '../../utils/dates';
-import { joinDetails } from '../../utils/format';
 
 const STATUS_BADGES: Record<OrderStatus, { label: string; tone: Tone }> = {
   pending_payment: { label: 'Unpaid', tone: 'warning' },
@@ -99,7 +98,13 @@ export function listOrderSteps(order: Order, now: number): OrderStep[] {
     note?: string | null,
   ): OrderStep[] {
     return time
-      ? [{ label, state, caption: joinDetails(`${formatDay(time, now)}, ${formatClockTime(time)}`, note) }]
+      ? [
+          {
+            label,
+            state,
+            caption: [`${formatDay(time, now)}, ${formatClockTime(time)}`, note].filter(Boolean).join('\n'),
+          },
+        ]
       : [];
   }
   return [

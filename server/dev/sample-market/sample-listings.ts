@@ -53,7 +53,7 @@ export const SAMPLE_LISTINGS: SampleListing[] = [
     seller: 'theo',
     pinName: 'Night Watch Owl',
     kind: 'both',
-    priceCents: 3_800,
+    priceCents: 1_650,
     description: 'Still on its card, never worn. The back stamp is crisp and the post is straight.',
     comments: [
       ['ines', 'Does it come with the original rubber back?'],
@@ -79,7 +79,7 @@ export const SAMPLE_LISTINGS: SampleListing[] = [
     seller: 'ines',
     pinName: 'Moon Jelly',
     kind: 'both',
-    priceCents: 1_800,
+    priceCents: 3_200,
     quantity: 2,
     description: 'The enamel really shines in daylight.',
   },
@@ -122,12 +122,12 @@ export const SAMPLE_LISTINGS: SampleListing[] = [
   },
   { seller: 'ines', pinName: 'Café Croissant', kind: 'both', priceCents: 1_100, quantity: 3 },
   { seller: 'kenji', pinName: 'Red Lantern', kind: 'trade', priceCents: null, quantity: 2 },
-  { seller: 'theo', pinName: 'Player One', kind: 'both', priceCents: 1_600, quantity: 2 },
+  { seller: 'theo', pinName: 'Player One', kind: 'both', priceCents: 3_800, quantity: 2 },
   { seller: 'theo', pinName: 'Midnight Castle 2027', kind: 'sale', priceCents: 3_900 },
   { seller: 'kenji', pinName: 'Bao the Panda', kind: 'trade', priceCents: null },
   { seller: 'maya', pinName: 'Grinning Jack', kind: 'sale', priceCents: 1_500, isPaused: true },
-  { seller: 'maya', pinName: 'Sleepy Moon', kind: 'sale', priceCents: 2_000 },
-  { seller: 'ines', pinName: 'Queen’s Rose', kind: 'sale', priceCents: 2_400 },
+  { seller: 'maya', pinName: 'Sleepy Moon', kind: 'sale', priceCents: 3_500 },
+  { seller: 'ines', pinName: 'Queen’s Rose', kind: 'sale', priceCents: 1_200 },
   { seller: 'theo', pinName: 'Rex Rules', kind: 'sale', priceCents: 1_300 },
 ];
 

@@ -49,6 +49,19 @@ test('an image over the pixel limit is refused', async () => {
   expect((await collector.upload('/media', image)).error?.code).toBe('image_too_large');
 });
 
+test('an upload without Content-Length is accepted', async () => {
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(jpeg)]), 'photo.jpg');
+  const { body, headers } = new Request(server.url, { method: 'POST', body: form });
+  const options = {
+    method: 'POST',
+    body,
+    duplex: 'half',
+    headers: { ...Object.fromEntries(headers), Authorization: `Bearer ${collector.token}` },
+  };
+  expect((await fetch(`${server.url}/media`, options)).status).toBe(200);
+});
+
 test('a guest cannot upload', async () => {
   expect((await server.guest.upload('/media', jpeg)).error?.code).toBe('unauthorized');
 });
