@@ -68,6 +68,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
         flexWrap="wrap"
         columnGap="$sm"
         marginTop={6}
+        paddingRight="$xs"
       >
         <Text variant="large" weight="bold" color={listing.kind === 'trade' ? '$info' : '$text'}>
           {price}

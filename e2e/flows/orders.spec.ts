@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Listing, Order } from '../../api/generated';
-import { fillField, getButton, getHeading, getVisibleText, tapButton } from '../support/actions';
+import { fillField, getButton, getHeading, getVisibleText, tapButton, tapTab } from '../support/actions';
 import { createUniqueHandle } from '../support/apiClient';
-import { pullCollection } from '../support/collection';
+import { getSegment, ownPins, pullCollection, pushEdits } from '../support/collection';
 import { expect, test } from '../support/fixtures';
 import {
   addToCart,
@@ -109,4 +110,26 @@ test('offline, the cart says so and disables checkout', async ({ api, openApp })
 
   await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
   await expect(getButton(page, /^Check out with/)).toBeDisabled();
+});
+
+test('selling the only unit takes it out of Owned, For trade and its board, and makes it missing', async ({
+  api,
+  openApp,
+}) => {
+  const { seller, pin, listing } = await createListing(api, 'Sprinkle Donut');
+  const boardId = randomUUID();
+  await ownPins(seller, [await api.findPin('Salted Pretzel')]);
+  await pushEdits(seller, [
+    { type: 'setTradeQuantity', pinId: pin.id, condition: 'new', tradeQuantity: 1 },
+    { type: 'createBoard', boardId, fields: { name: 'Snacks', isPublic: false, background: 'cork' } },
+    { type: 'addBoardPins', boardId, pinIds: [pin.id] },
+  ]);
+  await createPaidOrder(await api.signIn(createUniqueHandle()), listing);
+
+  const page = await openApp({ as: seller, path: '/collection' });
+  await expect(getSegment(page, 'Owned', 1)).toBeVisible();
+  await expect(getSegment(page, 'For trade', 0)).toBeVisible();
+  await expect(getSegment(page, 'Missing', 9)).toBeVisible();
+  await tapTab(page, 'Boards');
+  await expect(getButton(page, /^Snacks.*0 pins/)).toBeVisible();
 });

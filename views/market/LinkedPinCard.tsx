@@ -1,35 +1,31 @@
-// The catalog pin behind a listing. It opens Pin detail.
+// The catalog pin behind a listing, with whether I own it or wish for it. It opens Pin detail.
+import { View } from 'tamagui';
 import type { Pin } from '../../api/generated';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PinImage } from '../../components/PinImage';
+import { describePinStatus, PinStatusBadge } from '../../components/PinStatusBadge';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { usePinStatus } from '../../hooks/usePinStatus';
-import { View } from 'tamagui';
 import { joinDetails } from '../../utils/format';
 import { formatEdition } from '../../utils/pinLabels';
 
 export function LinkedPinCard({ pin }: { pin: Pin }) {
   const openPin = useOpenPin();
-  const { ownedQuantity, wishPriority } = usePinStatus(pin.id);
-  const badge = wishPriority ? (
-    <Badge tone="warning" icon="star" label={wishPriority === 'grail' ? 'Grail' : 'Wished'} />
-  ) : (
-    ownedQuantity > 0 && <Badge tone="success" icon="checkmark" label="Owned" />
-  );
+  const status = usePinStatus(pin.id);
   return (
     <Card paddingVertical="$xs" paddingHorizontal="$md">
       <ListRow
         leading={<PinImage pin={pin} width="$thumbnail" />}
         label={pin.name}
         caption={joinDetails(pin.set?.name, formatEdition(pin))}
+        accessibilityHint={describePinStatus(status)}
         trailing={
-          <>
-            {badge && <View>{badge}</View>}
+          <View flexDirection="row" alignItems="center" gap="$xs">
+            <PinStatusBadge status={status} />
             <Icon name="chevron-forward" size="small" color="$textSecondary" />
-          </>
+          </View>
         }
         onPress={() => openPin(pin)}
       />

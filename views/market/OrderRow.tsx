@@ -11,13 +11,15 @@ import { formatDay } from '../../utils/dates';
 import { formatPrice, joinDetails } from '../../utils/format';
 import { getStatusBadge } from './orderLabels';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function OrderRow({ order }: { order: Order }) {
   const navigation = useNavigation();
   const { now } = useServices();
   const [firstItem, ...otherItems] = order.items;
   const title = `${firstItem?.pinName}${otherItems.length > 0 ? ` and ${otherItems.length} more` : ''}`;
   const party = order.role === 'buyer' ? `From ${order.seller.displayName}` : `To ${order.buyer.displayName}`;
-  const caption = joinDetails(party, formatDay(order.createdAt, now()));
+  const caption = joinDetails(party, formatDay(order.createdAt, now()).replace(/ /g, NO_BREAK_SPACE));
   const total = formatPrice(order.totalCents, order.currency);
   const badge = getStatusBadge(order);
   return (

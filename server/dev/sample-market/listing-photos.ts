@@ -10,6 +10,7 @@ import { readSampleImage } from '../sample-catalog/sample-photo.ts';
 import { SAMPLE_LISTINGS } from './sample-listings.ts';
 
 const EDGE = 800;
+const PIN_EDGE = 460;
 const ROTATION_STEP_DEGREES = -14;
 /** A board's colour and the colour of its pinholes. */
 const BOARDS = [
@@ -31,7 +32,7 @@ export async function renderListingPhoto(
       <rect width="26" height="26" fill="${color}"/><circle cx="13" cy="13" r="2.2" fill="${holeColor}"/></pattern>
     <rect width="100%" height="100%" fill="url(#holes)"/></svg>`;
   const pin = await sharp(await readSampleImage(pinName))
-    .resize(EDGE * 0.65)
+    .resize(PIN_EDGE)
     .rotate(photoIndex * ROTATION_STEP_DEGREES, { background: 'transparent' })
     .png({ compressionLevel: 1 })
     .toBuffer();
