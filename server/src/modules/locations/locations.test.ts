@@ -30,7 +30,7 @@ describe('curated locations', () => {
   test('loading them again keeps a moderator’s edit', async () => {
     const moderator = await createCollector(server, { role: 'moderator' });
     const epcot = (await listLocations(moderator)).find(({ name }) => name === 'EPCOT');
-    await moderator.put(`/locations/${epcot?.id}`, { ...epcot, name: 'Epcot' });
+    await moderator.put(`/moderation/locations/${epcot?.id}`, { ...epcot, name: 'Epcot' });
     await loadCuratedLocations(server.dependencies);
     const names = (await listLocations(server.guest)).map(({ name }) => name);
     expect(names.filter((name) => name.toLowerCase() === 'epcot')).toEqual(['Epcot']);
@@ -52,7 +52,7 @@ describe('a suggestion', () => {
   test('cannot be edited by a collector', async () => {
     const author = await createCollector(server);
     const { body } = await author.post<TradingLocation>('/locations', INPUT);
-    expect((await author.put(`/locations/${body.id}`, INPUT)).status).toBe(403);
+    expect((await author.put(`/moderation/locations/${body.id}`, INPUT)).status).toBe(403);
   });
 
   test('with a latitude past the pole is refused by field', async () => {

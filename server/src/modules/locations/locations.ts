@@ -54,3 +54,13 @@ export async function updateLocation(
     .returning();
   return requireFound(location, `Location ${locationId}`);
 }
+
+/** Resolves to undefined where the location does not have the status `from`. */
+export async function setLocationStatus(executor: Executor, locationId: string, from: TradingLocation['status'], to: TradingLocation['status']) {
+  const [location] = await executor
+    .update(tradingLocations)
+    .set({ status: to })
+    .where(and(eq(tradingLocations.id, locationId), eq(tradingLocations.status, from)))
+    .returning();
+  return location;
+}

@@ -1,9 +1,7 @@
 // The trading map's locations.
-import { z } from '@hono/zod-openapi';
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { idSchema } from '../../http/schemas.ts';
-import { listLocations, suggestLocation, updateLocation } from './locations.ts';
+import { listLocations, suggestLocation } from './locations.ts';
 import { locationInputSchema, locationPageSchema, locationSchema } from './schemas.ts';
 
 export const locationRoutes = [
@@ -27,16 +25,5 @@ export const locationRoutes = [
     body: locationInputSchema,
     response: locationSchema,
     handle: (dependencies, { user, body }) => suggestLocation(dependencies, user.id, body),
-  }),
-  defineRoute({
-    method: 'put',
-    path: '/locations/{locationId}',
-    operationId: 'updateLocation',
-    summary: 'Edit a location',
-    access: 'moderator',
-    params: z.object({ locationId: idSchema }),
-    body: locationInputSchema,
-    response: locationSchema,
-    handle: ({ database }, { params, body }) => updateLocation(database, params.locationId, body),
   }),
 ];

@@ -1,0 +1,70 @@
+// A moderator compares a suggestion with its likely duplicates, corrects it, and approves or rejects it.
+import { useForm } from 'react-hook-form';
+import { XStack } from 'tamagui';
+import { useApproveSuggestionMutation, useRejectSuggestionMutation } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { MediaImage } from '../../components/MediaImage';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useRequestToast } from '../../hooks/useRequestToast';
+import type { ScreenProps } from '../../navigation/types';
+import { LikelyDuplicates } from '../../views/moderation/LikelyDuplicates';
+import { PinDetailsFields } from '../../views/moderation/PinDetailsFields';
+import { toPinDetails, toPinDetailsText } from '../../views/moderation/pinDetailsForm';
+
+export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'ReviewSuggestion'>) {
+  const { id: suggestionId, photoUrl, details, pin, collector } = route.params.suggestion;
+  const { control, handleSubmit } = useForm({ defaultValues: toPinDetailsText(details ?? {}) });
+  const [approveSuggestion, approval] = useApproveSuggestionMutation();
+  const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
+  const reportOutcome = useRequestToast();
+
+  async function finishReview(request: Promise<{ error?: unknown }>, message: string) {
+    if (await reportOutcome(request, message)) navigation.goBack();
+  }
+
+  const approveWithDetails = handleSubmit((text) =>
+    finishReview(approveSuggestion({ suggestionId, pinApproval: { details: details ? toPinDetails(text) : undefined } }), 'Added to the catalog'),
+  );
+  const rejectAs = (duplicatePinId?: string) => void finishReview(rejectSuggestion({ suggestionId, pinRejection: { duplicatePinId } }), 'Suggestion rejected');
+
+  return (
+    <Screen>
+      <StackHeader title={details ? 'Suggested pin' : 'Suggested photo'} />
+      <ScrollBody>
+        <Touchable
+          label="Zoom the photo"
+          aspectRatio={1.5}
+          overflow="hidden"
+          borderRadius="$card"
+          backgroundColor="$surfaceMuted"
+          onPress={() => navigation.navigate('PhotoViewer', { title: 'Suggested photo', urls: [photoUrl], initialIndex: 0 })}
+        >
+          <MediaImage url={photoUrl} contentFit="contain" />
+        </Touchable>
+        <Text secondary>
+          From {collector.displayName}
+          {pin && `, for ${pin.name}`}
+        </Text>
+        <LikelyDuplicates suggestionId={suggestionId} onChoose={details ? ({ id }) => rejectAs(id) : undefined} />
+        {details && (
+          <>
+            <SectionHeader title="Details" />
+            <PinDetailsFields control={control} />
+          </>
+        )}
+      </ScrollBody>
+      <Footer>
+        <XStack gap="$sm">
+          <Button flex={1} variant="outline" label="Reject" isLoading={rejection.isLoading} onPress={() => rejectAs()} />
+          <Button flex={1} label="Approve" isLoading={approval.isLoading} onPress={() => void approveWithDetails()} />
+        </XStack>
+      </Footer>
+    </Screen>
+  );
+}
