@@ -20,6 +20,8 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   email_unavailable: 'We couldn’t send the email. Please try again in a moment.',
   identity_invalid: 'That sign-in couldn’t be confirmed. Please try again.',
   collector_unavailable: 'This collector isn’t available.',
+  account_suspended: 'Your account is suspended, so you can’t do that for now.',
+  already_decided: 'Another moderator has already decided this.',
   handle_taken: 'Someone already has that handle.',
 
   scanner_busy: 'Lots of collectors are scanning right now. Please try again in a moment.',

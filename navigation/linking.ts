@@ -42,6 +42,9 @@ export function createLinking(): LinkingOptions<RootParamList> {
         Order: 'orders/:orderId',
         Settings: 'settings',
         About: 'about',
+        CommunityRules: 'rules',
+        MySuggestions: 'suggestions',
+        Moderation: 'moderation',
       },
     },
   };

@@ -26,10 +26,15 @@ import { OrdersScreen } from '../screens/market/OrdersScreen';
 import { PayoutsScreen } from '../screens/market/PayoutsScreen';
 import { PinListingsScreen } from '../screens/market/PinListingsScreen';
 import { ShippingSettingsScreen } from '../screens/market/ShippingSettingsScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { MySuggestionsScreen } from '../screens/moderation/MySuggestionsScreen';
+import { ReviewSuggestionScreen } from '../screens/moderation/ReviewSuggestionScreen';
+import { SuggestPinScreen } from '../screens/moderation/SuggestPinScreen';
 import { RecentScansScreen } from '../screens/scan/RecentScansScreen';
 import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -59,6 +64,11 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
 
   Activity: ActivityScreen,
 
+  SuggestPin: SuggestPinScreen,
+  MySuggestions: MySuggestionsScreen,
+  Moderation: ModerationScreen,
+  ReviewSuggestion: ReviewSuggestionScreen,
+
   TradingMap: TradingMapScreen,
   LocationForm: LocationFormScreen,
 
@@ -77,6 +87,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
 
   Settings: SettingsScreen,
   NotificationSettings: NotificationSettingsScreen,
+  DeleteAccount: DeleteAccountScreen,
   About: AboutScreen,
   CommunityRules: CommunityRulesScreen,
   EditProfile: EditProfileScreen,

@@ -1,7 +1,7 @@
 // The routes and their parameters. Any layer may import this file.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { TradingLocation } from '../api/generated';
+import type { PinSuggestion, TradingLocation } from '../api/generated';
 import type { Region } from '../utils/geography';
 
 export type TabParamList = {
@@ -41,7 +41,12 @@ export type RootParamList = {
 
   Activity: undefined;
 
-  TradingMap: undefined;
+  SuggestPin: { photoUri?: string; name?: string; pinId?: string };
+  MySuggestions: undefined;
+  Moderation: undefined;
+  ReviewSuggestion: { suggestion: PinSuggestion };
+
+  TradingMap: { locationId?: string } | undefined;
   /** A region to suggest a spot in, or a spot for a moderator to edit. */
   LocationForm: { region: Region } | { location: TradingLocation };
 
@@ -60,6 +65,7 @@ export type RootParamList = {
 
   Settings: undefined;
   NotificationSettings: undefined;
+  DeleteAccount: undefined;
   About: undefined;
   CommunityRules: undefined;
   EditProfile: undefined;

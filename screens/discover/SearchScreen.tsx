@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOpenPin } from '../../hooks/useOpenPin';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { recordSearch } from '../../store/preferences';
@@ -21,6 +22,7 @@ import { SearchSuggestions } from '../../views/discover/SearchSuggestions';
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
   const dispatch = useAppDispatch();
+  const requireAccount = useRequireAccount();
   const openPin = useOpenPin();
   const [text, setText] = useState(route.params?.query ?? '');
   const [filters, setFilters] = useState<CatalogFilters>({});
@@ -41,6 +43,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
       message={`Nothing matches “${query}”. Try fewer words, or scan the pin.`}
     >
       <Button label="Scan the pin" icon="scan" onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })} />
+      <Button label="Suggest this pin" variant="secondary" onPress={() => requireAccount(() => navigation.navigate('SuggestPin', { name: query }))} />
     </EmptyState>
   );
 

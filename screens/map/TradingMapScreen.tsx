@@ -26,7 +26,7 @@ const NEARBY_SPAN_DEGREES = 0.03;
 const SELECTED_SPAN_DEGREES = 0.008;
 const RESORT_CHOICES = RESORTS.map((resort) => ({ value: resort, label: resort.name }));
 
-export function TradingMapScreen({ navigation }: ScreenProps<'TradingMap'>) {
+export function TradingMapScreen({ navigation, route }: ScreenProps<'TradingMap'>) {
   const { Map } = useServices();
   const themeName = useThemeName();
   const requireAccount = useRequireAccount();
@@ -35,7 +35,7 @@ export function TradingMapScreen({ navigation }: ScreenProps<'TradingMap'>) {
   const userLocation = useUserLocation();
   const [type, setType] = useState<LocationType | null>(null);
   const [chosenResort, setChosenResort] = useState<Resort | null>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState(route.params?.locationId ?? null);
   const visibleRegion = useRef<Region | null>(null);
 
   const { coordinate } = userLocation;

@@ -10,12 +10,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { MediaImage } from '../../components/MediaImage';
 import { PhotoPager } from '../../components/PhotoPager';
 import { QueryView } from '../../components/QueryView';
+import { ReportButton } from '../../components/ReportButton';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { SIZE } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccountId } from '../../store/session';
 import { CartButton } from '../../views/market/CartButton';
 import { ListingComments } from '../../views/market/ListingComments';
 import { ListingFooter } from '../../views/market/ListingFooter';
@@ -28,6 +31,7 @@ const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.41;
 export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const query = useGetListingQuery({ listingId: route.params.listingId }, ALWAYS_REFETCH);
   const photoHeight = useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
+  const accountId = useAppSelector(selectAccountId);
   const topInset = useSafeAreaInsets().top;
   const hasPhotos = query.currentData !== undefined;
 
@@ -64,6 +68,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
     <Screen isFullBleed={hasPhotos}>
       <StackHeader isFloating={hasPhotos}>
         {query.currentData && <ShareListingButton listing={query.currentData} />}
+        {query.currentData && query.currentData.seller.id !== accountId && <ReportButton targetType="listing" targetId={query.currentData.id} />}
         <CartButton />
       </StackHeader>
       <QueryView query={query} subject="listing" skeleton={skeleton}>

@@ -2,6 +2,7 @@
 import { YStack } from 'tamagui';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
+import { ReportButton } from '../../components/ReportButton';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -39,6 +40,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
                 )}
                 <OrderTimeline steps={listOrderSteps(order, now())} />
                 <OrderDetails order={order} />
+                {order.paidAt && order.status !== 'refunded' && <ReportButton variant="link" targetType="order" targetId={order.id} onReported={() => void query.refetch()} />}
               </ScrollBody>
               <OrderFooter order={order} />
             </>

@@ -22,10 +22,10 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
   const { control, handleSubmit } = useForm({ defaultValues: toPinDetailsText(details ?? {}) });
   const [approveSuggestion, approval] = useApproveSuggestionMutation();
   const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
-  const reportOutcome = useRequestToast();
+  const reportRequest = useRequestToast();
 
-  async function finishReview(request: Promise<{ error?: unknown }>, message: string) {
-    if (await reportOutcome(request, message)) navigation.goBack();
+  async function finishReview(request: { unwrap: () => Promise<unknown> }, message: string) {
+    if (await reportRequest(request, { message })) navigation.goBack();
   }
 
   const approveWithDetails = handleSubmit((text) =>

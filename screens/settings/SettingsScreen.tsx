@@ -1,22 +1,25 @@
 // The collector's account and the app's preferences.
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectProfile } from '../../store/session';
+import { selectCurrentUser } from '../../store/session';
+import { AccountSection } from '../../views/settings/AccountSection';
 import { AppearanceRow } from '../../views/settings/AppearanceRow';
-import { SignOutRow } from '../../views/settings/SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const profile = useAppSelector(selectProfile);
+  const user = useAppSelector(selectCurrentUser);
+  const profile = user?.profile;
   return (
     <Screen>
       <StackHeader title="Settings" />
       <ScrollBody>
+        {user?.isSuspended && <Notice tone="danger" icon="ban-outline" message="Your account is suspended. Your collection still works, and open orders can finish." action={{ label: 'Rules', onPress: () => navigation.navigate('CommunityRules') }} />}
         {profile && (
           <RowGroup>
             <ListRow
@@ -54,11 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
-        {profile && (
-          <RowGroup title="Account">
-            <SignOutRow />
-          </RowGroup>
-        )}
+        {user?.profile && <AccountSection user={user} />}
       </ScrollBody>
     </Screen>
   );

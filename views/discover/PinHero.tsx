@@ -1,13 +1,15 @@
 // The pin's photos at the top of Pin detail, under the status bar.
+import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 import type { Pin } from '../../api/generated';
-import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { MediaImage } from '../../components/MediaImage';
 import { PhotoPager } from '../../components/PhotoPager';
 import { PinImage } from '../../components/PinImage';
 import { SIZE, SPACE } from '../../constants/theme';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useServices } from '../../hooks/useServices';
 import { resolveMediaUrl } from '../../utils/mediaUrl';
 
@@ -19,6 +21,8 @@ function useHeroHeight(): number {
 }
 
 export function PinHero({ pin }: { pin: Pin }) {
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
   const { apiUrl } = useServices();
   const height = useHeroHeight();
   const paddingTop = useSafeAreaInsets().top + SIZE.touch;
@@ -50,9 +54,7 @@ export function PinHero({ pin }: { pin: Pin }) {
       ) : (
         <View height={height} paddingTop={paddingTop} alignItems="center" justifyContent="center" gap="$sm">
           <PinImage pin={pin} isBare width={PLACEHOLDER_SIZE} />
-          <View>
-            <Badge label="No photo yet" />
-          </View>
+<Button compact variant="outline" icon="camera-outline" label="Add the first photo" onPress={() => requireAccount(() => navigation.navigate('SuggestPin', { pinId: pin.id, name: pin.name }))} />
         </View>
       )}
     </View>

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { ReportButton } from '../../components/ReportButton';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SheetHeader } from '../../components/SheetContent';
@@ -60,6 +61,7 @@ export function LocationDetails({ location, origin, onClose }: LocationDetailsPr
             onPress={() => navigation.navigate('LocationForm', { location })}
           />
         )}
+        {location.status === 'approved' && !isModerator && <ReportButton variant="link" targetType="location" targetId={location.id} />}
       </ScrollBody>
       <Footer>
         <DirectionsButton location={location} />

@@ -16,6 +16,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { ErrorNotice } from '../../components/Notice';
+import { ReportButton } from '../../components/ReportButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -63,6 +64,7 @@ function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string 
           onPress={confirmation.open}
         />
       )}
+      {!isOwn && <ReportButton variant="plain" targetType="comment" targetId={comment.id} />}
       <ConfirmSheet
         {...confirmation.sheetProps}
         title="Delete your comment?"

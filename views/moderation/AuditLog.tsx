@@ -19,7 +19,7 @@ const SHORT_ID_LENGTH = 8;
 function AuditRow({ entry }: { entry: AuditEntry }) {
   const { now } = useServices();
   const [reinstateCollector] = useReinstateCollectorMutation();
-  const reportOutcome = useRequestToast();
+  const reportRequest = useRequestToast();
   const { moderator, action, targetType, targetId, subject, isSubjectSuspended, createdAt } = entry;
   return (
     <XStack alignItems="center" gap="$md" paddingVertical={10}>
@@ -38,7 +38,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
           variant="outline"
           label="Lift"
           accessibilityLabel={`Lift the suspension of ${subject.displayName}`}
-          onPress={() => void reportOutcome(reinstateCollector({ userId: subject.id }), 'Suspension lifted')}
+          onPress={() => void reportRequest(reinstateCollector({ userId: subject.id }), { message: 'Suspension lifted' })}
         />
       )}
     </XStack>

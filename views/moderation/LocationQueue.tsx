@@ -16,11 +16,11 @@ import { EmptyQueueState } from './EmptyQueueState';
 function PendingLocationCard({ location }: { location: TradingLocation }) {
   const navigation = useNavigation();
   const [reviewLocation] = useReviewLocationMutation();
-  const reportOutcome = useRequestToast();
+  const reportRequest = useRequestToast();
   const { id, name, type, lat, lng, hoursNote, pinsNote } = location;
 
   function submitReview(isApproved: boolean) {
-    void reportOutcome(reviewLocation({ locationId: id, locationReview: { isApproved } }), isApproved ? 'Spot approved' : 'Spot rejected');
+    void reportRequest(reviewLocation({ locationId: id, locationReview: { isApproved } }), { message: isApproved ? 'Spot approved' : 'Spot rejected' });
   }
 
   return (

@@ -1,11 +1,11 @@
 // An open report with its target, and the decisions that a moderator can take.
 import { useLinkTo } from '@react-navigation/native';
-import { View, XStack, YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 import type { Report, ReportDecision } from '../../api/generated';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { MediaImage } from '../../components/MediaImage';
+import { Thumbnail } from '../../components/Thumbnail';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { formatTimeAgo } from '../../utils/dates';
@@ -19,9 +19,7 @@ function TargetPreview({ target }: { target: NonNullable<Report['target']> }) {
   return (
     <XStack gap="$md" padding="$md" borderRadius="$field" backgroundColor="$surfaceMuted">
       {imageUrl && (
-        <View width="$thumbnail" height="$thumbnail" overflow="hidden" borderRadius="$small">
-          <MediaImage url={imageUrl} />
-        </View>
+        <Thumbnail url={imageUrl} />
       )}
       <YStack flex={1}>
         <Text weight="semibold">{title}</Text>

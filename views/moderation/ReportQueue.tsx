@@ -11,7 +11,7 @@ import { ReportCard } from './ReportCard';
 
 export function ReportQueue() {
   const [decideReport] = useDecideReportMutation();
-  const reportOutcome = useRequestToast();
+  const reportRequest = useRequestToast();
   const [choice, setChoice] = useState<{ reportId: string; decision: ReportDecision } | null>(null);
   const { label, consequence } = DECISIONS[choice?.decision ?? 'dismiss'];
   return (
@@ -29,7 +29,7 @@ export function ReportQueue() {
         confirmLabel={label}
         isDestructive={choice?.decision !== 'dismiss'}
         onConfirm={() =>
-          choice && void reportOutcome(decideReport({ reportId: choice.reportId, reportDecisionInput: { decision: choice.decision } }), 'Report closed')
+          choice && void reportRequest(decideReport({ reportId: choice.reportId, reportDecisionInput: { decision: choice.decision } }), { message: 'Report closed' })
         }
       />
     </>

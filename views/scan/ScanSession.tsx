@@ -1,5 +1,5 @@
 // One photo from upload to outcome. The collector can crop it and search again.
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +13,7 @@ import { SearchingView } from './SearchingView';
 import { SCAN_MAX_DIMENSION, useScanRequest } from './useScanRequest';
 
 export function ScanSession({ photo: originalPhoto, onClose }: { photo: Photo; onClose: () => void }) {
+  const navigation = useNavigation();
   const [photo, setPhoto] = useState(originalPhoto);
   const [isCropping, setIsCropping] = useState(false);
   const { scan, error, retryScan } = useScanRequest(photo.uri);
