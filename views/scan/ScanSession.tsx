@@ -35,12 +35,12 @@ export function ScanSession({ photo: originalPhoto, onClose }: { photo: Photo; o
               onScanAgain={onClose}
               onAdded={onClose}
               noMatchActions={
-                <Button
+                <><Button
                   label="Crop and search again"
                   icon="crop"
                   variant="secondary"
                   onPress={startCropping}
-                />
+                /><Button label="Not in the catalog? Suggest it" variant="link" onPress={() => navigation.navigate('SuggestPin', { photoUri: photo.uri })} /></>
               }
             />
           ) : (

@@ -1,0 +1,62 @@
+// Deletes or anonymizes everything that other modules store about an account.
+// This is the one file that writes to other modules' tables, so that the whole list can be read in one place.
+import { and, eq, inArray, notExists } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { emailCodes, sessions } from '../auth/tables.ts';
+import { cartItems } from '../cart/tables.ts';
+import { boards, collectionEntries, collectionRevisions, ownedPins, stockEdits, wishItems } from '../collection/tables.ts';
+import { eraseComments } from '../listings/comments.ts';
+import { comments, listings, shippingFees } from '../listings/tables.ts';
+import { tradingLocations } from '../locations/tables.ts';
+import { eraseMessages } from '../messages/erase-messages.ts';
+import { messages } from '../messages/tables.ts';
+import { notificationMutes, notifications } from '../notifications/tables.ts';
+import { orders, payoutAccounts } from '../orders/tables.ts';
+import { pinSuggestions } from '../pin-suggestions/tables.ts';
+import { blocks, feedEvents, follows, sharingSettings } from '../social/tables.ts';
+import { syncMutations } from '../sync/tables.ts';
+import { users } from '../users/tables.ts';
+
+/** A row goes if this column holds the account's id. Board items and push tokens follow by cascade. */
+const OWNER_COLUMNS = [
+  sessions.userId,
+  cartItems.userId,
+  listings.sellerId,
+  shippingFees.userId,
+  boards.userId,
+  ownedPins.userId,
+  wishItems.userId,
+  stockEdits.userId,
+  collectionEntries.userId,
+  collectionRevisions.userId,
+  syncMutations.userId,
+  follows.followerId,
+  follows.followeeId,
+  blocks.blockerId,
+  blocks.blockedId,
+  sharingSettings.userId,
+  feedEvents.actorId,
+  notifications.userId,
+  notifications.actorId,
+  notificationMutes.userId,
+  pinSuggestions.userId,
+];
+
+/** A seller's payout account stays with their orders, one of which may still have to be paid out. */
+export async function deleteUnusedPayoutAccount(transaction: Transaction, userId: string): Promise<void> {
+  const selectSale = transaction.select().from(orders).where(eq(orders.sellerId, userId));
+  await transaction.delete(payoutAccounts).where(and(eq(payoutAccounts.userId, userId), notExists(selectSale)));
+}
+
+export async function deleteAccountRows(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  const selectEmail = transaction.select({ email: users.email }).from(users).where(eq(users.id, userId));
+  await transaction.delete(emailCodes).where(inArray(emailCodes.email, selectEmail));
+  await eraseComments(transaction, eq(comments.userId, userId), now);
+  await eraseMessages(transaction, eq(messages.senderId, userId), now);
+  for (const column of OWNER_COLUMNS) await transaction.delete(column.table).where(eq(column, userId));
+  await deleteUnusedPayoutAccount(transaction, userId);
+
+  const isSuggestedByUser = eq(tradingLocations.suggestedBy, userId);
+  await transaction.delete(tradingLocations).where(and(isSuggestedByUser, inArray(tradingLocations.status, ['pending', 'rejected'])));
+  await transaction.update(tradingLocations).set({ suggestedBy: null }).where(isSuggestedByUser);
+}
