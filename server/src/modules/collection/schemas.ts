@@ -29,7 +29,7 @@ const collectionEntrySchema = z
   })
   .openapi('CollectionEntry');
 
-const boardFieldsSchema = z.object({
+export const boardFieldsSchema = z.object({
   name: createTextSchema(LIMITS.boardNameLength).min(1),
   isPublic: z.boolean(),
   background: boardBackgroundSchema,

@@ -1,0 +1,38 @@
+// One chosen file, from its preview to the saved result.
+import { useCallback, useEffect, useState } from 'react';
+import type { ListKind } from '../../api/generated';
+import { usePreviewImportMutation } from '../../api/uploads';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { ImportProgress } from '../../views/collection/ImportProgress';
+import { ImportReview } from '../../views/collection/ImportReview';
+import { useImportRun } from '../../views/collection/useImportRun';
+
+export function ImportScreen({ route }: ScreenProps<'Import'>) {
+  const { uri, name } = route.params;
+  const { files } = useServices();
+  const [previewImport, { data: preview, error: previewError }] = usePreviewImportMutation();
+  const { run, error, startRun, resumeRun } = useImportRun();
+  const [chosenKind, setChosenKind] = useState<ListKind>();
+  const kind = chosenKind ?? preview?.suggestedKind ?? 'owned';
+
+  const uploadFile = useCallback(() => void files.readUploadPart(uri).then((file) => previewImport({ body: { file } })), [files, uri, previewImport]);
+  useEffect(uploadFile, [uploadFile]);
+
+  function renderContent() {
+    if (run) return <ImportProgress kind={kind} run={run} error={error} onResume={resumeRun} />;
+    if (preview) return <ImportReview preview={preview} kind={kind} onChangeKind={setChosenKind} onImport={startRun} />;
+    return previewError ? <ErrorState error={previewError} onRetry={uploadFile} /> : <RowsSkeleton />;
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={name} />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+// The way into and out of Lanyard for a collection: import a CSV file, or export one.
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { StackHeader } from '../../components/StackHeader';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { ExportRow } from '../../views/collection/ExportRow';
+
+export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) {
+  const { files } = useServices();
+  const chooseFile = () => void files.pickSpreadsheet().then((file) => file && navigation.navigate('Import', { uri: file.uri, name: file.name }));
+  return (
+    <Screen>
+      <StackHeader title="Import and export" />
+      <ScrollBody>
+        <EmptyState
+          icon="document-text-outline"
+          pin="castle"
+          title="Bring your spreadsheet"
+          message="Any CSV file with a Name or Catalog number column works. You see the matches before anything is saved."
+        >
+          <Button label="Choose a file" icon="download-outline" onPress={chooseFile} />
+        </EmptyState>
+        <RowGroup title="Export as CSV, always free">
+          <ExportRow kind="owned" icon="grid-outline" label="Owned" caption="With quantities, conditions and notes" />
+          <ExportRow kind="wishlist" icon="star-outline" label="Wishlist" caption="With priorities" />
+          <ExportRow kind="boards" icon="albums-outline" label="Boards" caption="With their pins in order" />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
