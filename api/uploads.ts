@@ -15,8 +15,8 @@ function createUploadQuery(url: string) {
 export const uploadApi = generatedApi.enhanceEndpoints({
   endpoints: {
     uploadMedia: { query: createUploadQuery('/media') },
-    createScan: { query: createUploadQuery('/scans') },
+    createScan: { query: createUploadQuery('/scans') }, previewImport: { query: createUploadQuery('/collection/import-previews') },
   },
 });
 
-export const { useUploadMediaMutation, useCreateScanMutation } = uploadApi;
+export const { useUploadMediaMutation, useCreateScanMutation, usePreviewImportMutation } = uploadApi;

@@ -28,6 +28,7 @@ export function createLinking(): LinkingOptions<RootParamList> {
         CharacterDetail: 'characters/:characterId',
         Board: 'collection/boards/:boardId',
         BoardPinPicker: 'collection/boards/:boardId/:mode',
+        Spreadsheets: 'spreadsheets',
         RecentScans: 'scans',
         ScanDetail: 'scans/:scanId',
         Activity: 'activity',

@@ -2,6 +2,8 @@
 import type { ComponentType } from 'react';
 import { BoardPinPickerScreen } from '../screens/collection/BoardPinPickerScreen';
 import { BoardScreen } from '../screens/collection/BoardScreen';
+import { ImportScreen } from '../screens/collection/ImportScreen';
+import { SpreadsheetsScreen } from '../screens/collection/SpreadsheetsScreen';
 import { ActivityScreen } from '../screens/community/ActivityScreen';
 import { AlmostCompleteScreen } from '../screens/discover/AlmostCompleteScreen';
 import { BrowseScreen } from '../screens/discover/BrowseScreen';
@@ -58,6 +60,9 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
 
   Board: BoardScreen,
   BoardPinPicker: BoardPinPickerScreen,
+
+  Spreadsheets: SpreadsheetsScreen,
+  Import: ImportScreen,
 
   RecentScans: RecentScansScreen,
   ScanDetail: ScanDetailScreen,

@@ -36,6 +36,9 @@ export type RootParamList = {
   Board: { boardId: string };
   BoardPinPicker: { boardId: string; mode: 'add' | 'remove' };
 
+  Spreadsheets: undefined;
+  Import: { uri: string; name: string };
+
   RecentScans: undefined;
   ScanDetail: { scanId: string };
 

@@ -9,6 +9,7 @@ import { deviceLocation } from './deviceLocation';
 import { imageCache } from './imageCache';
 import { NativeMap } from './NativeMap';
 import { photos } from './photos';
+import { pickSpreadsheet } from './pickSpreadsheet';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
@@ -24,7 +25,7 @@ export function createPhoneServices(
     connectivity: createConnectivity(apiUrl),
     appActivity,
     // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
-    files: { readUploadPart: async (uri) => new File(uri) },
+    files: { pickSpreadsheet, readUploadPart: async (uri) => new File(uri) },
     photos,
     imageCache,
     sharing,

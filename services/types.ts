@@ -30,6 +30,8 @@ export interface AppActivity {
 export interface Files {
   /** Returns the local file at `uri` as a part that `FormData` accepts. */
   readUploadPart(uri: string): Promise<Blob>;
+  /** Resolves to null where the collector cancels. */
+  pickSpreadsheet: () => Promise<{ uri: string; name: string } | null>;
 }
 
 export interface Photo {
@@ -58,6 +60,7 @@ export interface ImageCache {
 }
 
 export interface Sharing {
+  shareCsvFile(fileName: string, content: string): Promise<void>;
   /** Opens the share sheet with a picture of the mounted view. */
   shareViewAsPicture(viewRef: RefObject<View | null>, title: string): Promise<void>;
   shareLink(url: string, title: string): Promise<void>;

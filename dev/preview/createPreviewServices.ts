@@ -36,11 +36,18 @@ const connectivity: Connectivity = {
   },
 };
 
-/** A browser has no share sheet for files, so the picture is downloaded. */
+function downloadFile(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+/** A browser has no share sheet for files, so a file is downloaded. */
 const sharing: Sharing = {
+  async shareCsvFile(fileName, content) {
+    downloadFile(URL.createObjectURL(new Blob([content], { type: 'text/csv' })), fileName);
+  },
   async shareViewAsPicture(viewRef, title) {
     const href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
-    Object.assign(document.createElement('a'), { href, download: `${title}.png` }).click();
+    downloadFile(href, `${title}.png`);
   },
   shareLink: async (url) => void window.open(url),
 };
@@ -69,7 +76,7 @@ export function createPreviewServices(apiUrl: string): Services {
     },
     connectivity,
     appActivity,
-    files: { readUploadPart: async (uri) => (await fetch(uri)).blob() },
+    files: { pickSpreadsheet, readUploadPart: async (uri) => (await fetch(uri)).blob() },
     photos,
     imageCache,
     sharing,

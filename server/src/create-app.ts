@@ -9,6 +9,7 @@ import { ApiError, createValidationError } from './http/errors.ts';
 import { handleError } from './http/handle-error.ts';
 import { healthRoutes } from './http/health-routes.ts';
 import { LIMITS } from './limits.ts';
+import { accountDeletionRoutes } from './modules/account-deletion/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { cartRoutes } from './modules/cart/routes.ts';
 import { catalogRoutes } from './modules/catalog/routes.ts';
@@ -22,6 +23,9 @@ import { orderRoutes, processorRoutes } from './modules/orders/routes.ts';
 import { activityRoutes, pushRoutes } from './modules/notifications/routes.ts';
 import { socialRoutes } from './modules/social/routes.ts';
 import { sharePageRoutes } from './modules/social/share-pages.ts';
+import { moderationRoutes } from './modules/moderation/routes.ts';
+import { suggestionReviewRoutes, suggestionRoutes } from './modules/pin-suggestions/routes.ts';
+import { spreadsheetRoutes } from './modules/spreadsheets/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
@@ -44,6 +48,10 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   locations: locationRoutes,
   activity: activityRoutes,
   push: pushRoutes,
+  spreadsheets: spreadsheetRoutes,
+  suggestions: suggestionRoutes,
+  moderation: [...moderationRoutes, ...suggestionReviewRoutes],
+  deletion: accountDeletionRoutes,
   social: socialRoutes,
   messages: messageRoutes,
   share: sharePageRoutes,

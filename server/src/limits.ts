@@ -17,6 +17,11 @@ export const LIMITS = {
   locationNoteLength: 300,
 
   catalogFileRows: 500_000,
+  collectionFileRows: 50_000,
+  collectionFileBytes: 15 * 1024 * 1024,
+  importBatchSize: 100,
+  releaseDatePattern: '^(19|20)\\d\\d(-\\d\\d){0,2}$',
+  reportReasonLength: 1_000,
   catalogNameLength: 300,
   catalogDescriptionLength: 5_000,
   priceCents: 10_000_000,

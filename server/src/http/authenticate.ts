@@ -26,3 +26,8 @@ export function authenticate(access: Access) {
     await next();
   });
 }
+
+export const refuseSuspended = createMiddleware<AppEnvironment>(async (context, next) => {
+  if (context.var.user?.suspendedAt) throw new ApiError('account_suspended', 'This account is suspended');
+  await next();
+});

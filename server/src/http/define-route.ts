@@ -5,10 +5,10 @@ import { bodyLimit } from 'hono/body-limit';
 import type { Dependencies } from '../dependencies.ts';
 import { LIMITS } from '../limits.ts';
 import type { SessionUser } from '../modules/auth/find-session-user.ts';
-import { type Access, authenticate } from './authenticate.ts';
+import { type Access, authenticate, refuseSuspended } from './authenticate.ts';
 import { getClientIp } from './client-ip.ts';
 import type { AppEnvironment } from './environment.ts';
-import { ApiError, errorResponseSchema } from './errors.ts';
+import { ApiError, type ErrorCode, errorResponseSchema } from './errors.ts';
 import { consumeRateLimit, type RateLimit } from './rate-limit.ts';
 
 interface RouteRequest<RouteAccess extends Access, Params, Query, Body> {
@@ -26,11 +26,13 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
   operationId: string;
   summary: string;
   access: RouteAccess;
+  /** Lets a suspended collector make this POST, PUT or PATCH, which concerns their own data or an open order. */
+  allowsSuspended?: boolean;
   /** Counted per user, or per IP address for a guest. A signed-in write defaults to WRITE_RATE_LIMIT. */
   rateLimit?: RateLimit;
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
-  /** A JSON body, or `imageFormSchema` for a multipart upload. */
+  /** A JSON body, or `imageFormSchema` or `spreadsheetFormSchema` for a multipart upload. */
   body?: z.ZodType<Body>;
   /** A JSON schema, which also strips undeclared fields. Without one, the route answers 204. */
   response?: z.ZodType<Result>;
@@ -44,17 +46,27 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
 
 export type Route = (app: OpenAPIHono<AppEnvironment>, tag: string) => void;
 
-export const imageFormSchema = z.object({ file: z.file().openapi({ type: 'string', format: 'binary' }) });
+const createFileFormSchema = () => z.object({ file: z.file().openapi({ type: 'string', format: 'binary' }) });
+
+export const imageFormSchema = createFileFormSchema();
+export const spreadsheetFormSchema = createFileFormSchema();
 
 const MULTIPART_OVERHEAD_BYTES = 16_384;
 const WRITE_RATE_LIMIT: RateLimit = { name: 'writes', maxCount: 600, windowSeconds: 60 };
 
-const limitImageBody = bodyLimit({
-  maxSize: LIMITS.imageBytes + MULTIPART_OVERHEAD_BYTES,
-  onError() {
-    throw new ApiError('image_too_large', `file exceeds the limit of ${LIMITS.imageBytes} bytes`);
-  },
-});
+function limitFileSize(maxBytes: number, code: ErrorCode): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes + MULTIPART_OVERHEAD_BYTES,
+    onError() {
+      throw new ApiError(code, `file exceeds the limit of ${maxBytes} bytes`);
+    },
+  });
+}
+
+const UPLOAD_LIMITS = new Map<unknown, MiddlewareHandler>([
+  [imageFormSchema, limitFileSize(LIMITS.imageBytes, 'image_too_large')],
+  [spreadsheetFormSchema, limitFileSize(LIMITS.collectionFileBytes, 'payload_too_large')],
+]);
 
 const limitJsonBody = bodyLimit({
   maxSize: LIMITS.jsonBodyBytes,
@@ -82,11 +94,13 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
   definition: RouteDefinition<RouteAccess, Params, Query, Body, Result>,
 ): Route {
   const { method, path, operationId, summary, access, rateLimit, params, query, body, response } = definition;
-  const isUpload = Object.is(body, imageFormSchema);
+  const isUpload = UPLOAD_LIMITS.has(body);
   const middleware: MiddlewareHandler<AppEnvironment>[] = [authenticate(access)];
+  const createsContent = access === 'collector' && method !== 'get' && method !== 'delete';
+  if (createsContent && !definition.allowsSuspended) middleware.push(refuseSuspended);
   if (rateLimit) middleware.push(limitRate(rateLimit));
   else if (method !== 'get' && access !== 'guest') middleware.push(limitRate(WRITE_RATE_LIMIT));
-  if (method !== 'get') middleware.push(isUpload ? limitImageBody : limitJsonBody);
+  if (method !== 'get') middleware.push(UPLOAD_LIMITS.get(body) ?? limitJsonBody);
 
   async function handleRequest(context: Context<AppEnvironment>): Promise<Response> {
     // The validators have stored values of the declared schemas, which Hono's types cannot follow here.

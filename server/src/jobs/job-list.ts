@@ -1,5 +1,8 @@
 // Every background job of the server.
 import { deleteExpiredRateLimitsJob } from '../http/rate-limit.ts';
+import { expirePaymentPageJob } from '../modules/account-deletion/close-orders.ts';
+import { deleteAccountFilesJob } from '../modules/account-deletion/delete-files.ts';
+import { purgeOldOrdersJob } from '../modules/account-deletion/purge-orders.ts';
 import { deleteExpiredEmailCodesJob } from '../modules/auth/email-codes.ts';
 import { deleteExpiredSignInAttemptsJob } from '../modules/identities/attempts.ts';
 import { revokeGrantJob } from '../modules/identities/delete-identities.ts';
@@ -10,6 +13,7 @@ import { sendOrderEmailJob } from '../modules/orders/order-emails.ts';
 import { cancelUnpaidOrdersJob, finishOverdueOrdersJob } from '../modules/orders/order-sweeps.ts';
 import { expireOldSalesJob, refreshSaleValuesJob } from '../modules/orders/sale-values.ts';
 import { settleOrderJob } from '../modules/orders/settle-order.ts';
+import { indexApprovedImagesJob } from '../modules/pin-suggestions/review-suggestion.ts';
 import { deleteExpiredScanImagesJob } from '../modules/scans/scan-images.ts';
 import { deleteOldFeedEventsJob } from '../modules/social/feed-events.ts';
 import type { Job } from './define-job.ts';
@@ -20,6 +24,10 @@ export const JOBS: Job[] = [
   deleteExpiredEmailCodesJob,
   deleteExpiredSignInAttemptsJob,
   revokeGrantJob,
+  expirePaymentPageJob,
+  deleteAccountFilesJob,
+  purgeOldOrdersJob,
+  indexApprovedImagesJob,
   sendPushJob,
   deleteOldActivityJob,
   deleteOldFeedEventsJob,

@@ -10,6 +10,7 @@ import { comments, listings, shippingFees } from '../listings/tables.ts';
 import { tradingLocations } from '../locations/tables.ts';
 import { eraseMessages } from '../messages/erase-messages.ts';
 import { messages } from '../messages/tables.ts';
+import { reports } from '../moderation/tables.ts';
 import { notificationMutes, notifications } from '../notifications/tables.ts';
 import { orders, payoutAccounts } from '../orders/tables.ts';
 import { pinSuggestions } from '../pin-suggestions/tables.ts';
@@ -55,6 +56,8 @@ export async function deleteAccountRows(transaction: Transaction, userId: string
   await eraseMessages(transaction, eq(messages.senderId, userId), now);
   for (const column of OWNER_COLUMNS) await transaction.delete(column.table).where(eq(column, userId));
   await deleteUnusedPayoutAccount(transaction, userId);
+  // A report stays in the queue, because its target may still need a decision.
+  await transaction.update(reports).set({ reason: 'Reported by a collector who has since left' }).where(eq(reports.reporterId, userId));
 
   const isSuggestedByUser = eq(tradingLocations.suggestedBy, userId);
   await transaction.delete(tradingLocations).where(and(isSuggestedByUser, inArray(tradingLocations.status, ['pending', 'rejected'])));

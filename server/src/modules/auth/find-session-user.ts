@@ -5,7 +5,7 @@ import { type UserRow, users } from '../users/tables.ts';
 import { hashSecret } from './hash-secret.ts';
 import { sessions } from './tables.ts';
 
-export interface SessionUser extends Pick<UserRow, 'id' | 'role' | 'handle' | 'country'> {
+export interface SessionUser extends Pick<UserRow, 'id' | 'role' | 'handle' | 'country' | 'suspendedAt'> {
   sessionId: string;
 }
 
@@ -16,6 +16,7 @@ export async function findSessionUser(executor: Executor, token: string): Promis
       role: users.role,
       handle: users.handle,
       country: users.country,
+      suspendedAt: users.suspendedAt,
       sessionId: sessions.id,
     })
     .from(sessions)

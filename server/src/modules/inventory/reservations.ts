@@ -1,6 +1,6 @@
 // The only way in which orders and trades change stock. Units are reserved first, then released or taken.
 // Each function takes the owner's collection lock; call `lockCollections` first to involve several owners.
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
 import { adjustOwnedPin } from '../collection/adjust-owned-pin.ts';
@@ -10,6 +10,7 @@ import type { Condition } from '../collection/schemas.ts';
 import { ownedPins } from '../collection/tables.ts';
 import { adjustListingStock } from '../listings/listing-stock.ts';
 import { listings } from '../listings/tables.ts';
+import { users } from '../users/tables.ts';
 
 export interface Units {
   userId: string;
@@ -72,12 +73,14 @@ export function takeReservedUnits(transaction: Transaction, units: Units, now: D
 }
 
 /** Puts taken units back in their owner's collection. They are not listed again. */
-export function returnUnits(
+export async function returnUnits(
   transaction: Transaction,
   { userId, pinId, condition, quantity }: Units,
   now: Date,
 ): Promise<void> {
-  return adjustOwnedPin(
+  // A deleted account has no collection to return them to.
+  if (await transaction.$count(users, and(eq(users.id, userId), isNotNull(users.deletedAt)))) return;
+  await adjustOwnedPin(
     transaction,
     { userId, pinId, condition, quantityDelta: quantity, isReturn: true },
     now,

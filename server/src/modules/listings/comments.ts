@@ -1,5 +1,5 @@
 // Lists, posts and deletes the comments on a listing.
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -86,11 +86,14 @@ export async function deleteComment(
   userId: string,
   commentId: string,
 ): Promise<void> {
-  const [row] = await database
-    .update(comments)
-    .set({ body: '', deletedAt: clock.now() })
-    .where(and(eq(comments.id, commentId), eq(comments.userId, userId)))
-    .returning({ id: comments.id });
-  requireFound(row, `Comment ${commentId} of this user`);
-  await withdrawNotifications(database, `comment:${commentId}`);
+  const isOwnComment = sql`${eq(comments.id, commentId)} and ${eq(comments.userId, userId)}`;
+  const [erasedId] = await eraseComments(database, isOwnComment, clock.now());
+  requireFound(erasedId, `Comment ${commentId} of this user`);
+}
+
+/** Erases the text of the comments that match `filter`, also from their notifications, and returns their ids. */
+export async function eraseComments(executor: Executor, filter: SQL, now: Date): Promise<string[]> {
+  const rows = await executor.update(comments).set({ body: '', deletedAt: now }).where(filter).returning({ id: comments.id });
+  for (const { id } of rows) await withdrawNotifications(executor, `comment:${id}`);
+  return rows.map(({ id }) => id);
 }

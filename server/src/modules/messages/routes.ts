@@ -98,6 +98,7 @@ export const messageRoutes = [
     operationId: 'markConversationRead',
     summary: 'Mark a conversation as read up to a message',
     access: 'collector',
+    allowsSuspended: true,
     params: schemas.conversationParamsSchema,
     body: schemas.readPositionSchema,
     handle: (dependencies, { user, params, body }) =>

@@ -3,10 +3,12 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createValidationError } from '../../http/errors.ts';
+import { ApiError, createValidationError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { requireVisibleCollector } from '../social/visibility.ts';
+import { IS_ACTIVE_ACCOUNT } from '../users/active-account.ts';
+import { users } from '../users/tables.ts';
 import { loadCards } from './cards.ts';
 import { publishEvent } from './event-channel.ts';
 import { describeMessages } from './load-messages.ts';
@@ -89,6 +91,10 @@ async function storeMessage(transaction: Transaction, message: MessageInput & Ne
         ),
       );
     if (stored) return stored;
+  }
+  // A socket's frames do not pass the routes' check for a suspension.
+  if ((await transaction.$count(users, and(eq(users.id, senderId), IS_ACTIVE_ACCOUNT))) === 0) {
+    throw new ApiError('account_suspended', 'This account is suspended');
   }
   await requireVisibleCollector(transaction, senderId, peerId);
   await validateContent(transaction, message);

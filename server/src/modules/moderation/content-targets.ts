@@ -60,12 +60,12 @@ export const profileTarget: TargetHandler = {
       .select()
       .from(users)
       .where(and(isAnyId(users.id, ids), isNull(users.deletedAt)));
-    return rows.map(({ id, displayName, bio, avatarUrl, handle }) => ({
+    return rows.map(({ id, displayName, bio, avatarUrl }) => ({
       id,
       title: displayName ?? '',
       text: bio,
       imageUrl: avatarUrl,
-      path: `/collectors/${handle}`,
+      path: `/collectors/${id}`,
       ownerId: id,
       decisions: ['remove'],
     }));

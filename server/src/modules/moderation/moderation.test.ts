@@ -69,7 +69,7 @@ describe('a report', () => {
   });
 
   test('of someone else’s message is refused', async () => {
-    const message = await createMessage(server, await createCollector(server), await createCollector(server), 'Private');
+    const message = await createMessage(await createCollector(server), await createCollector(server), 'Private');
     expect((await fileReport('message', message.id)).report).toBeUndefined();
   });
 
@@ -94,7 +94,7 @@ describe('removing', () => {
 
   test('a message erases its text', async () => {
     const recipient = await createCollector(server);
-    const message = await createMessage(server, await createCollector(server), recipient, 'Rude words');
+    const message = await createMessage(await createCollector(server), recipient, 'Rude words');
     await (await fileReport('message', message.id, recipient)).decide('remove');
     expect((await recipient.get(`/conversations/${message.conversationId}/messages`)).body).toMatchObject({ items: [{ body: '' }] });
   });

@@ -22,6 +22,7 @@ export const moderationRoutes = [
     operationId: 'createReport',
     summary: 'Report content, a collector or a problem to the moderators',
     access: 'collector',
+    allowsSuspended: true,
     rateLimit: { name: 'reports', maxCount: 30, windowSeconds: 3_600 },
     body: reportInputSchema,
     handle: (dependencies, { user, body }) => createReport(dependencies, user.id, body),

@@ -3,6 +3,7 @@
 import type { PaymentState } from '../../adapters/payment-processor.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { fileReport } from '../moderation/file-report.ts';
 import { applyOrderEvent } from './apply-order-event.ts';
 import { callProcessor } from './call-processor.ts';
 import { enqueueOrderEmails } from './order-emails.ts';
@@ -39,6 +40,8 @@ async function applyPaymentState(
   } else if (state !== 'paid' && order.status !== 'refunded' && !order.heldAt) {
     // A chargeback, or a refund at the processor after completion, is for a moderator to decide.
     await updateOrder(transaction, order.id, { heldAt: now });
+    const reason = `The payment was ${state} at the card processor`;
+    await fileReport(transaction, { targetType: 'order', targetId: order.id, reason, createdAt: now });
   }
 }
 

@@ -14,9 +14,10 @@ export function toCurrentUser({
   avatarUrl,
   bio,
   country,
+  suspendedAt,
 }: UserRow): CurrentUser {
   const profile = handle && displayName && country ? { handle, displayName, avatarUrl, bio, country } : null;
-  return { id, email, role, profile };
+  return { id, email, role, profile, isSuspended: suspendedAt !== null };
 }
 
 export async function getCurrentUser(executor: Executor, userId: string): Promise<CurrentUser> {

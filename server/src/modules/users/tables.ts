@@ -18,6 +18,7 @@ export const users = pgTable(
     country: text(),
     searchText: text().generatedAlwaysAs(sql`normalize_search_text(handle || ' ' || display_name)`),
     createdAt: timestampColumn().notNull(),
+    suspendedAt: timestampColumn(),
     deletedAt: timestampColumn(),
   },
   (table) => [
