@@ -4,6 +4,7 @@ export const addTagTypes = [
   "auth",
   "identities",
   "users",
+  "deletion",
   "media",
   "catalog",
   "market",
@@ -14,6 +15,9 @@ export const addTagTypes = [
   "locations",
   "activity",
   "push",
+  "spreadsheets",
+  "suggestions",
+  "moderation",
   "social",
   "messages",
   "share",
@@ -99,6 +103,13 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me` }),
         providesTags: ["users"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["deletion"],
       }),
       saveProfile: build.mutation<SaveProfileApiResponse, SaveProfileApiArg>({
         query: (queryArg) => ({
@@ -560,17 +571,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["locations"],
       }),
-      updateLocation: build.mutation<
-        UpdateLocationApiResponse,
-        UpdateLocationApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/locations/${encodeURIComponent(String(queryArg.locationId))}`,
-          method: "PUT",
-          body: queryArg.locationInput,
-        }),
-        invalidatesTags: ["locations"],
-      }),
       listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
         query: (queryArg) => ({
           url: `/activity`,
@@ -623,6 +623,215 @@ const injectedRtkApi = api
           body: queryArg.pushToken,
         }),
         invalidatesTags: ["push"],
+      }),
+      exportList: build.query<ExportListApiResponse, ExportListApiArg>({
+        query: (queryArg) => ({
+          url: `/collection/export`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ["spreadsheets"],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/collection/import-previews`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["spreadsheets"],
+      }),
+      importBatch: build.mutation<ImportBatchApiResponse, ImportBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/collection/import-batches`,
+          method: "POST",
+          body: queryArg.importBatch,
+        }),
+        invalidatesTags: ["spreadsheets"],
+      }),
+      suggestPin: build.mutation<SuggestPinApiResponse, SuggestPinApiArg>({
+        query: (queryArg) => ({
+          url: `/pin-suggestions`,
+          method: "POST",
+          body: queryArg.pinSuggestionInput,
+        }),
+        invalidatesTags: ["suggestions"],
+      }),
+      listMySuggestions: build.query<
+        ListMySuggestionsApiResponse,
+        ListMySuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pin-suggestions`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["suggestions"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      getModerationCounts: build.query<
+        GetModerationCountsApiResponse,
+        GetModerationCountsApiArg
+      >({
+        query: () => ({ url: `/moderation/counts` }),
+        providesTags: ["moderation"],
+      }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/reports`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      decideReport: build.mutation<DecideReportApiResponse, DecideReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/decision`,
+            method: "POST",
+            body: queryArg.reportDecisionInput,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      reinstateCollector: build.mutation<
+        ReinstateCollectorApiResponse,
+        ReinstateCollectorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listPendingLocations: build.query<
+        ListPendingLocationsApiResponse,
+        ListPendingLocationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/locations`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/locations/${encodeURIComponent(String(queryArg.locationId))}`,
+          method: "PUT",
+          body: queryArg.locationInput,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      reviewLocation: build.mutation<
+        ReviewLocationApiResponse,
+        ReviewLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/locations/${encodeURIComponent(String(queryArg.locationId))}/review`,
+          method: "POST",
+          body: queryArg.locationReview,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/audit-entries`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listPendingSuggestions: build.query<
+        ListPendingSuggestionsApiResponse,
+        ListPendingSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/pin-suggestions`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listLikelyDuplicates: build.query<
+        ListLikelyDuplicatesApiResponse,
+        ListLikelyDuplicatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/pin-suggestions/${encodeURIComponent(String(queryArg.suggestionId))}/duplicates`,
+        }),
+        providesTags: ["moderation"],
+      }),
+      approveSuggestion: build.mutation<
+        ApproveSuggestionApiResponse,
+        ApproveSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/pin-suggestions/${encodeURIComponent(String(queryArg.suggestionId))}/approval`,
+          method: "POST",
+          body: queryArg.pinApproval,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      rejectSuggestion: build.mutation<
+        RejectSuggestionApiResponse,
+        RejectSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/pin-suggestions/${encodeURIComponent(String(queryArg.suggestionId))}/rejection`,
+          method: "POST",
+          body: queryArg.pinRejection,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      getDeletionPage: build.query<
+        GetDeletionPageApiResponse,
+        GetDeletionPageApiArg
+      >({
+        query: () => ({ url: `/delete-account` }),
+        providesTags: ["deletion"],
+      }),
+      submitDeletionCode: build.mutation<
+        SubmitDeletionCodeApiResponse,
+        SubmitDeletionCodeApiArg
+      >({
+        query: () => ({ url: `/delete-account`, method: "POST" }),
+        invalidatesTags: ["deletion"],
+      }),
+      submitDeletionEmail: build.mutation<
+        SubmitDeletionEmailApiResponse,
+        SubmitDeletionEmailApiArg
+      >({
+        query: () => ({ url: `/delete-account/code`, method: "POST" }),
+        invalidatesTags: ["deletion"],
       }),
       listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
         query: (queryArg) => ({
@@ -920,6 +1129,8 @@ export type CreateSocialSessionApiArg = {
 };
 export type GetCurrentUserApiResponse = /** status 200 Success */ CurrentUser;
 export type GetCurrentUserApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Success */ CurrentUser;
 export type SaveProfileApiArg = {
   profileInput: ProfileInput;
@@ -1165,12 +1376,6 @@ export type SuggestLocationApiResponse =
 export type SuggestLocationApiArg = {
   locationInput: LocationInput;
 };
-export type UpdateLocationApiResponse =
-  /** status 200 Success */ TradingLocation;
-export type UpdateLocationApiArg = {
-  locationId: string;
-  locationInput: LocationInput;
-};
 export type ListActivityApiResponse = /** status 200 Success */ ActivityPage;
 export type ListActivityApiArg = {
   limit?: number;
@@ -1193,6 +1398,101 @@ export type SavePushTokenApiResponse = unknown;
 export type SavePushTokenApiArg = {
   pushToken: PushToken;
 };
+export type ExportListApiResponse = /** status 200 Success */ CsvFile;
+export type ExportListApiArg = {
+  kind: ListKind;
+};
+export type PreviewImportApiResponse = /** status 200 Success */ ImportPreview;
+export type PreviewImportApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type ImportBatchApiResponse = /** status 200 Success */ ImportResult;
+export type ImportBatchApiArg = {
+  importBatch: ImportBatch;
+};
+export type SuggestPinApiResponse = unknown;
+export type SuggestPinApiArg = {
+  pinSuggestionInput: PinSuggestionInput;
+};
+export type ListMySuggestionsApiResponse =
+  /** status 200 Success */ PinSuggestionPage;
+export type ListMySuggestionsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
+};
+export type GetModerationCountsApiResponse =
+  /** status 200 Success */ ModerationCounts;
+export type GetModerationCountsApiArg = void;
+export type ListReportsApiResponse = /** status 200 Success */ ReportPage;
+export type ListReportsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type DecideReportApiResponse = unknown;
+export type DecideReportApiArg = {
+  reportId: string;
+  reportDecisionInput: ReportDecisionInput;
+};
+export type ReinstateCollectorApiResponse = unknown;
+export type ReinstateCollectorApiArg = {
+  userId: string;
+};
+export type ListPendingLocationsApiResponse =
+  /** status 200 Success */ TradingLocationPage;
+export type ListPendingLocationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type UpdateLocationApiResponse =
+  /** status 200 Success */ TradingLocation;
+export type UpdateLocationApiArg = {
+  locationId: string;
+  locationInput: LocationInput;
+};
+export type ReviewLocationApiResponse = unknown;
+export type ReviewLocationApiArg = {
+  locationId: string;
+  locationReview: LocationReview;
+};
+export type ListAuditEntriesApiResponse =
+  /** status 200 Success */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListPendingSuggestionsApiResponse =
+  /** status 200 Success */ PinSuggestionPage;
+export type ListPendingSuggestionsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListLikelyDuplicatesApiResponse =
+  /** status 200 Success */ LikelyDuplicatePage;
+export type ListLikelyDuplicatesApiArg = {
+  suggestionId: string;
+};
+export type ApproveSuggestionApiResponse = unknown;
+export type ApproveSuggestionApiArg = {
+  suggestionId: string;
+  pinApproval: PinApproval;
+};
+export type RejectSuggestionApiResponse = unknown;
+export type RejectSuggestionApiArg = {
+  suggestionId: string;
+  pinRejection: PinRejection;
+};
+export type GetDeletionPageApiResponse = /** status 200 Success */ string;
+export type GetDeletionPageApiArg = void;
+export type SubmitDeletionCodeApiResponse = /** status 200 Success */ string;
+export type SubmitDeletionCodeApiArg = void;
+export type SubmitDeletionEmailApiResponse = /** status 200 Success */ string;
+export type SubmitDeletionEmailApiArg = void;
 export type ListFeedApiResponse = /** status 200 Success */ FeedPage;
 export type ListFeedApiArg = {
   limit?: number;
@@ -1351,6 +1651,9 @@ export type ErrorCode =
   | "code_expired"
   | "code_attempts_exceeded"
   | "identity_invalid"
+  | "account_suspended"
+  | "already_decided"
+  | "file_unreadable"
   | "handle_taken"
   | "collector_unavailable"
   | "email_unavailable"
@@ -1409,6 +1712,7 @@ export type CurrentUser = {
   email: string | null;
   role: Role;
   profile: Profile | null;
+  isSuspended: boolean;
 };
 export type Session = {
   token: string;
@@ -1933,6 +2237,184 @@ export type PushToken = {
   platform: "ios" | "android";
   token: string;
 };
+export type CsvFile = {
+  fileName: string;
+  content: string;
+};
+export type ListKind = "owned" | "wishlist" | "boards";
+export type ImportRow = {
+  rowNumber: number;
+  /** How the file names the pin */
+  label: string;
+  /** Null for an ambiguous row, and for the row of an empty board */
+  pinId: string | null;
+  /** Not empty for an ambiguous row */
+  candidateIds: string[];
+  copy: {
+    condition: Condition;
+    quantity: number;
+    tradeQuantity: number;
+    note: string;
+    isHidden: boolean;
+  };
+  priority: WishPriority;
+  board: {
+    name: string;
+    isPublic: boolean;
+    background: BoardBackground;
+    /** Tells boards of one name apart: 1 for the first, 2 for the second */
+    number: number;
+  } | null;
+};
+export type ImportPreview = {
+  suggestedKind: ListKind;
+  rows: ImportRow[];
+  /** Every candidate, and the first few matched pins */
+  pins: Pin[];
+  unknownRows: {
+    rowNumber: number;
+    label: string;
+    problem: string;
+  }[];
+  unknownRowsFile: CsvFile;
+  ignoredHeaders: string[];
+};
+export type ImportResult = {
+  addedCount: number;
+  /** Already there, and left as they are */
+  skippedCount: number;
+  /** Past a limit, or not in the catalog */
+  refusedCount: number;
+};
+export type ImportBatch = {
+  copies?: {
+    condition: Condition;
+    quantity: number;
+    tradeQuantity: number;
+    note: string;
+    isHidden: boolean;
+    pinId: string;
+  }[];
+  wishes?: {
+    pinId: string;
+    priority: WishPriority;
+  }[];
+  board?: {
+    name: string;
+    isPublic: boolean;
+    background: BoardBackground;
+    /** Tells boards of one name apart: 1 for the first, 2 for the second */
+    number: number;
+    pinIds: string[];
+  };
+};
+export type PinDetails = {
+  name: string;
+  setName: string | null;
+  seriesName: string | null;
+  characterNames: string[];
+  releaseDate: string | null;
+  editionType: EditionType;
+  editionSize: number | null;
+  origin: string | null;
+};
+export type PinSuggestionInput = {
+  photoUrl: string;
+  details?: PinDetails;
+  pinId?: string;
+};
+export type PinSuggestion = {
+  id: string;
+  collector: CollectorSummary;
+  photoUrl: string;
+  details: PinDetails | null;
+  pin: Pin | null;
+  status: "pending" | "approved" | "rejected";
+  createdAt: string;
+};
+export type PinSuggestionPage = {
+  items: PinSuggestion[];
+  nextCursor: string | null;
+};
+export type ReportTargetType =
+  "listing" | "comment" | "profile" | "location" | "message" | "order";
+export type ReportInput = {
+  targetType: ReportTargetType;
+  targetId: string;
+  reason: string;
+};
+export type ModerationCounts = {
+  reportCount: number;
+  pinCount: number;
+  locationCount: number;
+};
+export type ReportDecision = "remove" | "suspend" | "refund" | "dismiss";
+export type Report = {
+  id: string;
+  reporter: CollectorSummary | null;
+  reason: string;
+  createdAt: string;
+  targetType: ReportTargetType;
+  /** Null once the target no longer exists */
+  target: {
+    title: string;
+    text: string;
+    imageUrl: string | null;
+    /** An app link that a moderator can open */
+    path: string | null;
+    owner: CollectorSummary | null;
+  } | null;
+  decisions: ReportDecision[];
+};
+export type ReportPage = {
+  items: Report[];
+  nextCursor: string | null;
+};
+export type ReportDecisionInput = {
+  decision: ReportDecision;
+};
+export type LocationReview = {
+  isApproved: boolean;
+};
+export type AuditEntry = {
+  id: string;
+  moderator: CollectorSummary;
+  action:
+    | "remove"
+    | "suspend"
+    | "refund"
+    | "dismiss"
+    | "reinstate"
+    | "approve"
+    | "reject"
+    | "edit";
+  targetType:
+    | "listing"
+    | "comment"
+    | "profile"
+    | "location"
+    | "message"
+    | "order"
+    | "pin";
+  targetId: string;
+  subject: CollectorSummary | null;
+  isSubjectSuspended: boolean;
+  createdAt: string;
+};
+export type AuditEntryPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type LikelyDuplicatePage = {
+  items: ScanMatch[];
+  nextCursor: string | null;
+};
+export type PinApproval = {
+  details?: PinDetails;
+};
+export type PinRejection = {
+  duplicatePinId?: string;
+};
 export type FeedItem =
   | {
       type: "pin_added";
@@ -2132,6 +2614,7 @@ export const {
   useForwardProviderAnswerMutation,
   useCreateSocialSessionMutation,
   useGetCurrentUserQuery,
+  useDeleteAccountMutation,
   useSaveProfileMutation,
   useGetHandleAvailabilityQuery,
   useUploadMediaMutation,
@@ -2182,13 +2665,33 @@ export const {
   useGetScanImageQuery,
   useListLocationsQuery,
   useSuggestLocationMutation,
-  useUpdateLocationMutation,
   useListActivityQuery,
   useCountUnreadActivityQuery,
   useMarkActivityReadMutation,
   useGetNotificationPreferencesQuery,
   useSaveNotificationPreferencesMutation,
   useSavePushTokenMutation,
+  useExportListQuery,
+  usePreviewImportMutation,
+  useImportBatchMutation,
+  useSuggestPinMutation,
+  useListMySuggestionsQuery,
+  useCreateReportMutation,
+  useGetModerationCountsQuery,
+  useListReportsQuery,
+  useDecideReportMutation,
+  useReinstateCollectorMutation,
+  useListPendingLocationsQuery,
+  useUpdateLocationMutation,
+  useReviewLocationMutation,
+  useListAuditEntriesQuery,
+  useListPendingSuggestionsQuery,
+  useListLikelyDuplicatesQuery,
+  useApproveSuggestionMutation,
+  useRejectSuggestionMutation,
+  useGetDeletionPageQuery,
+  useSubmitDeletionCodeMutation,
+  useSubmitDeletionEmailMutation,
   useListFeedQuery,
   useListCollectorsQuery,
   useGetCollectorQuery,

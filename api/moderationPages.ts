@@ -1,5 +1,11 @@
 // The moderators' queues and the collector's own pin suggestions, as infinite queries.
-import { generatedApi, type AuditEntryPage, type PinSuggestionPage, type ReportPage, type TradingLocationPage } from './generated';
+import {
+  generatedApi,
+  type AuditEntryPage,
+  type PinSuggestionPage,
+  type ReportPage,
+  type TradingLocationPage,
+} from './generated';
 import { createPagedDefinition, type Cursor } from './paging';
 
 const defineQueue = (url: string) => createPagedDefinition('moderation', () => ({ url }));
@@ -23,9 +29,15 @@ export const {
   .injectEndpoints({
     endpoints: (build) => ({
       reportPages: build.infiniteQuery<ReportPage, void, Cursor>(defineQueue('/moderation/reports')),
-      pendingSuggestionPages: build.infiniteQuery<PinSuggestionPage, void, Cursor>(defineQueue('/moderation/pin-suggestions')),
-      pendingLocationPages: build.infiniteQuery<TradingLocationPage, void, Cursor>(defineQueue('/moderation/locations')),
+      pendingSuggestionPages: build.infiniteQuery<PinSuggestionPage, void, Cursor>(
+        defineQueue('/moderation/pin-suggestions'),
+      ),
+      pendingLocationPages: build.infiniteQuery<TradingLocationPage, void, Cursor>(
+        defineQueue('/moderation/locations'),
+      ),
       auditPages: build.infiniteQuery<AuditEntryPage, void, Cursor>(defineQueue('/moderation/audit-entries')),
-      mySuggestionPages: build.infiniteQuery<PinSuggestionPage, void, Cursor>(createPagedDefinition('suggestions', () => ({ url: '/pin-suggestions' }))),
+      mySuggestionPages: build.infiniteQuery<PinSuggestionPage, void, Cursor>(
+        createPagedDefinition('suggestions', () => ({ url: '/pin-suggestions' })),
+      ),
     }),
   });

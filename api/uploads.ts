@@ -15,7 +15,8 @@ function createUploadQuery(url: string) {
 export const uploadApi = generatedApi.enhanceEndpoints({
   endpoints: {
     uploadMedia: { query: createUploadQuery('/media') },
-    createScan: { query: createUploadQuery('/scans') }, previewImport: { query: createUploadQuery('/collection/import-previews') },
+    createScan: { query: createUploadQuery('/scans') },
+    previewImport: { query: createUploadQuery('/collection/import-previews') },
   },
 });
 

@@ -15,7 +15,11 @@ export function ReportButton({ variant = 'outline', onReported, ...target }: Rep
   const controlProps = { label: REPORT_TARGETS[target.targetType].title, onPress: () => open(target) };
   return (
     <>
-      {variant === 'link' ? <Button variant="link" {...controlProps} /> : <IconButton icon="flag-outline" variant={variant} {...controlProps} />}
+      {variant === 'link' ? (
+        <Button variant="link" {...controlProps} />
+      ) : (
+        <IconButton icon="flag-outline" variant={variant} {...controlProps} />
+      )}
       <ReportSheet {...sheetProps} onReported={onReported} />
     </>
   );

@@ -31,7 +31,9 @@ function ReportForm({ target, onClose, onReported }: ReportSheetProps & { target
   const needsDetails = reason === OTHER_REASON;
 
   async function sendReport() {
-    const result = await createReport({ reportInput: { ...target, reason: [reason, details.trim()].filter(Boolean).join(': ') } });
+    const result = await createReport({
+      reportInput: { ...target, reason: [reason, details.trim()].filter(Boolean).join(': ') },
+    });
     if (result.error) return;
     onClose();
     onReported?.();
@@ -45,12 +47,28 @@ function ReportForm({ target, onClose, onReported }: ReportSheetProps & { target
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label="Send report" disabled={reason === null || (needsDetails && details.trim() === '')} isLoading={isLoading} onPress={() => void sendReport()} />
+          <Button
+            label="Send report"
+            disabled={reason === null || (needsDetails && details.trim() === '')}
+            isLoading={isLoading}
+            onPress={() => void sendReport()}
+          />
         </>
       }
     >
-      <ChoiceChips label="What’s wrong?" choices={[...reasons, OTHER_REASON].map((label) => ({ value: label, label }))} value={reason} onChange={setReason} />
-      <TextField label={needsDetails ? 'Details' : 'Details (optional)'} value={details} onChangeText={setDetails} maxLength={MAX_DETAILS_LENGTH} multiline />
+      <ChoiceChips
+        label="What’s wrong?"
+        choices={[...reasons, OTHER_REASON].map((label) => ({ value: label, label }))}
+        value={reason}
+        onChange={setReason}
+      />
+      <TextField
+        label={needsDetails ? 'Details' : 'Details (optional)'}
+        value={details}
+        onChangeText={setDetails}
+        maxLength={MAX_DETAILS_LENGTH}
+        multiline
+      />
     </SheetContent>
   );
 }

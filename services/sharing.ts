@@ -13,7 +13,11 @@ export const sharing: Sharing = {
   async shareCsvFile(fileName, content) {
     const file = new File(Paths.cache, fileName);
     file.write(content);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text', dialogTitle: fileName });
+    await shareAsync(file.uri, {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+      dialogTitle: fileName,
+    });
   },
   async shareLink(url, title) {
     // expo-sharing cannot share a URL on Android, where the link has to be the message.

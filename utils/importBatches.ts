@@ -16,7 +16,9 @@ function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): [Row, ...Row
 
 function splitIntoBatches<Item>(items: Item[]): Item[][] {
   const size = LIMITS.importBatchSize;
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
 }
 
 /** Many spreadsheets have one row per physical pin, so rows of one pin and condition add up. */
@@ -27,7 +29,10 @@ function mergeCopies(copies: [Copy, ...Copy[]]): Copy {
     quantity: copies.reduce((sum, { quantity }) => sum + quantity, 0),
     tradeQuantity: copies.reduce((sum, { tradeQuantity }) => sum + tradeQuantity, 0),
     // A cut inside an emoji would leave half of it, which the server refuses.
-    note: [...notes].join('\n').slice(0, LIMITS.ownedNoteLength).replace(/[\uD800-\uDBFF]$/, ''),
+    note: [...notes]
+      .join('\n')
+      .slice(0, LIMITS.ownedNoteLength)
+      .replace(/[\uD800-\uDBFF]$/, ''),
     isHidden: copies.some(({ isHidden }) => isHidden),
   };
 }

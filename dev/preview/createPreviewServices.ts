@@ -5,6 +5,7 @@ import { appActivity } from '../../services/appActivity';
 import { deviceLocation } from '../../services/deviceLocation';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
+import { pickSpreadsheet } from '../../services/pickSpreadsheet';
 import type { Browser, Connectivity, KeyValueStorage, Services, Sharing } from '../../services/types';
 import { createPushStandIn } from '../createPushStandIn';
 import { DEV_BUILD_SERVICES } from '../devBuild';

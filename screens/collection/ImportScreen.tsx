@@ -20,12 +20,16 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const [chosenKind, setChosenKind] = useState<ListKind>();
   const kind = chosenKind ?? preview?.suggestedKind ?? 'owned';
 
-  const uploadFile = useCallback(() => void files.readUploadPart(uri).then((file) => previewImport({ body: { file } })), [files, uri, previewImport]);
+  const uploadFile = useCallback(
+    () => void files.readUploadPart(uri).then((file) => previewImport({ body: { file } })),
+    [files, uri, previewImport],
+  );
   useEffect(uploadFile, [uploadFile]);
 
   function renderContent() {
     if (run) return <ImportProgress kind={kind} run={run} error={error} onResume={resumeRun} />;
-    if (preview) return <ImportReview preview={preview} kind={kind} onChangeKind={setChosenKind} onImport={startRun} />;
+    if (preview)
+      return <ImportReview preview={preview} kind={kind} onChangeKind={setChosenKind} onImport={startRun} />;
     return previewError ? <ErrorState error={previewError} onRetry={uploadFile} /> : <RowsSkeleton />;
   }
 

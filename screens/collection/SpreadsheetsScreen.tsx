@@ -11,7 +11,10 @@ import { ExportRow } from '../../views/collection/ExportRow';
 
 export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) {
   const { files } = useServices();
-  const chooseFile = () => void files.pickSpreadsheet().then((file) => file && navigation.navigate('Import', { uri: file.uri, name: file.name }));
+  const chooseFile = () =>
+    void files
+      .pickSpreadsheet()
+      .then((file) => file && navigation.navigate('Import', { uri: file.uri, name: file.name }));
   return (
     <Screen>
       <StackHeader title="Import and export" />
@@ -25,7 +28,12 @@ export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) 
           <Button label="Choose a file" icon="download-outline" onPress={chooseFile} />
         </EmptyState>
         <RowGroup title="Export as CSV, always free">
-          <ExportRow kind="owned" icon="grid-outline" label="Owned" caption="With quantities, conditions and notes" />
+          <ExportRow
+            kind="owned"
+            icon="grid-outline"
+            label="Owned"
+            caption="With quantities, conditions and notes"
+          />
           <ExportRow kind="wishlist" icon="star-outline" label="Wishlist" caption="With priorities" />
           <ExportRow kind="boards" icon="albums-outline" label="Boards" caption="With their pins in order" />
         </RowGroup>

@@ -43,7 +43,11 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
       message={`Nothing matches “${query}”. Try fewer words, or scan the pin.`}
     >
       <Button label="Scan the pin" icon="scan" onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })} />
-      <Button label="Suggest this pin" variant="secondary" onPress={() => requireAccount(() => navigation.navigate('SuggestPin', { name: query }))} />
+      <Button
+        label="Suggest this pin"
+        variant="secondary"
+        onPress={() => requireAccount(() => navigation.navigate('SuggestPin', { name: query }))}
+      />
     </EmptyState>
   );
 

@@ -68,7 +68,9 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
     <Screen isFullBleed={hasPhotos}>
       <StackHeader isFloating={hasPhotos}>
         {query.currentData && <ShareListingButton listing={query.currentData} />}
-        {query.currentData && query.currentData.seller.id !== accountId && <ReportButton targetType="listing" targetId={query.currentData.id} />}
+        {query.currentData && query.currentData.seller.id !== accountId && (
+          <ReportButton targetType="listing" targetId={query.currentData.id} />
+        )}
         <CartButton />
       </StackHeader>
       <QueryView query={query} subject="listing" skeleton={skeleton}>

@@ -40,7 +40,14 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
                 )}
                 <OrderTimeline steps={listOrderSteps(order, now())} />
                 <OrderDetails order={order} />
-                {order.paidAt && order.status !== 'refunded' && <ReportButton variant="link" targetType="order" targetId={order.id} onReported={() => void query.refetch()} />}
+                {order.paidAt && order.status !== 'refunded' && (
+                  <ReportButton
+                    variant="link"
+                    targetType="order"
+                    targetId={order.id}
+                    onReported={() => void query.refetch()}
+                  />
+                )}
               </ScrollBody>
               <OrderFooter order={order} />
             </>

@@ -21,7 +21,12 @@ export function MySuggestionsScreen({ navigation }: ScreenProps<'MySuggestions'>
       <PagedList
         query={useMySuggestionPagesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
         empty={
-          <EmptyState pin="rocket" material="navy" title="Found a pin we lack?" message="Send a photo, and it joins the catalog for everyone.">
+          <EmptyState
+            pin="rocket"
+            material="navy"
+            title="Found a pin we lack?"
+            message="Send a photo, and it joins the catalog for everyone."
+          >
             <Button label="Suggest a pin" onPress={suggestPin} />
           </EmptyState>
         }

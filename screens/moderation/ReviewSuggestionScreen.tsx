@@ -29,9 +29,16 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
   }
 
   const approveWithDetails = handleSubmit((text) =>
-    finishReview(approveSuggestion({ suggestionId, pinApproval: { details: details ? toPinDetails(text) : undefined } }), 'Added to the catalog'),
+    finishReview(
+      approveSuggestion({ suggestionId, pinApproval: { details: details ? toPinDetails(text) : undefined } }),
+      'Added to the catalog',
+    ),
   );
-  const rejectAs = (duplicatePinId?: string) => void finishReview(rejectSuggestion({ suggestionId, pinRejection: { duplicatePinId } }), 'Suggestion rejected');
+  const rejectAs = (duplicatePinId?: string) =>
+    void finishReview(
+      rejectSuggestion({ suggestionId, pinRejection: { duplicatePinId } }),
+      'Suggestion rejected',
+    );
 
   return (
     <Screen>
@@ -43,7 +50,13 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
           overflow="hidden"
           borderRadius="$card"
           backgroundColor="$surfaceMuted"
-          onPress={() => navigation.navigate('PhotoViewer', { title: 'Suggested photo', urls: [photoUrl], initialIndex: 0 })}
+          onPress={() =>
+            navigation.navigate('PhotoViewer', {
+              title: 'Suggested photo',
+              urls: [photoUrl],
+              initialIndex: 0,
+            })
+          }
         >
           <MediaImage url={photoUrl} contentFit="contain" />
         </Touchable>
@@ -51,7 +64,10 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
           From {collector.displayName}
           {pin && `, for ${pin.name}`}
         </Text>
-        <LikelyDuplicates suggestionId={suggestionId} onChoose={details ? ({ id }) => rejectAs(id) : undefined} />
+        <LikelyDuplicates
+          suggestionId={suggestionId}
+          onChoose={details ? ({ id }) => rejectAs(id) : undefined}
+        />
         {details && (
           <>
             <SectionHeader title="Details" />
@@ -61,8 +77,19 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
       </ScrollBody>
       <Footer>
         <XStack gap="$sm">
-          <Button flex={1} variant="outline" label="Reject" isLoading={rejection.isLoading} onPress={() => rejectAs()} />
-          <Button flex={1} label="Approve" isLoading={approval.isLoading} onPress={() => void approveWithDetails()} />
+          <Button
+            flex={1}
+            variant="outline"
+            label="Reject"
+            isLoading={rejection.isLoading}
+            onPress={() => rejectAs()}
+          />
+          <Button
+            flex={1}
+            label="Approve"
+            isLoading={approval.isLoading}
+            onPress={() => void approveWithDetails()}
+          />
         </XStack>
       </Footer>
     </Screen>

@@ -44,14 +44,26 @@ export function SuggestPinScreen({ navigation, route: { params } }: ScreenProps<
       <ScrollBody>
         <PageTitle
           title={pinId ? 'Add a photo' : 'Suggest a pin'}
-          subtitle={pinId ? `Help others find ${name} by scanning it.` : 'Tell us what you know, and a moderator adds it to the catalog.'}
+          subtitle={
+            pinId
+              ? `Help others find ${name} by scanning it.`
+              : 'Tell us what you know, and a moderator adds it to the catalog.'
+          }
         />
-        <SuggestionPhotoField uri={photoUri} error={formState.isSubmitted && !photoUri ? 'Add a photo of the pin.' : undefined} onChange={setPhotoUri} />
+        <SuggestionPhotoField
+          uri={photoUri}
+          error={formState.isSubmitted && !photoUri ? 'Add a photo of the pin.' : undefined}
+          onChange={setPhotoUri}
+        />
         {!pinId && <PinDetailsFields control={control} />}
       </ScrollBody>
       <Footer>
         <ErrorNotice error={upload.error ?? suggestion.error} />
-        <Button label="Send suggestion" isLoading={formState.isSubmitting} onPress={() => void sendSuggestion()} />
+        <Button
+          label="Send suggestion"
+          isLoading={formState.isSubmitting}
+          onPress={() => void sendSuggestion()}
+        />
       </Footer>
       <DiscardGuard isActive={formState.isDirty && !formState.isSubmitting} />
     </Screen>

@@ -21,14 +21,26 @@ const SECTIONS: { title: string; icon: IconName; items: string[] }[] = [
   {
     title: 'What goes',
     icon: 'trash-outline',
-    items: ['Your profile, collection, boards and wishlist', 'Your listings, follows, scans and photos', 'Your name and words in comments and messages'],
+    items: [
+      'Your profile, collection, boards and wishlist',
+      'Your listings, follows, scans and photos',
+      'Your name and words in comments and messages',
+    ],
   },
   {
     title: 'Open orders and trades',
     icon: 'cube-outline',
-    items: ['Unpaid orders are cancelled and unshipped ones refunded', 'Shipped orders run to completion', 'Trades are cancelled, or go to a moderator once pins are sent'],
+    items: [
+      'Unpaid orders are cancelled and unshipped ones refunded',
+      'Shipped orders run to completion',
+      'Trades are cancelled, or go to a moderator once pins are sent',
+    ],
   },
-  { title: 'What stays', icon: 'archive-outline', items: ['Orders, for 7 years, for our accounts', 'Pins and photos you added to the catalog'] },
+  {
+    title: 'What stays',
+    icon: 'archive-outline',
+    items: ['Orders, for 7 years, for our accounts', 'Pins and photos you added to the catalog'],
+  },
 ];
 
 export function DeleteAccountScreen() {
@@ -63,7 +75,12 @@ export function DeleteAccountScreen() {
       </ScrollBody>
       <Footer>
         <ErrorNotice error={error} />
-        <Button label="Delete my account" variant="danger" isLoading={isLoading} onPress={confirmation.open} />
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isLoading={isLoading}
+          onPress={confirmation.open}
+        />
       </Footer>
       <ConfirmSheet
         {...confirmation.sheetProps}

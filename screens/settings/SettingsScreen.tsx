@@ -19,7 +19,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen>
       <StackHeader title="Settings" />
       <ScrollBody>
-        {user?.isSuspended && <Notice tone="danger" icon="ban-outline" message="Your account is suspended. Your collection still works, and open orders can finish." action={{ label: 'Rules', onPress: () => navigation.navigate('CommunityRules') }} />}
+        {user?.isSuspended && (
+          <Notice
+            tone="danger"
+            icon="ban-outline"
+            message="Your account is suspended. Your collection still works, and open orders can finish."
+            action={{ label: 'Rules', onPress: () => navigation.navigate('CommunityRules') }}
+          />
+        )}
         {profile && (
           <RowGroup>
             <ListRow

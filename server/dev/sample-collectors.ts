@@ -5,6 +5,8 @@ import { findOrCreateUser } from '../src/modules/users/current-user.ts';
 import { saveProfile } from '../src/modules/users/save-profile.ts';
 import { users } from '../src/modules/users/tables.ts';
 
+export const MODERATOR_HANDLE = 'robin';
+
 export const SAMPLE_COLLECTORS = [
   {
     handle: 'maya',
@@ -33,6 +35,13 @@ export const SAMPLE_COLLECTORS = [
     country: 'JP',
     bio: 'Completing one set at a time. Always open to a fair swap.',
     description: 'Trades only, from Japan',
+  },
+  {
+    handle: MODERATOR_HANDLE,
+    displayName: 'Robin Hale',
+    country: 'GB',
+    bio: 'Keeping the trading boards friendly.',
+    description: 'A moderator with reports and suggestions to review',
   },
 ];
 

@@ -11,7 +11,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { syncCollection } from '../../store/sync/connectCollection';
 import { useShareCsv } from './useShareCsv';
 
-export function ExportRow({ kind, ...rowProps }: { kind: ListKind } & Pick<ListRowProps, 'label' | 'caption' | 'icon'>) {
+export function ExportRow({
+  kind,
+  ...rowProps
+}: { kind: ListKind } & Pick<ListRowProps, 'label' | 'caption' | 'icon'>) {
   const dispatch = useAppDispatch();
   const shareCsv = useShareCsv();
   const { showToast } = useToast();
@@ -19,7 +22,9 @@ export function ExportRow({ kind, ...rowProps }: { kind: ListKind } & Pick<ListR
 
   async function exportList() {
     if (!(await dispatch(syncCollection()))) return showToast({ message: OFFLINE_MESSAGE, isError: true });
-    const { data, error } = await dispatch(generatedApi.endpoints.exportList.initiate({ kind }, { subscribe: false, forceRefetch: true }));
+    const { data, error } = await dispatch(
+      generatedApi.endpoints.exportList.initiate({ kind }, { subscribe: false, forceRefetch: true }),
+    );
     if (error || !data) return showToast({ message: getErrorMessage(error), isError: true });
     await shareCsv(data);
   }

@@ -19,7 +19,10 @@ interface ImportProgressProps {
 }
 
 function describeOutcome(kind: ListKind, { skippedCount, refusedCount }: ImportRun): string {
-  const refusalReason = kind === 'boards' ? 'Import a board’s pins as Owned first' : 'They would pass a limit, such as 999 of one pin';
+  const refusalReason =
+    kind === 'boards'
+      ? 'Import a board’s pins as Owned first'
+      : 'They would pass a limit, such as 999 of one pin';
   const sentences = [
     skippedCount > 0 && `${formatNumber(skippedCount)} you already had, left unchanged.`,
     refusedCount > 0 && `${formatNumber(refusedCount)} couldn’t be added. ${refusalReason}.`,
@@ -40,11 +43,22 @@ export function ImportProgress({ kind, run, error, onResume }: ImportProgressPro
   return (
     <ScrollBody isFullBleed>
       {run.status === 'finished' ? (
-        <EmptyState icon="checkmark" pin="castle" material="green" title={`Added ${addedLabel}`} message={describeOutcome(kind, run)}>
+        <EmptyState
+          icon="checkmark"
+          pin="castle"
+          material="green"
+          title={`Added ${addedLabel}`}
+          message={describeOutcome(kind, run)}
+        >
           <Button label="See my collection" onPress={showCollection} />
         </EmptyState>
       ) : (
-        <EmptyState icon="download-outline" pin="castle" title="Importing…" message={`${addedLabel} added so far. Keep Lanyard open.`}>
+        <EmptyState
+          icon="download-outline"
+          pin="castle"
+          title="Importing…"
+          message={`${addedLabel} added so far. Keep Lanyard open.`}
+        >
           <ProgressBar label="Import progress" value={run.savedBatchCount} max={run.batches.length} />
           {run.status === 'failed' && <ErrorNotice error={error} onRetry={onResume} />}
         </EmptyState>

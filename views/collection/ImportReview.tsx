@@ -54,17 +54,34 @@ export function ImportReview({ preview, kind, onChangeKind, onImport }: ImportRe
     [preview],
   );
   const readyRowCount = matchedRows.length + Object.values(chosenPinIds).filter(Boolean).length;
-  const listProps = { keyExtractor: ({ rowNumber }: { rowNumber: number }) => String(rowNumber), empty: <Text secondary centered padding="$xl">No rows here.</Text> };
+  const listProps = {
+    keyExtractor: ({ rowNumber }: { rowNumber: number }) => String(rowNumber),
+    empty: (
+      <Text secondary centered padding="$xl">
+        No rows here.
+      </Text>
+    ),
+  };
 
   function startImport() {
-    onImport(createImportBatches(kind, preview.rows.map((row) => ({ ...row, pinId: chosenPinIds[row.rowNumber] ?? row.pinId }))));
+    onImport(
+      createImportBatches(
+        kind,
+        preview.rows.map((row) => ({ ...row, pinId: chosenPinIds[row.rowNumber] ?? row.pinId })),
+      ),
+    );
   }
 
   return (
     <>
       {kind !== 'boards' && (
         <View paddingHorizontal="$lg" paddingBottom="$sm">
-          <ChoiceChips<ListKind> label="This file lists" choices={KIND_CHOICES} value={kind} onChange={onChangeKind} />
+          <ChoiceChips<ListKind>
+            label="This file lists"
+            choices={KIND_CHOICES}
+            value={kind}
+            onChange={onChangeKind}
+          />
         </View>
       )}
       <Segments
@@ -83,13 +100,20 @@ export function ImportReview({ preview, kind, onChangeKind, onImport }: ImportRe
           header={
             preview.ignoredHeaders.length > 0 && (
               <View paddingHorizontal="$lg" paddingVertical="$xs">
-                <Notice tone="muted" message={`Columns that aren’t imported: ${preview.ignoredHeaders.join(', ')}`} />
+                <Notice
+                  tone="muted"
+                  message={`Columns that aren’t imported: ${preview.ignoredHeaders.join(', ')}`}
+                />
               </View>
             )
           }
           renderItem={(row) => {
             const pin = pinsById.get(row.pinId ?? '');
-            const captions = { owned: `Quantity ${row.copy.quantity}`, wishlist: undefined, boards: row.board?.name };
+            const captions = {
+              owned: `Quantity ${row.copy.quantity}`,
+              wishlist: undefined,
+              boards: row.board?.name,
+            };
             return (
               <XStack alignItems="center" gap="$md">
                 <RowText {...row} caption={captions[kind]} />
@@ -113,12 +137,32 @@ export function ImportReview({ preview, kind, onChangeKind, onImport }: ImportRe
           )}
         />
       )}
-      {section === 'unknown' && <List {...listProps} data={preview.unknownRows} renderItem={(row) => <XStack><RowText {...row} caption={row.problem} /></XStack>} />}
+      {section === 'unknown' && (
+        <List
+          {...listProps}
+          data={preview.unknownRows}
+          renderItem={(row) => (
+            <XStack>
+              <RowText {...row} caption={row.problem} />
+            </XStack>
+          )}
+        />
+      )}
       <Footer>
         {section === 'unknown' && preview.unknownRows.length > 0 && (
-          <Button compact variant="secondary" icon="share-outline" label="Save these rows as a file" onPress={() => void shareCsv(preview.unknownRowsFile)} />
+          <Button
+            compact
+            variant="secondary"
+            icon="share-outline"
+            label="Save these rows as a file"
+            onPress={() => void shareCsv(preview.unknownRowsFile)}
+          />
         )}
-        <Button label={`Import ${formatCount(readyRowCount, 'row')}`} disabled={readyRowCount === 0} onPress={startImport} />
+        <Button
+          label={`Import ${formatCount(readyRowCount, 'row')}`}
+          disabled={readyRowCount === 0}
+          onPress={startImport}
+        />
       </Footer>
     </>
   );

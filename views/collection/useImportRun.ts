@@ -39,7 +39,15 @@ export function useImportRun() {
   return {
     run,
     error,
-    startRun: (batches: ImportBatch[]) => void continueRun({ batches, savedBatchCount: 0, addedCount: 0, skippedCount: 0, refusedCount: 0, status: 'running' }),
+    startRun: (batches: ImportBatch[]) =>
+      void continueRun({
+        batches,
+        savedBatchCount: 0,
+        addedCount: 0,
+        skippedCount: 0,
+        refusedCount: 0,
+        status: 'running',
+      }),
     resumeRun: () => void (run && continueRun(run)),
   };
 }

@@ -7,5 +7,7 @@ export function useShareCsv(): (file: CsvFile) => Promise<void> {
   const { sharing } = useServices();
   const { showToast } = useToast();
   return ({ fileName, content }) =>
-    sharing.shareCsvFile(fileName, content).catch(() => showToast({ message: 'The file couldn’t be shared. Try again.', isError: true }));
+    sharing
+      .shareCsvFile(fileName, content)
+      .catch(() => showToast({ message: 'The file couldn’t be shared. Try again.', isError: true }));
 }

@@ -54,7 +54,15 @@ export function PinHero({ pin }: { pin: Pin }) {
       ) : (
         <View height={height} paddingTop={paddingTop} alignItems="center" justifyContent="center" gap="$sm">
           <PinImage pin={pin} isBare width={PLACEHOLDER_SIZE} />
-<Button compact variant="outline" icon="camera-outline" label="Add the first photo" onPress={() => requireAccount(() => navigation.navigate('SuggestPin', { pinId: pin.id, name: pin.name }))} />
+          <Button
+            compact
+            variant="outline"
+            icon="camera-outline"
+            label="Add the first photo"
+            onPress={() =>
+              requireAccount(() => navigation.navigate('SuggestPin', { pinId: pin.id, name: pin.name }))
+            }
+          />
         </View>
       )}
     </View>

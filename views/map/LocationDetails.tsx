@@ -61,7 +61,9 @@ export function LocationDetails({ location, origin, onClose }: LocationDetailsPr
             onPress={() => navigation.navigate('LocationForm', { location })}
           />
         )}
-        {location.status === 'approved' && !isModerator && <ReportButton variant="link" targetType="location" targetId={location.id} />}
+        {location.status === 'approved' && !isModerator && (
+          <ReportButton variant="link" targetType="location" targetId={location.id} />
+        )}
       </ScrollBody>
       <Footer>
         <DirectionsButton location={location} />

@@ -26,10 +26,15 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
       <Avatar collector={moderator} size="small" />
       <YStack flex={1}>
         <Text>
-          <Text weight="semibold">{moderator.displayName}</Text> {AUDIT_VERBS[action]} {targetType === 'order' ? 'an' : 'a'} {targetType}
+          <Text weight="semibold">{moderator.displayName}</Text> {AUDIT_VERBS[action]}{' '}
+          {targetType === 'order' ? 'an' : 'a'} {targetType}
         </Text>
         <Text variant="caption" secondary>
-          {joinDetails(subject?.displayName, formatTimeAgo(createdAt, now()), `#${targetId.slice(0, SHORT_ID_LENGTH)}`)}
+          {joinDetails(
+            subject?.displayName,
+            formatTimeAgo(createdAt, now()),
+            `#${targetId.slice(0, SHORT_ID_LENGTH)}`,
+          )}
         </Text>
       </YStack>
       {action === 'suspend' && subject && isSubjectSuspended && (
@@ -38,7 +43,9 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
           variant="outline"
           label="Lift"
           accessibilityLabel={`Lift the suspension of ${subject.displayName}`}
-          onPress={() => void reportRequest(reinstateCollector({ userId: subject.id }), { message: 'Suspension lifted' })}
+          onPress={() =>
+            void reportRequest(reinstateCollector({ userId: subject.id }), { message: 'Suspension lifted' })
+          }
         />
       )}
     </XStack>
@@ -49,7 +56,15 @@ export function AuditLog() {
   return (
     <PagedList
       query={useAuditPagesInfiniteQuery()}
-      empty={<EmptyState icon="reader-outline" pin="owl" material="green" title="Nothing logged yet" message="Every moderator’s decision is recorded here." />}
+      empty={
+        <EmptyState
+          icon="reader-outline"
+          pin="owl"
+          material="green"
+          title="Nothing logged yet"
+          message="Every moderator’s decision is recorded here."
+        />
+      }
       renderItem={(entry) => <AuditRow entry={entry} />}
     />
   );

@@ -11,7 +11,13 @@ import { useOpenPin } from '../../hooks/useOpenPin';
 import { joinDetails } from '../../utils/format';
 import { formatScore } from '../../utils/matchConfidence';
 
-export function LikelyDuplicates({ suggestionId, onChoose }: { suggestionId: string; onChoose?: (pin: Pin) => void }) {
+export function LikelyDuplicates({
+  suggestionId,
+  onChoose,
+}: {
+  suggestionId: string;
+  onChoose?: (pin: Pin) => void;
+}) {
   const openPin = useOpenPin();
   const { data, error, isLoading, refetch } = useListLikelyDuplicatesQuery({ suggestionId });
   return (
@@ -19,7 +25,13 @@ export function LikelyDuplicates({ suggestionId, onChoose }: { suggestionId: str
       <SectionHeader title="Likely duplicates" />
       {isLoading && <RowsSkeleton rowCount={1} />}
       <ErrorNotice error={error} onRetry={refetch} />
-      {data?.items.length === 0 && <Notice tone="success" icon="checkmark-circle-outline" message="No catalog pin looks like this photo." />}
+      {data?.items.length === 0 && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle-outline"
+          message="No catalog pin looks like this photo."
+        />
+      )}
       {data?.items.map(({ pin, score }) => (
         <XStack key={pin.id} alignItems="center" gap="$sm">
           <ListRow
@@ -30,7 +42,15 @@ export function LikelyDuplicates({ suggestionId, onChoose }: { suggestionId: str
             trailing={null}
             onPress={() => openPin(pin)}
           />
-          {onChoose && <Button compact variant="outline" label="Same pin" accessibilityLabel={`Reject as a duplicate of ${pin.name}`} onPress={() => onChoose(pin)} />}
+          {onChoose && (
+            <Button
+              compact
+              variant="outline"
+              label="Same pin"
+              accessibilityLabel={`Reject as a duplicate of ${pin.name}`}
+              onPress={() => onChoose(pin)}
+            />
+          )}
         </XStack>
       ))}
     </YStack>

@@ -20,7 +20,9 @@ function PendingLocationCard({ location }: { location: TradingLocation }) {
   const { id, name, type, lat, lng, hoursNote, pinsNote } = location;
 
   function submitReview(isApproved: boolean) {
-    void reportRequest(reviewLocation({ locationId: id, locationReview: { isApproved } }), { message: isApproved ? 'Spot approved' : 'Spot rejected' });
+    void reportRequest(reviewLocation({ locationId: id, locationReview: { isApproved } }), {
+      message: isApproved ? 'Spot approved' : 'Spot rejected',
+    });
   }
 
   return (
@@ -32,8 +34,16 @@ function PendingLocationCard({ location }: { location: TradingLocation }) {
         value="View and edit"
         onPress={() => navigation.navigate('LocationForm', { location })}
       />
-      {hoursNote !== '' && <Text variant="label" weight="regular">Hours: {hoursNote}</Text>}
-      {pinsNote !== '' && <Text variant="label" weight="regular">Pins: {pinsNote}</Text>}
+      {hoursNote !== '' && (
+        <Text variant="label" weight="regular">
+          Hours: {hoursNote}
+        </Text>
+      )}
+      {pinsNote !== '' && (
+        <Text variant="label" weight="regular">
+          Pins: {pinsNote}
+        </Text>
+      )}
       <XStack gap="$sm" marginTop="$sm">
         <Button compact flex={1} variant="outline" label="Reject" onPress={() => submitReview(false)} />
         <Button compact flex={1} label="Approve" onPress={() => submitReview(true)} />

@@ -24,17 +24,33 @@ function AddButton({ pin }: { pin: Pin }) {
       </XStack>
     );
   }
-  return <Button compact variant="secondary" icon="add" label="Add" accessibilityLabel={`Add ${pin.name} to collection`} onPress={() => addOneCopy(pin)} />;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="add"
+      label="Add"
+      accessibilityLabel={`Add ${pin.name} to collection`}
+      onPress={() => addOneCopy(pin)}
+    />
+  );
 }
 
 export function MySuggestionRow({ suggestion }: { suggestion: PinSuggestion }) {
   const navigation = useNavigation();
   const openPin = useOpenPin();
   const { pin, photoUrl } = suggestion;
-  const openPhoto = () => navigation.navigate('PhotoViewer', { title: 'Your photo', urls: [photoUrl], initialIndex: 0 });
+  const openPhoto = () =>
+    navigation.navigate('PhotoViewer', { title: 'Your photo', urls: [photoUrl], initialIndex: 0 });
   return (
     <XStack alignItems="center" gap="$sm">
-      <SuggestionRow flex={1} suggestion={suggestion} caption={describeOutcome(suggestion)} trailing={null} onPress={pin ? () => openPin(pin) : openPhoto} />
+      <SuggestionRow
+        flex={1}
+        suggestion={suggestion}
+        caption={describeOutcome(suggestion)}
+        trailing={null}
+        onPress={pin ? () => openPin(pin) : openPhoto}
+      />
       {pin && <AddButton pin={pin} />}
     </XStack>
   );

@@ -14,10 +14,20 @@ export function PinDetailsFields({ control }: { control: Control<PinDetailsText>
   const nameProps = { control, maxLength: LIMITS.catalogNameLength, autoCapitalize: 'words' } as const;
   return (
     <>
-      <FormTextField {...nameProps} name="name" label="Name" rules={{ validate: (name) => name.trim() !== '' || 'Enter the pin’s name, or describe it.' }} />
+      <FormTextField
+        {...nameProps}
+        name="name"
+        label="Name"
+        rules={{ validate: (name) => name.trim() !== '' || 'Enter the pin’s name, or describe it.' }}
+      />
       <FormTextField {...nameProps} name="setName" label="Set (optional)" />
       <FormTextField {...nameProps} name="seriesName" label="Series (optional)" />
-      <FormTextField {...nameProps} name="characterNames" label="Characters (optional)" hint="Separate names with commas" />
+      <FormTextField
+        {...nameProps}
+        name="characterNames"
+        label="Characters (optional)"
+        hint="Separate names with commas"
+      />
       <FormTextField
         control={control}
         name="releaseDate"
@@ -26,7 +36,12 @@ export function PinDetailsFields({ control }: { control: Control<PinDetailsText>
         keyboardType="numbers-and-punctuation"
         rules={{ pattern: { value: new RegExp(LIMITS.releaseDatePattern), message: DATE_HINT } }}
       />
-      <ChoiceChips label="Edition" choices={listChoices(EDITION_LABELS)} value={edition.value} onChange={edition.onChange} />
+      <ChoiceChips
+        label="Edition"
+        choices={listChoices(EDITION_LABELS)}
+        value={edition.value}
+        onChange={edition.onChange}
+      />
       {edition.value === 'limited' && (
         <FormTextField
           control={control}

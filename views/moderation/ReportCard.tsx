@@ -18,9 +18,7 @@ function TargetPreview({ target }: { target: NonNullable<Report['target']> }) {
   const { title, text, imageUrl, owner, path } = target;
   return (
     <XStack gap="$md" padding="$md" borderRadius="$field" backgroundColor="$surfaceMuted">
-      {imageUrl && (
-        <Thumbnail url={imageUrl} />
-      )}
+      {imageUrl && <Thumbnail url={imageUrl} />}
       <YStack flex={1}>
         <Text weight="semibold">{title}</Text>
         {owner && (
@@ -34,12 +32,26 @@ function TargetPreview({ target }: { target: NonNullable<Report['target']> }) {
           </Text>
         )}
       </YStack>
-      {path && <Button variant="link" label="Open" accessibilityLabel={`Open ${title}`} alignSelf="flex-start" onPress={() => linkTo(path)} />}
+      {path && (
+        <Button
+          variant="link"
+          label="Open"
+          accessibilityLabel={`Open ${title}`}
+          alignSelf="flex-start"
+          onPress={() => linkTo(path)}
+        />
+      )}
     </XStack>
   );
 }
 
-export function ReportCard({ report, onDecide }: { report: Report; onDecide: (decision: ReportDecision) => void }) {
+export function ReportCard({
+  report,
+  onDecide,
+}: {
+  report: Report;
+  onDecide: (decision: ReportDecision) => void;
+}) {
   const { now } = useServices();
   const { targetType, target, reporter, reason, createdAt, decisions } = report;
   return (
@@ -51,10 +63,21 @@ export function ReportCard({ report, onDecide }: { report: Report; onDecide: (de
         </Text>
       </XStack>
       <Text weight="medium">{reason}</Text>
-      {target ? <TargetPreview target={target} /> : <Text secondary>What was reported no longer exists.</Text>}
+      {target ? (
+        <TargetPreview target={target} />
+      ) : (
+        <Text secondary>What was reported no longer exists.</Text>
+      )}
       <XStack gap="$sm" flexWrap="wrap">
         {decisions.map((decision) => (
-          <Button key={decision} compact flexGrow={1} variant={DECISIONS[decision].variant} label={DECISIONS[decision].label} onPress={() => onDecide(decision)} />
+          <Button
+            key={decision}
+            compact
+            flexGrow={1}
+            variant={DECISIONS[decision].variant}
+            label={DECISIONS[decision].label}
+            onPress={() => onDecide(decision)}
+          />
         ))}
       </XStack>
     </Card>

@@ -19,7 +19,9 @@ export function ReportQueue() {
       <PagedList
         query={useReportPagesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
         empty={<EmptyQueueState message="No reports are waiting." />}
-        renderItem={(report) => <ReportCard report={report} onDecide={(decision) => setChoice({ reportId: report.id, decision })} />}
+        renderItem={(report) => (
+          <ReportCard report={report} onDecide={(decision) => setChoice({ reportId: report.id, decision })} />
+        )}
       />
       <ConfirmSheet
         isOpen={choice !== null}
@@ -29,7 +31,11 @@ export function ReportQueue() {
         confirmLabel={label}
         isDestructive={choice?.decision !== 'dismiss'}
         onConfirm={() =>
-          choice && void reportRequest(decideReport({ reportId: choice.reportId, reportDecisionInput: { decision: choice.decision } }), { message: 'Report closed' })
+          choice &&
+          void reportRequest(
+            decideReport({ reportId: choice.reportId, reportDecisionInput: { decision: choice.decision } }),
+            { message: 'Report closed' },
+          )
         }
       />
     </>

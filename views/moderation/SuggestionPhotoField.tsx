@@ -18,16 +18,45 @@ interface SuggestionPhotoFieldProps {
 export function SuggestionPhotoField({ uri, error, onChange }: SuggestionPhotoFieldProps) {
   const pickPhotos = usePhotoPicker();
   const [photoToCrop, setPhotoToCrop] = useState<Photo | null>(null);
-  const choosePhoto = (source: PhotoSource) => void pickPhotos(source).then(([photo]) => setPhotoToCrop(photo ?? null));
+  const choosePhoto = (source: PhotoSource) =>
+    void pickPhotos(source).then(([photo]) => setPhotoToCrop(photo ?? null));
   return (
-    <Field label="Photo" hint="Your own photo of the front. Once approved, everyone sees it in the catalog." error={error}>
+    <Field
+      label="Photo"
+      hint="Your own photo of the front. Once approved, everyone sees it in the catalog."
+      error={error}
+    >
       <XStack gap="$md" alignItems="center">
-        <View width="$preview" height="$preview" alignItems="center" justifyContent="center" overflow="hidden" borderRadius="$tile" backgroundColor="$surfaceMuted">
-          {uri ? <MediaImage url={uri} accessibilityLabel="Your photo" /> : <Icon name="image-outline" size="huge" color="$textSecondary" />}
+        <View
+          width="$preview"
+          height="$preview"
+          alignItems="center"
+          justifyContent="center"
+          overflow="hidden"
+          borderRadius="$tile"
+          backgroundColor="$surfaceMuted"
+        >
+          {uri ? (
+            <MediaImage url={uri} accessibilityLabel="Your photo" />
+          ) : (
+            <Icon name="image-outline" size="huge" color="$textSecondary" />
+          )}
         </View>
         <YStack flex={1} gap="$sm">
-          <Button compact variant="secondary" icon="camera-outline" label="Take a photo" onPress={() => choosePhoto('camera')} />
-          <Button compact variant="outline" icon="images-outline" label="Choose a photo" onPress={() => choosePhoto('gallery')} />
+          <Button
+            compact
+            variant="secondary"
+            icon="camera-outline"
+            label="Take a photo"
+            onPress={() => choosePhoto('camera')}
+          />
+          <Button
+            compact
+            variant="outline"
+            icon="images-outline"
+            label="Choose a photo"
+            onPress={() => choosePhoto('gallery')}
+          />
         </YStack>
       </XStack>
       <PhotoCropSheet

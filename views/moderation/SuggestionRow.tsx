@@ -3,14 +3,15 @@ import type { PinSuggestion } from '../../api/generated';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Thumbnail } from '../../components/Thumbnail';
 
-export function SuggestionRow({ suggestion, ...rowProps }: { suggestion: PinSuggestion } & Omit<ListRowProps, 'label'>) {
+export function SuggestionRow({
+  suggestion,
+  ...rowProps
+}: { suggestion: PinSuggestion } & Omit<ListRowProps, 'label'>) {
   const { photoUrl, details, pin } = suggestion;
   return (
     <ListRow
       label={details ? (pin ?? details).name : `Photo of ${pin?.name}`}
-      leading={
-        <Thumbnail url={photoUrl} />
-      }
+      leading={<Thumbnail url={photoUrl} />}
       {...rowProps}
     />
   );

@@ -2,15 +2,32 @@
 import type { AuditEntry, ReportDecision } from '../../api/generated';
 import type { ButtonProps } from '../../components/Button';
 
-export const DECISIONS: Record<ReportDecision, { label: string; variant: ButtonProps['variant']; consequence: string }> = {
-  remove: { label: 'Remove', variant: 'primary', consequence: 'It disappears for everyone, and its owner is told. A profile loses its name, photo and bio.' },
-  refund: { label: 'Refund', variant: 'primary', consequence: 'The buyer gets the full amount back, and the seller is not paid.' },
+export const DECISIONS: Record<
+  ReportDecision,
+  { label: string; variant: ButtonProps['variant']; consequence: string }
+> = {
+  remove: {
+    label: 'Remove',
+    variant: 'primary',
+    consequence:
+      'It disappears for everyone, and its owner is told. A profile loses its name, photo and bio.',
+  },
+  refund: {
+    label: 'Refund',
+    variant: 'primary',
+    consequence: 'The buyer gets the full amount back, and the seller is not paid.',
+  },
   suspend: {
     label: 'Suspend',
     variant: 'danger',
-    consequence: 'The content is removed or the order refunded. Its owner is hidden and can’t post, buy or sell until you lift the suspension in the log.',
+    consequence:
+      'The content is removed or the order refunded. Its owner is hidden and can’t post, buy or sell until you lift the suspension in the log.',
   },
-  dismiss: { label: 'Dismiss', variant: 'outline', consequence: 'Nothing changes, and whatever was on hold carries on. The reporter is told.' },
+  dismiss: {
+    label: 'Dismiss',
+    variant: 'outline',
+    consequence: 'Nothing changes, and whatever was on hold carries on. The reporter is told.',
+  },
 };
 
 export const AUDIT_VERBS: Record<AuditEntry['action'], string> = {

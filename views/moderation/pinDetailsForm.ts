@@ -1,7 +1,10 @@
 // Converts between a suggested pin's details and the text of its form.
 import type { EditionType, PinDetails } from '../../api/generated';
 
-export interface PinDetailsText extends Record<'name' | 'setName' | 'seriesName' | 'characterNames' | 'releaseDate' | 'editionSize' | 'origin', string> {
+export interface PinDetailsText extends Record<
+  'name' | 'setName' | 'seriesName' | 'characterNames' | 'releaseDate' | 'editionSize' | 'origin',
+  string
+> {
   editionType: EditionType;
 }
 

@@ -35,12 +35,19 @@ export function ScanSession({ photo: originalPhoto, onClose }: { photo: Photo; o
               onScanAgain={onClose}
               onAdded={onClose}
               noMatchActions={
-                <><Button
-                  label="Crop and search again"
-                  icon="crop"
-                  variant="secondary"
-                  onPress={startCropping}
-                /><Button label="Not in the catalog? Suggest it" variant="link" onPress={() => navigation.navigate('SuggestPin', { photoUri: photo.uri })} /></>
+                <>
+                  <Button
+                    label="Crop and search again"
+                    icon="crop"
+                    variant="secondary"
+                    onPress={startCropping}
+                  />
+                  <Button
+                    label="Not in the catalog? Suggest it"
+                    variant="link"
+                    onPress={() => navigation.navigate('SuggestPin', { photoUri: photo.uri })}
+                  />
+                </>
               }
             />
           ) : (

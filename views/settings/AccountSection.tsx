@@ -9,11 +9,30 @@ export function AccountSection({ user }: { user: CurrentUser }) {
   const navigation = useNavigation();
   return (
     <RowGroup title={user.email ? `Signed in as ${user.email}` : 'Account'}>
-      {user.role === 'moderator' && <ListRow icon="shield-checkmark-outline" label="Moderation" onPress={() => navigation.navigate('Moderation')} />}
-      <ListRow icon="document-text-outline" label="Import and export" onPress={() => navigation.navigate('Spreadsheets')} />
-      <ListRow icon="bulb-outline" label="My suggestions" onPress={() => navigation.navigate('MySuggestions')} />
+      {user.role === 'moderator' && (
+        <ListRow
+          icon="shield-checkmark-outline"
+          label="Moderation"
+          onPress={() => navigation.navigate('Moderation')}
+        />
+      )}
+      <ListRow
+        icon="document-text-outline"
+        label="Import and export"
+        onPress={() => navigation.navigate('Spreadsheets')}
+      />
+      <ListRow
+        icon="bulb-outline"
+        label="My suggestions"
+        onPress={() => navigation.navigate('MySuggestions')}
+      />
       <SignOutRow />
-      <ListRow icon="trash-outline" label="Delete account" isDestructive onPress={() => navigation.navigate('DeleteAccount')} />
+      <ListRow
+        icon="trash-outline"
+        label="Delete account"
+        isDestructive
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </RowGroup>
   );
 }

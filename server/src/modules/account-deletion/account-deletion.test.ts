@@ -14,10 +14,15 @@ const market = createMarketFixtures(server);
 /** Searches every row of every table as text. */
 async function findTablesContaining(text: string): Promise<string[]> {
   const client = server.database.$client;
-  const { rows } = await client.query<{ name: string }>("select tablename as name from pg_tables where schemaname = 'public' order by 1");
+  const { rows } = await client.query<{ name: string }>(
+    "select tablename as name from pg_tables where schemaname = 'public' order by 1",
+  );
   const tableNames = [];
   for (const { name } of rows) {
-    const { rowCount } = await client.query(`select from ${name} as entry where strpos(entry::text, $1) > 0`, [text]);
+    const { rowCount } = await client.query(
+      `select from ${name} as entry where strpos(entry::text, $1) > 0`,
+      [text],
+    );
     if (rowCount) tableNames.push(name);
   }
   return tableNames;
@@ -46,13 +51,27 @@ describe('an account that has used every feature', async () => {
   });
 
   test('leaves its id only in emptied rows, moderation records and what its orders need', async () => {
-    expect(await findTablesContaining(account.id)).toEqual(['audit_entries', 'comments', 'conversation_members', 'conversations', 'messages', 'orders', 'payout_accounts', 'reports', 'uploads', 'users']);
+    expect(await findTablesContaining(account.id)).toEqual([
+      'audit_entries',
+      'comments',
+      'conversation_members',
+      'conversations',
+      'messages',
+      'orders',
+      'payout_accounts',
+      'reports',
+      'uploads',
+      'users',
+    ]);
   });
 
   test('leaves no file but the photo of a retained order', async () => {
     const ids = [...account.uploadUrls.map(getUploadId), account.scanId];
     const orderPhotoId = getUploadId(account.photoUrl);
-    expect((await findFilesNamed(ids)).sort()).toEqual([`uploads/${orderPhotoId}-thumbnail.jpg`, `uploads/${orderPhotoId}.jpg`]);
+    expect((await findFilesNamed(ids)).sort()).toEqual([
+      `uploads/${orderPhotoId}-thumbnail.jpg`,
+      `uploads/${orderPhotoId}.jpg`,
+    ]);
   });
 
   test('keeps the catalog image that it contributed', async () => {
@@ -87,7 +106,11 @@ describe('a deleted seller’s shipped order', () => {
     server.clock.advance(22 * DAY_MS);
     await server.runDueJobs();
     await server.runDueJobs();
-    expect(await order.load()).toMatchObject({ status: 'completed', settlement: 'payout', settledAt: expect.any(String) as string });
+    expect(await order.load()).toMatchObject({
+      status: 'completed',
+      settlement: 'payout',
+      settledAt: expect.any(String) as string,
+    });
   });
 
   test('puts no pin back in a collection when it is refunded', async () => {
@@ -126,7 +149,9 @@ describe('the web page', () => {
 
   test('keeps the account on a wrong code', async () => {
     const { collector, email, code } = await requestCode();
-    expect(await postForm('/delete-account', { email, code: code === '000000' ? '111111' : '000000' })).toContain('isn’t right');
+    expect(
+      await postForm('/delete-account', { email, code: code === '000000' ? '111111' : '000000' }),
+    ).toContain('isn’t right');
     expect((await collector.get('/me')).status).toBe(200);
   });
 

@@ -11,14 +11,20 @@ import { orders } from '../orders/tables.ts';
 export const expirePaymentPageJob = defineQueuedJob({
   name: 'expire_payment_page',
   payload: z.object({ paymentRef: z.string() }),
-  run: async ({ paymentProcessor }, { paymentRef }) => void (await paymentProcessor.expirePayment(paymentRef)),
+  run: async ({ paymentProcessor }, { paymentRef }) =>
+    void (await paymentProcessor.expirePayment(paymentRef)),
 });
 
 export function listOpenOrders(transaction: Transaction, userId: string) {
   return transaction
     .select()
     .from(orders)
-    .where(and(or(eq(orders.buyerId, userId), eq(orders.sellerId, userId)), inArray(orders.status, ['pending_payment', 'paid'])));
+    .where(
+      and(
+        or(eq(orders.buyerId, userId), eq(orders.sellerId, userId)),
+        inArray(orders.status, ['pending_payment', 'paid']),
+      ),
+    );
 }
 
 export async function closeOpenOrders(transaction: Transaction, userId: string, now: Date): Promise<void> {

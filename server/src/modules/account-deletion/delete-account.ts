@@ -12,7 +12,10 @@ export function deleteAccount({ database, clock }: Dependencies, userId: string)
   return database.transaction(async (transaction) => {
     // Every collection that will change is locked in one statement, in the order that checkout uses.
     const openOrders = await listOpenOrders(transaction, userId);
-    await lockCollections(transaction, [userId, ...openOrders.flatMap(({ buyerId, sellerId }) => [buyerId, sellerId])]);
+    await lockCollections(transaction, [
+      userId,
+      ...openOrders.flatMap(({ buyerId, sellerId }) => [buyerId, sellerId]),
+    ]);
 
     await closeOpenOrders(transaction, userId, now);
     await deleteIdentities(transaction, userId);

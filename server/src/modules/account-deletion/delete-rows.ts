@@ -4,7 +4,14 @@ import { and, eq, inArray, notExists } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { emailCodes, sessions } from '../auth/tables.ts';
 import { cartItems } from '../cart/tables.ts';
-import { boards, collectionEntries, collectionRevisions, ownedPins, stockEdits, wishItems } from '../collection/tables.ts';
+import {
+  boards,
+  collectionEntries,
+  collectionRevisions,
+  ownedPins,
+  stockEdits,
+  wishItems,
+} from '../collection/tables.ts';
 import { eraseComments } from '../listings/comments.ts';
 import { comments, listings, shippingFees } from '../listings/tables.ts';
 import { tradingLocations } from '../locations/tables.ts';
@@ -46,7 +53,9 @@ const OWNER_COLUMNS = [
 /** A seller's payout account stays with their orders, one of which may still have to be paid out. */
 export async function deleteUnusedPayoutAccount(transaction: Transaction, userId: string): Promise<void> {
   const selectSale = transaction.select().from(orders).where(eq(orders.sellerId, userId));
-  await transaction.delete(payoutAccounts).where(and(eq(payoutAccounts.userId, userId), notExists(selectSale)));
+  await transaction
+    .delete(payoutAccounts)
+    .where(and(eq(payoutAccounts.userId, userId), notExists(selectSale)));
 }
 
 export async function deleteAccountRows(transaction: Transaction, userId: string, now: Date): Promise<void> {
@@ -57,9 +66,14 @@ export async function deleteAccountRows(transaction: Transaction, userId: string
   for (const column of OWNER_COLUMNS) await transaction.delete(column.table).where(eq(column, userId));
   await deleteUnusedPayoutAccount(transaction, userId);
   // A report stays in the queue, because its target may still need a decision.
-  await transaction.update(reports).set({ reason: 'Reported by a collector who has since left' }).where(eq(reports.reporterId, userId));
+  await transaction
+    .update(reports)
+    .set({ reason: 'Reported by a collector who has since left' })
+    .where(eq(reports.reporterId, userId));
 
   const isSuggestedByUser = eq(tradingLocations.suggestedBy, userId);
-  await transaction.delete(tradingLocations).where(and(isSuggestedByUser, inArray(tradingLocations.status, ['pending', 'rejected'])));
+  await transaction
+    .delete(tradingLocations)
+    .where(and(isSuggestedByUser, inArray(tradingLocations.status, ['pending', 'rejected'])));
   await transaction.update(tradingLocations).set({ suggestedBy: null }).where(isSuggestedByUser);
 }

@@ -31,8 +31,14 @@ function explainRefusal(error: unknown): string {
 export function renderEmailPage(problem?: string) {
   const content = html`<h1>${TITLE}</h1>
     <div class="card">
-      <p><b>What goes:</b> your profile, collection, boards, wishlist, listings, follows, scans and photos, and your name and words in comments and messages.</p>
-      <p><b>Open orders:</b> unpaid ones are cancelled, unshipped ones are refunded, and shipped ones run to completion.</p>
+      <p>
+        <b>What goes:</b> your profile, collection, boards, wishlist, listings, follows, scans and photos, and
+        your name and words in comments and messages.
+      </p>
+      <p>
+        <b>Open orders:</b> unpaid ones are cancelled, unshipped ones are refunded, and shipped ones run to
+        completion.
+      </p>
       <p><b>What stays:</b> orders, for 7 years, and pins and photos that you added to the catalog.</p>
     </div>
     ${problem && html`<p class="error" role="alert">${problem}</p>`}
@@ -75,6 +81,12 @@ export async function confirmDeletion(dependencies: Dependencies, form: URLSearc
   const [user] = await dependencies.database.select().from(users).where(eq(users.email, credentials.email));
   if (user) await deleteAccount(dependencies, user.id);
   const title = user ? 'Your account has been deleted' : 'No account has that email';
-  const text = user ? 'Thank you for collecting with us.' : 'If you signed in with Google or Apple, delete your account in the app, under Settings.';
-  return renderPage({ title, content: html`<h1>${title}</h1><p class="secondary">${text}</p>` });
+  const text = user
+    ? 'Thank you for collecting with us.'
+    : 'If you signed in with Google or Apple, delete your account in the app, under Settings.';
+  return renderPage({
+    title,
+    content: html`<h1>${title}</h1>
+      <p class="secondary">${text}</p>`,
+  });
 }

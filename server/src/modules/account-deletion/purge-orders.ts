@@ -16,11 +16,22 @@ export const purgeOldOrdersJob = defineCronJob({
   run: ({ database, clock }) =>
     database.transaction(async (transaction) => {
       const threshold = dayjs(clock.now()).subtract(RETENTION_YEARS, 'year').toDate();
-      const purged = await transaction.delete(orders).where(lte(orders.createdAt, threshold)).returning({ sellerId: orders.sellerId });
+      const purged = await transaction
+        .delete(orders)
+        .where(lte(orders.createdAt, threshold))
+        .returning({ sellerId: orders.sellerId });
       const deletedSellers = await transaction
         .select({ userId: users.id })
         .from(users)
-        .where(and(isAnyId(users.id, purged.map(({ sellerId }) => sellerId)), isNotNull(users.deletedAt)));
+        .where(
+          and(
+            isAnyId(
+              users.id,
+              purged.map(({ sellerId }) => sellerId),
+            ),
+            isNotNull(users.deletedAt),
+          ),
+        );
       for (const { userId } of deletedSellers) {
         await deleteAccountFilesJob.enqueue(transaction, { userId });
         await deleteUnusedPayoutAccount(transaction, userId);

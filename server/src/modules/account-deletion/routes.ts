@@ -31,7 +31,8 @@ export const accountDeletionRoutes = [
     access: 'guest',
     rateLimit: DELETION_FORM_LIMIT,
     responseMediaType: 'text/html',
-    handle: async (dependencies, { context }) => sendDeletionCode(dependencies, new URLSearchParams(await context.req.text())),
+    handle: async (dependencies, { context }) =>
+      sendDeletionCode(dependencies, new URLSearchParams(await context.req.text())),
   }),
   defineRoute({
     method: 'post',
@@ -41,6 +42,7 @@ export const accountDeletionRoutes = [
     access: 'guest',
     rateLimit: DELETION_FORM_LIMIT,
     responseMediaType: 'text/html',
-    handle: async (dependencies, { context }) => confirmDeletion(dependencies, new URLSearchParams(await context.req.text())),
+    handle: async (dependencies, { context }) =>
+      confirmDeletion(dependencies, new URLSearchParams(await context.req.text())),
   }),
 ];

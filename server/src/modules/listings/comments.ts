@@ -93,7 +93,11 @@ export async function deleteComment(
 
 /** Erases the text of the comments that match `filter`, also from their notifications, and returns their ids. */
 export async function eraseComments(executor: Executor, filter: SQL, now: Date): Promise<string[]> {
-  const rows = await executor.update(comments).set({ body: '', deletedAt: now }).where(filter).returning({ id: comments.id });
+  const rows = await executor
+    .update(comments)
+    .set({ body: '', deletedAt: now })
+    .where(filter)
+    .returning({ id: comments.id });
   for (const { id } of rows) await withdrawNotifications(executor, `comment:${id}`);
   return rows.map(({ id }) => id);
 }

@@ -56,7 +56,12 @@ export async function updateLocation(
 }
 
 /** Resolves to undefined where the location does not have the status `from`. */
-export async function setLocationStatus(executor: Executor, locationId: string, from: TradingLocation['status'], to: TradingLocation['status']) {
+export async function setLocationStatus(
+  executor: Executor,
+  locationId: string,
+  from: TradingLocation['status'],
+  to: TradingLocation['status'],
+) {
   const [location] = await executor
     .update(tradingLocations)
     .set({ status: to })

@@ -7,7 +7,10 @@ import { users } from '../users/tables.ts';
 import type { AuditEntry } from './schemas.ts';
 import { auditEntries } from './tables.ts';
 
-export async function recordAuditEntry(transaction: Executor, entry: typeof auditEntries.$inferInsert): Promise<void> {
+export async function recordAuditEntry(
+  transaction: Executor,
+  entry: typeof auditEntries.$inferInsert,
+): Promise<void> {
   await transaction.insert(auditEntries).values(entry);
 }
 
@@ -31,5 +34,12 @@ export async function listAuditEntries(executor: Executor, query: PageQuery): Pr
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
   );
-  return { items: items.map(({ entry, ...people }) => ({ ...entry, ...people, createdAt: entry.createdAt.toISOString() })), nextCursor };
+  return {
+    items: items.map(({ entry, ...people }) => ({
+      ...entry,
+      ...people,
+      createdAt: entry.createdAt.toISOString(),
+    })),
+    nextCursor,
+  };
 }

@@ -31,7 +31,8 @@ export const listingTarget: TargetHandler = {
   },
   effects: {
     remove: async (transaction, { id, ownerId }, now) =>
-      ownerId && applyListingEvent(transaction, await lockOwnListing(transaction, ownerId, id), 'remove', now),
+      ownerId &&
+      applyListingEvent(transaction, await lockOwnListing(transaction, ownerId, id), 'remove', now),
   },
 };
 

@@ -5,7 +5,11 @@ import { fileReport } from './file-report.ts';
 import type { ReportInput } from './schemas.ts';
 import { TARGET_HANDLERS } from './target-handlers.ts';
 
-export function createReport({ database, clock }: Dependencies, reporterId: string, input: ReportInput): Promise<void> {
+export function createReport(
+  { database, clock }: Dependencies,
+  reporterId: string,
+  input: ReportInput,
+): Promise<void> {
   const handler = TARGET_HANDLERS[input.targetType];
   return database.transaction(async (transaction) => {
     const targets = await handler.loadTargets(transaction, [input.targetId]);

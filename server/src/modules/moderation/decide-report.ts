@@ -11,7 +11,13 @@ import { type ReportDecision, reports, type ReportTargetType } from './tables.ts
 import type { Target } from './target-handler.ts';
 import { TARGET_HANDLERS } from './target-handlers.ts';
 
-async function applyDecision(transaction: Transaction, targetType: ReportTargetType, target: Target, decision: ReportDecision, now: Date): Promise<void> {
+async function applyDecision(
+  transaction: Transaction,
+  targetType: ReportTargetType,
+  target: Target,
+  decision: ReportDecision,
+  now: Date,
+): Promise<void> {
   // Suspending also takes the target's first remedy: it removes the content, or refunds the order.
   const remedy = decision === 'suspend' ? target.decisions[0] : decision;
   if (remedy) await TARGET_HANDLERS[targetType].effects[remedy]?.(transaction, target, now);
@@ -20,11 +26,20 @@ async function applyDecision(transaction: Transaction, targetType: ReportTargetT
   if (decision === 'remove') {
     const content = targetType === 'profile' ? 'profile’s name, photo and bio' : targetType;
     const summary = `A moderator removed your ${content} under the community rules`;
-    await sendNotification(transaction, { recipientIds: [target.ownerId], category: 'moderation', summary, path: '/rules' }, now);
+    await sendNotification(
+      transaction,
+      { recipientIds: [target.ownerId], category: 'moderation', summary, path: '/rules' },
+      now,
+    );
   }
 }
 
-export function decideReport({ database, clock }: Dependencies, moderatorId: string, reportId: string, decision: ReportDecision): Promise<void> {
+export function decideReport(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  reportId: string,
+  decision: ReportDecision,
+): Promise<void> {
   const now = clock.now();
   return database.transaction(async (transaction) => {
     const [report] = await transaction.select().from(reports).where(eq(reports.id, reportId));
@@ -33,20 +48,34 @@ export function decideReport({ database, clock }: Dependencies, moderatorId: str
     const closedReports = await transaction
       .update(reports)
       .set({ status: decision === 'dismiss' ? 'dismissed' : 'actioned' })
-      .where(and(eq(reports.targetType, targetType), eq(reports.targetId, targetId), eq(reports.status, 'open')))
+      .where(
+        and(eq(reports.targetType, targetType), eq(reports.targetId, targetId), eq(reports.status, 'open')),
+      )
       .returning();
-    if (!closedReports.some(({ id }) => id === reportId)) throw new ApiError('already_decided', `Report ${reportId} is closed`);
+    if (!closedReports.some(({ id }) => id === reportId))
+      throw new ApiError('already_decided', `Report ${reportId} is closed`);
 
     const [target] = await TARGET_HANDLERS[targetType].loadTargets(transaction, [targetId]);
     if (!listDecisions(target).includes(decision)) {
       throw new ApiError('invalid_transition', `decision ${decision} does not apply to this ${targetType}`);
     }
     if (target) await applyDecision(transaction, targetType, target, decision, now);
-    await recordAuditEntry(transaction, { moderatorId, action: decision, targetType, targetId, subjectId: target?.ownerId, createdAt: now });
+    await recordAuditEntry(transaction, {
+      moderatorId,
+      action: decision,
+      targetType,
+      targetId,
+      subjectId: target?.ownerId,
+      createdAt: now,
+    });
 
     const outcome = decision === 'dismiss' ? 'found no reason to act' : 'took action. Thank you';
     const recipientIds = closedReports.flatMap(({ reporterId }) => reporterId ?? []);
     const summary = `We looked into the ${targetType} you reported and ${outcome}`;
-    await sendNotification(transaction, { recipientIds, category: 'moderation', summary, path: '/rules' }, now);
+    await sendNotification(
+      transaction,
+      { recipientIds, category: 'moderation', summary, path: '/rules' },
+      now,
+    );
   });
 }

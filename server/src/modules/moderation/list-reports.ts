@@ -21,7 +21,11 @@ export async function listOpenReports(executor: Executor, query: PageQuery): Pro
   ]);
   const { items, nextCursor } = keyset.createPage(
     await executor
-      .select({ report: reports, reporter: selectCollectorSummary(reports.reporterId), sortKey: keyset.sortKey })
+      .select({
+        report: reports,
+        reporter: selectCollectorSummary(reports.reporterId),
+        sortKey: keyset.sortKey,
+      })
       .from(reports)
       .where(and(eq(reports.status, 'open'), keyset.where))
       .orderBy(...keyset.orderBy)
@@ -30,19 +34,32 @@ export async function listOpenReports(executor: Executor, query: PageQuery): Pro
 
   const targets: Target[] = [];
   for (const type of REPORT_TARGET_TYPES) {
-    const targetIds = items.filter(({ report }) => report.targetType === type).map(({ report }) => report.targetId);
+    const targetIds = items
+      .filter(({ report }) => report.targetType === type)
+      .map(({ report }) => report.targetId);
     targets.push(...(await TARGET_HANDLERS[type].loadTargets(executor, targetIds)));
   }
   const owners = await executor
     .select({ owner: selectCollectorSummary(users.id) })
     .from(users)
-    .where(isAnyId(users.id, targets.flatMap(({ ownerId }) => ownerId ?? [])));
+    .where(
+      isAnyId(
+        users.id,
+        targets.flatMap(({ ownerId }) => ownerId ?? []),
+      ),
+    );
 
   return {
     items: items.map(({ report, reporter }) => {
       const target = targets.find(({ id }) => id === report.targetId);
       const owner = owners.find((row) => row.owner.id === target?.ownerId)?.owner ?? null;
-      return { ...report, reporter, createdAt: report.createdAt.toISOString(), target: target ? { ...target, owner } : null, decisions: listDecisions(target) };
+      return {
+        ...report,
+        reporter,
+        createdAt: report.createdAt.toISOString(),
+        target: target ? { ...target, owner } : null,
+        decisions: listDecisions(target),
+      };
     }),
     nextCursor,
   };

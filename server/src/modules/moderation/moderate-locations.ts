@@ -10,7 +10,10 @@ import { tradingLocations } from '../locations/tables.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { recordAuditEntry } from './audit-log.ts';
 
-export async function listPendingLocations(executor: Executor, query: PageQuery): Promise<Page<TradingLocation>> {
+export async function listPendingLocations(
+  executor: Executor,
+  query: PageQuery,
+): Promise<Page<TradingLocation>> {
   const keyset = createKeyset(query, 'asc', [
     [tradingLocations.createdAt, 'timestamptz'],
     [tradingLocations.id, 'uuid'],
@@ -26,14 +29,31 @@ export async function listPendingLocations(executor: Executor, query: PageQuery)
   return { items: items.map(({ location }) => location), nextCursor };
 }
 
-export function reviewLocation({ database, clock }: Dependencies, moderatorId: string, locationId: string, isApproved: boolean): Promise<void> {
+export function reviewLocation(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  locationId: string,
+  isApproved: boolean,
+): Promise<void> {
   const now = clock.now();
   return database.transaction(async (transaction) => {
-    const location = await setLocationStatus(transaction, locationId, 'pending', isApproved ? 'approved' : 'rejected');
+    const location = await setLocationStatus(
+      transaction,
+      locationId,
+      'pending',
+      isApproved ? 'approved' : 'rejected',
+    );
     if (!location) throw new ApiError('already_decided', `Location ${locationId} is not pending`);
     const { name, suggestedBy } = location;
     const action = isApproved ? 'approve' : 'reject';
-    await recordAuditEntry(transaction, { moderatorId, action, targetType: 'location', targetId: locationId, subjectId: suggestedBy, createdAt: now });
+    await recordAuditEntry(transaction, {
+      moderatorId,
+      action,
+      targetType: 'location',
+      targetId: locationId,
+      subjectId: suggestedBy,
+      createdAt: now,
+    });
     await sendNotification(
       transaction,
       {
@@ -47,9 +67,20 @@ export function reviewLocation({ database, clock }: Dependencies, moderatorId: s
   });
 }
 
-export function editLocation({ database, clock }: Dependencies, moderatorId: string, locationId: string, input: LocationInput): Promise<TradingLocation> {
+export function editLocation(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  locationId: string,
+  input: LocationInput,
+): Promise<TradingLocation> {
   return database.transaction(async (transaction) => {
-    await recordAuditEntry(transaction, { moderatorId, action: 'edit', targetType: 'location', targetId: locationId, createdAt: clock.now() });
+    await recordAuditEntry(transaction, {
+      moderatorId,
+      action: 'edit',
+      targetType: 'location',
+      targetId: locationId,
+      createdAt: clock.now(),
+    });
     return updateLocation(transaction, locationId, input);
   });
 }

@@ -22,9 +22,17 @@ async function findReports(reason: string) {
 
 /** The target's id serves as the reason, by which the report is found again. */
 async function fileReport(targetType: ReportTargetType, targetId: string, reporter?: TestCollector) {
-  await (reporter ?? (await createCollector(server))).post('/reports', { targetType, targetId, reason: targetId });
+  await (reporter ?? (await createCollector(server))).post('/reports', {
+    targetType,
+    targetId,
+    reason: targetId,
+  });
   const [report] = await findReports(targetId);
-  return { report, decide: (decision: ReportDecision) => moderator.post(`/moderation/reports/${report?.id}/decision`, { decision }) };
+  return {
+    report,
+    decide: (decision: ReportDecision) =>
+      moderator.post(`/moderation/reports/${report?.id}/decision`, { decision }),
+  };
 }
 
 async function suspendSeller() {
@@ -69,7 +77,11 @@ describe('a report', () => {
   });
 
   test('of someone else’s message is refused', async () => {
-    const message = await createMessage(await createCollector(server), await createCollector(server), 'Private');
+    const message = await createMessage(
+      await createCollector(server),
+      await createCollector(server),
+      'Private',
+    );
     expect((await fileReport('message', message.id)).report).toBeUndefined();
   });
 
@@ -87,7 +99,9 @@ describe('removing', () => {
 
   test('a comment hides it', async () => {
     const listing = await market.createListing();
-    const comment = await (await createCollector(server)).post<Comment>(`${listing.path}/comments`, { body: 'Spam' });
+    const comment = await (
+      await createCollector(server)
+    ).post<Comment>(`${listing.path}/comments`, { body: 'Spam' });
     await (await fileReport('comment', comment.body.id)).decide('remove');
     expect((await server.guest.get<Page<Comment>>(`${listing.path}/comments`)).body.items).toEqual([]);
   });
@@ -96,20 +110,27 @@ describe('removing', () => {
     const recipient = await createCollector(server);
     const message = await createMessage(await createCollector(server), recipient, 'Rude words');
     await (await fileReport('message', message.id, recipient)).decide('remove');
-    expect((await recipient.get(`/conversations/${message.conversationId}/messages`)).body).toMatchObject({ items: [{ body: '' }] });
+    expect((await recipient.get(`/conversations/${message.conversationId}/messages`)).body).toMatchObject({
+      items: [{ body: '' }],
+    });
   });
 
   test('a profile’s content leaves its handle', async () => {
     const collector = await createCollector(server, { displayName: 'Rude name', bio: 'Rude bio' });
     await (await fileReport('profile', collector.id)).decide('remove');
-    expect((await collector.get('/me')).body).toMatchObject({ profile: { displayName: collector.handle, bio: '' } });
+    expect((await collector.get('/me')).body).toMatchObject({
+      profile: { displayName: collector.handle, bio: '' },
+    });
   });
 
   test('is written to the audit log', async () => {
     const listing = await market.createListing();
     await (await fileReport('listing', listing.id)).decide('remove');
     const { items } = (await moderator.get<Page<AuditEntry>>('/moderation/audit-entries?limit=100')).body;
-    expect(items.find(({ targetId }) => targetId === listing.id)).toMatchObject({ action: 'remove', moderator: { id: moderator.id } });
+    expect(items.find(({ targetId }) => targetId === listing.id)).toMatchObject({
+      action: 'remove',
+      moderator: { id: moderator.id },
+    });
   });
 });
 
@@ -145,7 +166,9 @@ describe('a problem with a shipped order', () => {
     const order = await market.createOrder('shipped');
     await server.fakeProcessor.changeState(order.paymentRef, 'paid', 'disputed');
     await server.fakeProcessor.sendWebhook(order.id);
-    expect(await findReports('The payment was disputed at the card processor')).toMatchObject([{ reporter: null, targetType: 'order' }]);
+    expect(await findReports('The payment was disputed at the card processor')).toMatchObject([
+      { reporter: null, targetType: 'order' },
+    ]);
   });
 });
 
@@ -153,7 +176,9 @@ describe('a suspended collector', () => {
   test('cannot write where others see it', async () => {
     const { seller } = await suspendSeller();
     const other = await market.createListing();
-    expect((await seller.post(`${other.path}/comments`, { body: 'Hello' })).error?.code).toBe('account_suspended');
+    expect((await seller.post(`${other.path}/comments`, { body: 'Hello' })).error?.code).toBe(
+      'account_suspended',
+    );
   });
 
   test('has no profile for others to see', async () => {
@@ -174,20 +199,32 @@ describe('a suspended collector', () => {
   test('writes again once reinstated', async () => {
     const { seller } = await suspendSeller();
     await moderator.delete(`/moderation/suspensions/${seller.id}`);
-    expect((await seller.post(`${(await market.createListing()).path}/comments`, { body: 'Hello' })).status).toBe(200);
+    expect(
+      (await seller.post(`${(await market.createListing()).path}/comments`, { body: 'Hello' })).status,
+    ).toBe(200);
   });
 });
 
 test.each([
   [true, 1],
   [false, 0],
-])('a suggested location reviewed with isApproved %s is on the map %d times', async (isApproved, expectedCount) => {
-  const input = { name: 'Library meetup', type: 'event', lat: 28.5, lng: -81.4, hoursNote: '', pinsNote: '' };
-  const { id } = (await (await createCollector(server)).post<TradingLocation>('/locations', input)).body;
-  await moderator.post(`/moderation/locations/${id}/review`, { isApproved });
-  const { items } = (await server.guest.get<Page<TradingLocation>>('/locations')).body;
-  expect(items.filter((location) => location.id === id)).toHaveLength(expectedCount);
-});
+])(
+  'a suggested location reviewed with isApproved %s is on the map %d times',
+  async (isApproved, expectedCount) => {
+    const input = {
+      name: 'Library meetup',
+      type: 'event',
+      lat: 28.5,
+      lng: -81.4,
+      hoursNote: '',
+      pinsNote: '',
+    };
+    const { id } = (await (await createCollector(server)).post<TradingLocation>('/locations', input)).body;
+    await moderator.post(`/moderation/locations/${id}/review`, { isApproved });
+    const { items } = (await server.guest.get<Page<TradingLocation>>('/locations')).body;
+    expect(items.filter((location) => location.id === id)).toHaveLength(expectedCount);
+  },
+);
 
 test('granting the role opens the queues to an existing session', async () => {
   const collector = await createCollector(server);

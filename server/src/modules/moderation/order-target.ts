@@ -36,7 +36,8 @@ export const orderTarget: TargetHandler = {
     if (!order.settlement) await updateOrder(transaction, id, { heldAt: order.heldAt ?? now });
   },
   effects: {
-    refund: async (transaction, { id }, now) => applyOrderEvent(transaction, await lockOrder(transaction, id), 'refund', now),
+    refund: async (transaction, { id }, now) =>
+      applyOrderEvent(transaction, await lockOrder(transaction, id), 'refund', now),
     dismiss: (transaction, { id }) => updateOrder(transaction, id, { heldAt: null }),
   },
 };

@@ -10,7 +10,14 @@ import { decideReport } from './decide-report.ts';
 import { listOpenReports } from './list-reports.ts';
 import { editLocation, listPendingLocations, reviewLocation } from './moderate-locations.ts';
 import { countQueues } from './queue-counts.ts';
-import { auditPageSchema, decisionInputSchema, queueCountsSchema, reportInputSchema, reportPageSchema, reviewInputSchema } from './schemas.ts';
+import {
+  auditPageSchema,
+  decisionInputSchema,
+  queueCountsSchema,
+  reportInputSchema,
+  reportPageSchema,
+  reviewInputSchema,
+} from './schemas.ts';
 import { reinstateCollector } from './suspension.ts';
 
 const locationParams = z.object({ locationId: idSchema });
@@ -54,7 +61,8 @@ export const moderationRoutes = [
     access: 'moderator',
     params: z.object({ reportId: idSchema }),
     body: decisionInputSchema,
-    handle: (dependencies, { user, params, body }) => decideReport(dependencies, user.id, params.reportId, body.decision),
+    handle: (dependencies, { user, params, body }) =>
+      decideReport(dependencies, user.id, params.reportId, body.decision),
   }),
   defineRoute({
     method: 'delete',
@@ -84,7 +92,8 @@ export const moderationRoutes = [
     params: locationParams,
     body: locationInputSchema,
     response: locationSchema,
-    handle: (dependencies, { user, params, body }) => editLocation(dependencies, user.id, params.locationId, body),
+    handle: (dependencies, { user, params, body }) =>
+      editLocation(dependencies, user.id, params.locationId, body),
   }),
   defineRoute({
     method: 'post',
@@ -94,7 +103,8 @@ export const moderationRoutes = [
     access: 'moderator',
     params: locationParams,
     body: reviewInputSchema,
-    handle: (dependencies, { user, params, body }) => reviewLocation(dependencies, user.id, params.locationId, body.isApproved),
+    handle: (dependencies, { user, params, body }) =>
+      reviewLocation(dependencies, user.id, params.locationId, body.isApproved),
   }),
   defineRoute({
     method: 'get',

@@ -10,7 +10,11 @@ const targetTypeSchema = z.enum(REPORT_TARGET_TYPES).openapi('ReportTargetType')
 const decisionSchema = z.enum(REPORT_DECISIONS).openapi('ReportDecision');
 
 export const reportInputSchema = z
-  .object({ targetType: targetTypeSchema, targetId: idSchema, reason: createTextSchema(LIMITS.reportReasonLength).min(1) })
+  .object({
+    targetType: targetTypeSchema,
+    targetId: idSchema,
+    reason: createTextSchema(LIMITS.reportReasonLength).min(1),
+  })
   .openapi('ReportInput');
 
 export const decisionInputSchema = z.object({ decision: decisionSchema }).openapi('ReportDecisionInput');

@@ -9,14 +9,24 @@ import { sendNotification } from '../notifications/send-notification.ts';
 import { setSuspensionTime } from '../users/account-status.ts';
 import { recordAuditEntry } from './audit-log.ts';
 
-function notifyCollector(transaction: Transaction, userId: string, summary: string, now: Date): Promise<void> {
-  return sendNotification(transaction, { recipientIds: [userId], category: 'moderation', summary, path: '/rules' }, now);
+function notifyCollector(
+  transaction: Transaction,
+  userId: string,
+  summary: string,
+  now: Date,
+): Promise<void> {
+  return sendNotification(
+    transaction,
+    { recipientIds: [userId], category: 'moderation', summary, path: '/rules' },
+    now,
+  );
 }
 
 export async function suspendCollector(transaction: Transaction, userId: string, now: Date): Promise<void> {
   // The update takes the same row lock that guards the collector's listings.
   const user = await setSuspensionTime(transaction, userId, now);
-  if (user?.role === 'moderator') throw new ApiError('forbidden', 'A moderator cannot be suspended; revoke the role first');
+  if (user?.role === 'moderator')
+    throw new ApiError('forbidden', 'A moderator cannot be suspended; revoke the role first');
   const activeListings = await transaction
     .select()
     .from(listings)
@@ -25,11 +35,22 @@ export async function suspendCollector(transaction: Transaction, userId: string,
   await notifyCollector(transaction, userId, 'Your account is suspended under the community rules', now);
 }
 
-export function reinstateCollector({ database, clock }: Dependencies, moderatorId: string, userId: string): Promise<void> {
+export function reinstateCollector(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  userId: string,
+): Promise<void> {
   const now = clock.now();
   return database.transaction(async (transaction) => {
     requireFound(await setSuspensionTime(transaction, userId, null), `Collector ${userId}`);
-    await recordAuditEntry(transaction, { moderatorId, action: 'reinstate', targetType: 'profile', targetId: userId, subjectId: userId, createdAt: now });
+    await recordAuditEntry(transaction, {
+      moderatorId,
+      action: 'reinstate',
+      targetType: 'profile',
+      targetId: userId,
+      subjectId: userId,
+      createdAt: now,
+    });
     await notifyCollector(transaction, userId, 'Your suspension has been lifted. Welcome back', now);
   });
 }

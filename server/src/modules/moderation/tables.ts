@@ -9,7 +9,13 @@ export const REPORT_DECISIONS = ['remove', 'suspend', 'refund', 'dismiss'] as co
 
 export const reportTargetEnum = pgEnum('report_target', REPORT_TARGET_TYPES);
 export const reportStatusEnum = pgEnum('report_status', ['open', 'actioned', 'dismissed']);
-export const auditActionEnum = pgEnum('audit_action', [...REPORT_DECISIONS, 'reinstate', 'approve', 'reject', 'edit']);
+export const auditActionEnum = pgEnum('audit_action', [
+  ...REPORT_DECISIONS,
+  'reinstate',
+  'approve',
+  'reject',
+  'edit',
+]);
 export const auditTargetEnum = pgEnum('audit_target', [...REPORT_TARGET_TYPES, 'pin']);
 
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];

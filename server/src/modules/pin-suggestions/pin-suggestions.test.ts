@@ -15,11 +15,18 @@ async function suggestPin(subject: object = { details: createPinDetails(randomUU
   const collector = await createCollector(server);
   const photo = await collector.upload<Upload>('/media', await createImage().jpeg().toBuffer());
   const response = await collector.post('/pin-suggestions', { photoUrl: photo.body.url, ...subject });
-  const loadSuggestion = async () => (await collector.get<Page<PinSuggestion>>('/pin-suggestions')).body.items[0];
-  return { collector, response, loadSuggestion, path: `/moderation/pin-suggestions/${(await loadSuggestion())?.id}` };
+  const loadSuggestion = async () =>
+    (await collector.get<Page<PinSuggestion>>('/pin-suggestions')).body.items[0];
+  return {
+    collector,
+    response,
+    loadSuggestion,
+    path: `/moderation/pin-suggestions/${(await loadSuggestion())?.id}`,
+  };
 }
 
-const searchPins = async (query: string) => (await server.guest.get<Page<Pin>>(`/pins?query=${query}`)).body.items;
+const searchPins = async (query: string) =>
+  (await server.guest.get<Page<Pin>>(`/pins?query=${query}`)).body.items;
 
 describe('a suggested pin', () => {
   test('is not in the catalog while pending', async () => {
@@ -29,8 +36,12 @@ describe('a suggested pin', () => {
 
   test('is searchable on approval, with the moderator’s corrections and the photo', async () => {
     const { path } = await suggestPin();
-    await moderator.post(`${path}/approval`, { details: { ...createPinDetails('Lighthouse'), setName: 'Harbor' } });
-    expect(await searchPins('Lighthouse')).toMatchObject([{ set: { name: 'Harbor' }, imageUrls: [expect.any(String)] }]);
+    await moderator.post(`${path}/approval`, {
+      details: { ...createPinDetails('Lighthouse'), setName: 'Harbor' },
+    });
+    expect(await searchPins('Lighthouse')).toMatchObject([
+      { set: { name: 'Harbor' }, imageUrls: [expect.any(String)] },
+    ]);
   });
 
   test('is created once when approved twice at the same time', async () => {
@@ -42,7 +53,9 @@ describe('a suggested pin', () => {
   test('tells its collector of the approval', async () => {
     const { path, collector } = await suggestPin();
     await moderator.post(`${path}/approval`, {});
-    expect((await collector.get('/activity')).body).toMatchObject({ items: [{ category: 'moderation', path: '/suggestions' }] });
+    expect((await collector.get('/activity')).body).toMatchObject({
+      items: [{ category: 'moderation', path: '/suggestions' }],
+    });
   });
 
   test('rejected as a duplicate points its collector to the catalog pin', async () => {
@@ -52,7 +65,9 @@ describe('a suggested pin', () => {
   });
 
   test('with February 30 as its date is refused', async () => {
-    const { response } = await suggestPin({ details: { ...createPinDetails('Leap'), releaseDate: '2026-02-30' } });
+    const { response } = await suggestPin({
+      details: { ...createPinDetails('Leap'), releaseDate: '2026-02-30' },
+    });
     expect(response.error?.fields).toHaveProperty(['details.releaseDate']);
   });
 });
@@ -60,5 +75,7 @@ describe('a suggested pin', () => {
 test('an approved photo becomes the image of a pin that had none', async () => {
   const pin = await createPin(server, { name: 'Unphotographed', editionSize: 500 });
   await moderator.post(`${(await suggestPin({ pinId: pin.id })).path}/approval`, {});
-  expect(await searchPins('Unphotographed')).toMatchObject([{ id: pin.id, editionSize: 500, imageUrls: [expect.any(String)] }]);
+  expect(await searchPins('Unphotographed')).toMatchObject([
+    { id: pin.id, editionSize: 500, imageUrls: [expect.any(String)] },
+  ]);
 });

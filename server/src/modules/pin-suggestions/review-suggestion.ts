@@ -30,7 +30,10 @@ export const indexApprovedImagesJob = defineQueuedJob({
 });
 
 async function readPhoto({ mediaStore }: Dependencies, { photoUrl }: PinSuggestion): Promise<Uint8Array> {
-  return requireFound(await mediaStore.get(getUploadKeys(parseUploadId(photoUrl) ?? '').imageKey), `Photo ${photoUrl}`);
+  return requireFound(
+    await mediaStore.get(getUploadKeys(parseUploadId(photoUrl) ?? '').imageKey),
+    `Photo ${photoUrl}`,
+  );
 }
 
 export async function findLikelyDuplicates(dependencies: Dependencies, suggestionId: string) {
@@ -47,31 +50,76 @@ interface Verdict {
   summary: string;
 }
 
-async function closeSuggestion(transaction: Transaction, suggestion: PinSuggestion, verdict: Verdict, now: Date): Promise<void> {
+async function closeSuggestion(
+  transaction: Transaction,
+  suggestion: PinSuggestion,
+  verdict: Verdict,
+  now: Date,
+): Promise<void> {
   const { moderatorId, status, pinId, summary } = verdict;
   const closed = await transaction
     .update(pinSuggestions)
     .set({ status, pinId })
     .where(and(eq(pinSuggestions.id, suggestion.id), eq(pinSuggestions.status, 'pending')))
     .returning();
-  if (closed.length === 0) throw new ApiError('already_decided', `Pin suggestion ${suggestion.id} is not pending`);
+  if (closed.length === 0)
+    throw new ApiError('already_decided', `Pin suggestion ${suggestion.id} is not pending`);
   const subjectId = suggestion.collector.id;
   const action = status === 'approved' ? 'approve' : 'reject';
-  await recordAuditEntry(transaction, { moderatorId, action, targetType: 'pin', targetId: pinId ?? suggestion.id, subjectId, createdAt: now });
-  await sendNotification(transaction, { recipientIds: [subjectId], category: 'moderation', summary, path: '/suggestions', imageUrl: suggestion.photoUrl }, now);
+  await recordAuditEntry(transaction, {
+    moderatorId,
+    action,
+    targetType: 'pin',
+    targetId: pinId ?? suggestion.id,
+    subjectId,
+    createdAt: now,
+  });
+  await sendNotification(
+    transaction,
+    {
+      recipientIds: [subjectId],
+      category: 'moderation',
+      summary,
+      path: '/suggestions',
+      imageUrl: suggestion.photoUrl,
+    },
+    now,
+  );
 }
 
-async function createDraft(transaction: Transaction, suggestion: PinSuggestion, details: PinDetails | null, image: CatalogImage): Promise<PinDraft> {
+async function createDraft(
+  transaction: Transaction,
+  suggestion: PinSuggestion,
+  details: PinDetails | null,
+  image: CatalogImage,
+): Promise<PinDraft> {
   if (suggestion.details && details) {
     const characterNames = [...new Set(details.characterNames)];
-    return { ...details, characterNames, id: randomUUID(), importKey: null, externalId: null, description: null, importedValue: null, images: [image] };
+    return {
+      ...details,
+      characterNames,
+      id: randomUUID(),
+      importKey: null,
+      externalId: null,
+      description: null,
+      importedValue: null,
+      images: [image],
+    };
   }
   const draft = getOnlyRow(await loadPinDrafts(transaction, eq(pins.id, suggestion.pin?.id ?? '')));
-  return { ...draft, images: [...draft.images.filter(({ contentHash }) => contentHash !== image.contentHash), image] };
+  return {
+    ...draft,
+    images: [...draft.images.filter(({ contentHash }) => contentHash !== image.contentHash), image],
+  };
 }
 
 /** `editedDetails` replaces what the collector wrote. The pin is searchable on commit, and scannable once its job has run. */
-export async function approveSuggestion(dependencies: Dependencies, moderatorId: string, suggestionId: string, editedDetails?: PinDetails): Promise<void> {
+export async function approveSuggestion(
+  dependencies: Dependencies,
+  moderatorId: string,
+  suggestionId: string,
+  editedDetails?: PinDetails,
+): Promise<void> {
   const { database, clock } = dependencies;
   const suggestion = await getSuggestion(database, suggestionId);
   const image = await storeCatalogImage(dependencies, await readPhoto(dependencies, suggestion));
@@ -79,17 +127,36 @@ export async function approveSuggestion(dependencies: Dependencies, moderatorId:
     await lockCatalog(transaction);
     const draft = await createDraft(transaction, suggestion, editedDetails ?? suggestion.details, image);
     await savePins(transaction, [draft], clock.now());
-    const summary = suggestion.details ? `${draft.name} is now in the catalog. Add it to your collection` : `Your photo of ${draft.name} is now in the catalog`;
-    await closeSuggestion(transaction, suggestion, { moderatorId, status: 'approved', pinId: draft.id, summary }, clock.now());
+    const summary = suggestion.details
+      ? `${draft.name} is now in the catalog. Add it to your collection`
+      : `Your photo of ${draft.name} is now in the catalog`;
+    await closeSuggestion(
+      transaction,
+      suggestion,
+      { moderatorId, status: 'approved', pinId: draft.id, summary },
+      clock.now(),
+    );
     await indexApprovedImagesJob.enqueue(transaction, {});
   });
 }
 
-export async function rejectSuggestion({ database, clock }: Dependencies, moderatorId: string, suggestionId: string, duplicatePinId?: string): Promise<void> {
+export async function rejectSuggestion(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  suggestionId: string,
+  duplicatePinId?: string,
+): Promise<void> {
   const suggestion = await getSuggestion(database, suggestionId);
   const duplicate = duplicatePinId ? await getPin(database, duplicatePinId) : undefined;
-  const summary = duplicate ? `The pin you suggested is already in the catalog as ${duplicate.name}` : 'Your suggestion wasn’t added to the catalog';
+  const summary = duplicate
+    ? `The pin you suggested is already in the catalog as ${duplicate.name}`
+    : 'Your suggestion wasn’t added to the catalog';
   await database.transaction((transaction) =>
-    closeSuggestion(transaction, suggestion, { moderatorId, status: 'rejected', pinId: duplicate?.id, summary }, clock.now()),
+    closeSuggestion(
+      transaction,
+      suggestion,
+      { moderatorId, status: 'rejected', pinId: duplicate?.id, summary },
+      clock.now(),
+    ),
   );
 }

@@ -4,7 +4,13 @@ import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { approveSuggestion, findLikelyDuplicates, rejectSuggestion } from './review-suggestion.ts';
-import { approvalSchema, duplicatePageSchema, rejectionSchema, suggestionInputSchema, suggestionPageSchema } from './schemas.ts';
+import {
+  approvalSchema,
+  duplicatePageSchema,
+  rejectionSchema,
+  suggestionInputSchema,
+  suggestionPageSchema,
+} from './schemas.ts';
 import { createSuggestion, listOwnSuggestions, listPendingSuggestions } from './suggestions.ts';
 
 const suggestionParams = z.object({ suggestionId: idSchema });
@@ -61,7 +67,8 @@ export const suggestionReviewRoutes = [
     access: 'moderator',
     params: suggestionParams,
     body: approvalSchema,
-    handle: (dependencies, { user, params, body }) => approveSuggestion(dependencies, user.id, params.suggestionId, body.details),
+    handle: (dependencies, { user, params, body }) =>
+      approveSuggestion(dependencies, user.id, params.suggestionId, body.details),
   }),
   defineRoute({
     method: 'post',
@@ -71,6 +78,7 @@ export const suggestionReviewRoutes = [
     access: 'moderator',
     params: suggestionParams,
     body: rejectionSchema,
-    handle: (dependencies, { user, params, body }) => rejectSuggestion(dependencies, user.id, params.suggestionId, body.duplicatePinId),
+    handle: (dependencies, { user, params, body }) =>
+      rejectSuggestion(dependencies, user.id, params.suggestionId, body.duplicatePinId),
   }),
 ];

@@ -11,7 +11,11 @@ import { suggestionStatusEnum } from './tables.ts';
 const MAX_URL_LENGTH = 200;
 
 export const suggestionInputSchema = z
-  .object({ photoUrl: createTextSchema(MAX_URL_LENGTH), details: pinDetailsSchema.optional(), pinId: idSchema.optional() })
+  .object({
+    photoUrl: createTextSchema(MAX_URL_LENGTH),
+    details: pinDetailsSchema.optional(),
+    pinId: idSchema.optional(),
+  })
   .refine(({ details, pinId }) => !details !== !pinId, 'must have either details or pinId')
   .openapi('PinSuggestionInput');
 

@@ -10,7 +10,11 @@ import { selectCollectorSummary } from '../users/collector-summary.ts';
 import type { PinSuggestion, PinSuggestionInput } from './schemas.ts';
 import { pinSuggestions } from './tables.ts';
 
-export async function createSuggestion({ database, clock }: Dependencies, userId: string, input: PinSuggestionInput): Promise<void> {
+export async function createSuggestion(
+  { database, clock }: Dependencies,
+  userId: string,
+  input: PinSuggestionInput,
+): Promise<void> {
   await requireOwnUploads(database, userId, 'photoUrl', [input.photoUrl]);
   if (input.pinId && (await getPin(database, input.pinId)).imageUrls.length > 0) {
     throw createValidationError({ pinId: 'must be a pin without an image' });
@@ -18,22 +22,39 @@ export async function createSuggestion({ database, clock }: Dependencies, userId
   await database.insert(pinSuggestions).values({ ...input, userId, createdAt: clock.now() });
 }
 
-async function listSuggestions(executor: Executor, filter: SQL, direction: 'asc' | 'desc', query: PageQuery): Promise<Page<PinSuggestion>> {
+async function listSuggestions(
+  executor: Executor,
+  filter: SQL,
+  direction: 'asc' | 'desc',
+  query: PageQuery,
+): Promise<Page<PinSuggestion>> {
   const keyset = createKeyset(query, direction, [
     [pinSuggestions.createdAt, 'timestamptz'],
     [pinSuggestions.id, 'uuid'],
   ]);
   const { items, nextCursor } = keyset.createPage(
     await executor
-      .select({ row: pinSuggestions, collector: selectCollectorSummary(pinSuggestions.userId), sortKey: keyset.sortKey })
+      .select({
+        row: pinSuggestions,
+        collector: selectCollectorSummary(pinSuggestions.userId),
+        sortKey: keyset.sortKey,
+      })
       .from(pinSuggestions)
       .where(and(filter, keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
   );
-  const pinsById = await loadPinsById(executor, items.flatMap(({ row }) => row.pinId ?? []));
+  const pinsById = await loadPinsById(
+    executor,
+    items.flatMap(({ row }) => row.pinId ?? []),
+  );
   return {
-    items: items.map(({ row, collector }) => ({ ...row, collector, pin: pinsById.get(row.pinId ?? '') ?? null, createdAt: row.createdAt.toISOString() })),
+    items: items.map(({ row, collector }) => ({
+      ...row,
+      collector,
+      pin: pinsById.get(row.pinId ?? '') ?? null,
+      createdAt: row.createdAt.toISOString(),
+    })),
     nextCursor,
   };
 }

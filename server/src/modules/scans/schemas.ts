@@ -4,7 +4,9 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { idSchema, timestampSchema } from '../../http/schemas.ts';
 import { pinSchema } from '../catalog/schemas.ts';
 
-export const scanMatchSchema = z.object({ pinId: idSchema, score: z.number(), pin: pinSchema }).openapi('ScanMatch');
+export const scanMatchSchema = z
+  .object({ pinId: idSchema, score: z.number(), pin: pinSchema })
+  .openapi('ScanMatch');
 
 export const scanSchema = z
   .object({

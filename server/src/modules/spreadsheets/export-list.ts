@@ -6,7 +6,12 @@ import { pins, pinSets } from '../catalog/tables.ts';
 import { boardItems, boards, ownedPins, wishItems } from '../collection/tables.ts';
 import type { CsvFile, ListKind } from './schemas.ts';
 
-const PIN_SELECTION = { catalog_number: pins.externalId, name: pins.name, set: pinSets.name, lanyard_id: pins.id };
+const PIN_SELECTION = {
+  catalog_number: pins.externalId,
+  name: pins.name,
+  set: pinSets.name,
+  lanyard_id: pins.id,
+};
 const PIN_COLUMNS = ['catalog_number', 'name', 'set'] as const;
 const isInSet = eq(pinSets.id, pins.setId);
 
@@ -19,7 +24,10 @@ async function exportOwned(executor: Executor, userId: string): Promise<string> 
     .leftJoin(pinSets, isInSet)
     .where(and(eq(ownedPins.userId, userId), gt(quantity, 0)))
     .orderBy(pins.sortName, pins.id, condition);
-  return writeTable([...PIN_COLUMNS, 'quantity', 'condition', 'for_trade', 'note', 'hidden', 'lanyard_id'], rows);
+  return writeTable(
+    [...PIN_COLUMNS, 'quantity', 'condition', 'for_trade', 'note', 'hidden', 'lanyard_id'],
+    rows,
+  );
 }
 
 async function exportWishlist(executor: Executor, userId: string): Promise<string> {
@@ -38,7 +46,9 @@ async function exportBoards(executor: Executor, userId: string): Promise<string>
   const selectOwnedRow = executor
     .select()
     .from(ownedPins)
-    .where(and(eq(ownedPins.userId, userId), eq(ownedPins.pinId, boardItems.pinId), gt(ownedPins.quantity, 0)));
+    .where(
+      and(eq(ownedPins.userId, userId), eq(ownedPins.pinId, boardItems.pinId), gt(ownedPins.quantity, 0)),
+    );
   const rows = await executor
     .select({
       ...PIN_SELECTION,
@@ -48,7 +58,10 @@ async function exportBoards(executor: Executor, userId: string): Promise<string>
       background: boards.background,
     })
     .from(boards)
-    .leftJoin(boardItems, and(eq(boardItems.boardId, boards.id), not(boardItems.isRemoved), exists(selectOwnedRow)))
+    .leftJoin(
+      boardItems,
+      and(eq(boardItems.boardId, boards.id), not(boardItems.isRemoved), exists(selectOwnedRow)),
+    )
     .leftJoin(pins, eq(pins.id, boardItems.pinId))
     .leftJoin(pinSets, isInSet)
     .where(and(eq(boards.userId, userId), isNull(boards.deletedAt)))

@@ -6,7 +6,11 @@ import type { Dependencies } from '../../dependencies.ts';
 import { LIMITS } from '../../limits.ts';
 import { pins } from '../catalog/tables.ts';
 import { applyEdit } from '../collection/apply-edit.ts';
-import { type CollectionWriter, EditRejectedError, writeCollection } from '../collection/collection-writer.ts';
+import {
+  type CollectionWriter,
+  EditRejectedError,
+  writeCollection,
+} from '../collection/collection-writer.ts';
 import type { CollectionEdit } from '../collection/schemas.ts';
 import { boards, ownedPins, wishItems } from '../collection/tables.ts';
 import type { ImportBatch, ImportResult } from './schemas.ts';
@@ -29,9 +33,15 @@ async function findCatalogPinIds({ transaction }: CollectionWriter, pinIds: stri
   return toIdSet(await transaction.select({ id: pins.id }).from(pins).where(isAnyId(pins.id, pinIds)));
 }
 
-async function planCopies(writer: CollectionWriter, copies: NonNullable<ImportBatch['copies']>): Promise<Step[]> {
+async function planCopies(
+  writer: CollectionWriter,
+  copies: NonNullable<ImportBatch['copies']>,
+): Promise<Step[]> {
   const pinIds = copies.map(({ pinId }) => pinId);
-  const [catalogPinIds, ownedPinIds] = [await findCatalogPinIds(writer, pinIds), await findOwnedPinIds(writer, pinIds)];
+  const [catalogPinIds, ownedPinIds] = [
+    await findCatalogPinIds(writer, pinIds),
+    await findOwnedPinIds(writer, pinIds),
+  ];
   return copies.map(({ pinId, condition, quantity, tradeQuantity, note, isHidden }) => {
     if (!catalogPinIds.has(pinId)) return 'refusedCount';
     if (ownedPinIds.has(pinId)) return 'skippedCount';
@@ -43,14 +53,23 @@ async function planCopies(writer: CollectionWriter, copies: NonNullable<ImportBa
   });
 }
 
-async function planWishes(writer: CollectionWriter, wishes: NonNullable<ImportBatch['wishes']>): Promise<Step[]> {
+async function planWishes(
+  writer: CollectionWriter,
+  wishes: NonNullable<ImportBatch['wishes']>,
+): Promise<Step[]> {
   const pinIds = wishes.map(({ pinId }) => pinId);
   const catalogPinIds = await findCatalogPinIds(writer, pinIds);
   const wishedPinIds = toIdSet(
     await writer.transaction
       .select({ id: wishItems.pinId })
       .from(wishItems)
-      .where(and(eq(wishItems.userId, writer.userId), isAnyId(wishItems.pinId, pinIds), isNotNull(wishItems.priority))),
+      .where(
+        and(
+          eq(wishItems.userId, writer.userId),
+          isAnyId(wishItems.pinId, pinIds),
+          isNotNull(wishItems.priority),
+        ),
+      ),
   );
   return wishes.map((wish) => {
     if (!catalogPinIds.has(wish.pinId)) return 'refusedCount';
@@ -58,8 +77,15 @@ async function planWishes(writer: CollectionWriter, wishes: NonNullable<ImportBa
   });
 }
 
-async function planBoard(writer: CollectionWriter, { number, pinIds, ...fields }: NonNullable<ImportBatch['board']>): Promise<Step> {
-  const hasSameName = and(eq(boards.userId, writer.userId), eq(boards.name, fields.name), isNull(boards.deletedAt));
+async function planBoard(
+  writer: CollectionWriter,
+  { number, pinIds, ...fields }: NonNullable<ImportBatch['board']>,
+): Promise<Step> {
+  const hasSameName = and(
+    eq(boards.userId, writer.userId),
+    eq(boards.name, fields.name),
+    isNull(boards.deletedAt),
+  );
   if ((await writer.transaction.$count(boards, hasSameName)) >= number) return 'skippedCount';
   if (pinIds.length > LIMITS.boardPinCount) return 'refusedCount';
   const ownedPinIds = await findOwnedPinIds(writer, pinIds);
@@ -83,7 +109,11 @@ async function runStep(writer: CollectionWriter, step: Step, now: Date): Promise
   }
 }
 
-export function importBatch({ database, clock }: Dependencies, userId: string, { copies, wishes, board }: ImportBatch): Promise<ImportResult> {
+export function importBatch(
+  { database, clock }: Dependencies,
+  userId: string,
+  { copies, wishes, board }: ImportBatch,
+): Promise<ImportResult> {
   return database.transaction((transaction) =>
     writeCollection(transaction, userId, async (writer) => {
       const steps = [

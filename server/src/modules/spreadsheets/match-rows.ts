@@ -21,7 +21,11 @@ export interface RowMatch {
 /** More pins than this under one name cannot be told apart by eye. */
 const MAX_CANDIDATE_COUNT = 12;
 
-async function findCandidates(executor: Executor, rows: Cells[], condition: SQL): Promise<Map<number, Candidate[]>> {
+async function findCandidates(
+  executor: Executor,
+  rows: Cells[],
+  condition: SQL,
+): Promise<Map<number, Candidate[]>> {
   const toArray = (column: keyof Cells) => sql`${sql.param(rows.map((cells) => cells[column]))}::text[]`;
   const result = await executor.execute<Candidate>(sql`
     with file_rows as materialized (
@@ -48,7 +52,10 @@ async function findCandidates(executor: Executor, rows: Cells[], condition: SQL)
 function chooseMatch(byId: Candidate[], byNumber: Candidate[], byName: Candidate[]): RowMatch {
   // A number counts only if the name agrees: an "ID" column often holds the collector's own numbering.
   const inSet = byName.filter(({ agreesOnSet }) => agreesOnSet);
-  const certain = byId[0] ?? byNumber.find(({ agreesOnName }) => agreesOnName) ?? (inSet.length === 1 ? inSet[0] : undefined);
+  const certain =
+    byId[0] ??
+    byNumber.find(({ agreesOnName }) => agreesOnName) ??
+    (inSet.length === 1 ? inSet[0] : undefined);
   if (certain) return { pinId: certain.pinId, candidateIds: [] };
   const candidates = [...byNumber, ...(inSet.length > 0 ? inSet : byName)];
   return { pinId: null, candidateIds: candidates.map(({ pinId }) => pinId) };
@@ -57,6 +64,12 @@ function chooseMatch(byId: Candidate[], byNumber: Candidate[], byName: Candidate
 export async function matchRows(executor: Executor, rows: Cells[]): Promise<RowMatch[]> {
   const byId = await findCandidates(executor, rows, sql`${pins.id}::text = lanyard_id`);
   const byNumber = await findCandidates(executor, rows, sql`${pins.externalId} = catalog_number`);
-  const byName = await findCandidates(executor, rows, sql`${pins.sortName} = file_rows.sort_name and file_rows.sort_name <> ''`);
-  return rows.map((_cells, index) => chooseMatch(byId.get(index) ?? [], byNumber.get(index) ?? [], byName.get(index) ?? []));
+  const byName = await findCandidates(
+    executor,
+    rows,
+    sql`${pins.sortName} = file_rows.sort_name and file_rows.sort_name <> ''`,
+  );
+  return rows.map((_cells, index) =>
+    chooseMatch(byId.get(index) ?? [], byNumber.get(index) ?? [], byName.get(index) ?? []),
+  );
 }

@@ -39,10 +39,16 @@ const PRIORITIES = { normal: ['normal', 'medium', 'low'], high: ['high'], grail:
 const BACKGROUNDS = { cork: ['cork'], navy: ['navy'], green: ['green'], plum: ['plum'] };
 const ANSWERS = { no: ['no', 'n', 'false', '0'], yes: ['yes', 'y', 'true', 'x', '1'] };
 
-function parseChoice<Value extends string>(column: string, text: string, spellings: Record<Value, string[]>): Value {
+function parseChoice<Value extends string>(
+  column: string,
+  text: string,
+  spellings: Record<Value, string[]>,
+): Value {
   const values = Object.keys(spellings) as Value[];
   const simpleText = text.toLowerCase().replace(/[\s_.-]/g, '');
-  const value = isBlank(text) ? values[0] : values.find((candidate) => spellings[candidate].includes(simpleText));
+  const value = isBlank(text)
+    ? values[0]
+    : values.find((candidate) => spellings[candidate].includes(simpleText));
   if (value) return value;
   throw new CellError(`The ${column} "${text}" is not one of: ${values.join(', ').replace('_', ' ')}`);
 }
@@ -84,6 +90,11 @@ export function readCells({ cells }: TableRow<CollectionColumn>): Cells {
 }
 
 export function parseCollectionRow(cells: Cells, hasExtraCells: boolean): RowValues {
-  if (hasExtraCells) throw new CellError('It has more cells than the header. Put a name with a comma in quotes');
-  return { copy: parseCopy(cells), priority: parseChoice('priority', cells.priority, PRIORITIES), board: parseBoard(cells) };
+  if (hasExtraCells)
+    throw new CellError('It has more cells than the header. Put a name with a comma in quotes');
+  return {
+    copy: parseCopy(cells),
+    priority: parseChoice('priority', cells.priority, PRIORITIES),
+    board: parseBoard(cells),
+  };
 }

@@ -7,7 +7,13 @@ import { readTable, type Table } from '../../spreadsheet/read-table.ts';
 import { writeTable } from '../../spreadsheet/write-table.ts';
 import { loadPins } from '../catalog/load-pins.ts';
 import { matchRows, type RowMatch } from './match-rows.ts';
-import { type Cells, COLLECTION_COLUMNS, type CollectionColumn, parseCollectionRow, readCells } from './parse-collection-row.ts';
+import {
+  type Cells,
+  COLLECTION_COLUMNS,
+  type CollectionColumn,
+  parseCollectionRow,
+  readCells,
+} from './parse-collection-row.ts';
 import type { ImportPreview, ImportRow, ListKind } from './schemas.ts';
 
 const SHOWN_MATCH_COUNT = 12;
@@ -16,7 +22,8 @@ const MAX_AMBIGUOUS_ROW_COUNT = 300;
 
 function readCollectionFile(content: Uint8Array): Table<CollectionColumn> {
   try {
-    if (content.includes(0)) throw new TableError('The file contains a NUL character. Save it as "CSV UTF-8".');
+    if (content.includes(0))
+      throw new TableError('The file contains a NUL character. Save it as "CSV UTF-8".');
     return readTable(content, {
       synonyms: COLLECTION_COLUMNS,
       identifyingColumns: ['name', 'catalog_number'],
@@ -35,7 +42,8 @@ function suggestKind(columns: CollectionColumn[]): ListKind {
 function requireUsableMatch({ pinId, candidateIds }: RowMatch, ambiguousRowCount: number): void {
   if (pinId) return;
   if (candidateIds.length === 0) throw new CellError('Not found in the catalog');
-  if (ambiguousRowCount >= MAX_AMBIGUOUS_ROW_COUNT) throw new CellError('Several pins match. Add its set or catalog number');
+  if (ambiguousRowCount >= MAX_AMBIGUOUS_ROW_COUNT)
+    throw new CellError('Several pins match. Add its set or catalog number');
 }
 
 export async function previewImport(executor: Executor, content: Uint8Array): Promise<ImportPreview> {
@@ -49,7 +57,9 @@ export async function previewImport(executor: Executor, content: Uint8Array): Pr
 
   for (const [index, { rowNumber, hasExtraCells }] of table.rows.entries()) {
     const [cells, match] = [cellsByRow[index] as Cells, matches[index] as RowMatch];
-    const label = [cells.name, cells.set, cells.catalog_number && `No. ${cells.catalog_number}`].filter(Boolean).join(' · ');
+    const label = [cells.name, cells.set, cells.catalog_number && `No. ${cells.catalog_number}`]
+      .filter(Boolean)
+      .join(' · ');
     try {
       const values = parseCollectionRow(cells, hasExtraCells);
       const isEmptyBoard = values.board !== null && label === '';
@@ -66,9 +76,14 @@ export async function previewImport(executor: Executor, content: Uint8Array): Pr
   return {
     suggestedKind: suggestKind(columns),
     rows,
-    pins: await loadPins(executor, [...new Set([...shownPinIds, ...rows.flatMap(({ candidateIds }) => candidateIds)])]),
+    pins: await loadPins(executor, [
+      ...new Set([...shownPinIds, ...rows.flatMap(({ candidateIds }) => candidateIds)]),
+    ]),
     unknownRows,
-    unknownRowsFile: { fileName: 'lanyard-unknown-rows.csv', content: writeTable([...columns, 'problem'], unknownRows) },
+    unknownRowsFile: {
+      fileName: 'lanyard-unknown-rows.csv',
+      content: writeTable([...columns, 'problem'], unknownRows),
+    },
     ignoredHeaders: table.ignoredHeaders,
   };
 }

@@ -4,7 +4,13 @@ import { defineRoute, spreadsheetFormSchema } from '../../http/define-route.ts';
 import { exportList } from './export-list.ts';
 import { importBatch } from './import-batch.ts';
 import { previewImport } from './preview-import.ts';
-import { csvFileSchema, importBatchSchema, importResultSchema, listKindSchema, previewSchema } from './schemas.ts';
+import {
+  csvFileSchema,
+  importBatchSchema,
+  importResultSchema,
+  listKindSchema,
+  previewSchema,
+} from './schemas.ts';
 
 const FILE_LIMIT = { name: 'collection_files', maxCount: 120, windowSeconds: 3_600 };
 
@@ -30,7 +36,8 @@ export const spreadsheetRoutes = [
     rateLimit: FILE_LIMIT,
     body: spreadsheetFormSchema,
     response: previewSchema,
-    handle: async ({ database }, { body }) => previewImport(database, new Uint8Array(await body.file.arrayBuffer())),
+    handle: async ({ database }, { body }) =>
+      previewImport(database, new Uint8Array(await body.file.arrayBuffer())),
   }),
   defineRoute({
     method: 'post',

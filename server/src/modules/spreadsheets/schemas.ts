@@ -18,14 +18,19 @@ const copySchema = z.object({
 });
 
 const boardSchema = boardFieldsSchema.extend({
-  number: z.int32().min(1).openapi({ description: 'Tells boards of one name apart: 1 for the first, 2 for the second' }),
+  number: z
+    .int32()
+    .min(1)
+    .openapi({ description: 'Tells boards of one name apart: 1 for the first, 2 for the second' }),
 });
 
 const importRowSchema = z
   .object({
     rowNumber: z.int(),
     label: z.string().openapi({ description: 'How the file names the pin' }),
-    pinId: idSchema.nullable().openapi({ description: 'Null for an ambiguous row, and for the row of an empty board' }),
+    pinId: idSchema
+      .nullable()
+      .openapi({ description: 'Null for an ambiguous row, and for the row of an empty board' }),
     candidateIds: z.array(idSchema).openapi({ description: 'Not empty for an ambiguous row' }),
     copy: copySchema,
     priority: wishPrioritySchema,
@@ -46,8 +51,14 @@ export const previewSchema = z
 
 export const importBatchSchema = z
   .object({
-    copies: z.array(copySchema.extend({ pinId: idSchema })).max(LIMITS.importBatchSize * conditionSchema.options.length).optional(),
-    wishes: z.array(z.object({ pinId: idSchema, priority: wishPrioritySchema })).max(LIMITS.importBatchSize).optional(),
+    copies: z
+      .array(copySchema.extend({ pinId: idSchema }))
+      .max(LIMITS.importBatchSize * conditionSchema.options.length)
+      .optional(),
+    wishes: z
+      .array(z.object({ pinId: idSchema, priority: wishPrioritySchema }))
+      .max(LIMITS.importBatchSize)
+      .optional(),
     board: boardSchema.extend({ pinIds: z.array(idSchema).max(LIMITS.collectionFileRows) }).optional(),
   })
   .openapi('ImportBatch', { description: 'All the copies of one pin must be in one batch' });

@@ -8,7 +8,11 @@ export async function setRole(executor: Executor, handle: string, role: UserRow[
   return (await executor.update(users).set({ role }).where(eq(users.handle, handle)).returning()).length > 0;
 }
 
-export async function setSuspensionTime(executor: Executor, userId: string, suspendedAt: Date | null): Promise<UserRow | undefined> {
+export async function setSuspensionTime(
+  executor: Executor,
+  userId: string,
+  suspendedAt: Date | null,
+): Promise<UserRow | undefined> {
   const [user] = await executor
     .update(users)
     .set({ suspendedAt })
@@ -21,6 +25,16 @@ export async function setSuspensionTime(executor: Executor, userId: string, susp
 export async function eraseUser(executor: Executor, userId: string, deletedAt: Date): Promise<void> {
   await executor
     .update(users)
-    .set({ email: null, handle: null, displayName: null, avatarUrl: null, bio: '', country: null, role: 'collector', suspendedAt: null, deletedAt })
+    .set({
+      email: null,
+      handle: null,
+      displayName: null,
+      avatarUrl: null,
+      bio: '',
+      country: null,
+      role: 'collector',
+      suspendedAt: null,
+      deletedAt,
+    })
     .where(eq(users.id, userId));
 }

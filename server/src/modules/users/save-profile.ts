@@ -31,5 +31,8 @@ export async function saveProfile(
 
 /** Removes what a moderator found unfit: the photo, the bio and the display name, which becomes the handle. */
 export async function clearProfileContent(executor: Executor, userId: string): Promise<void> {
-  await executor.update(users).set({ avatarUrl: null, bio: '', displayName: users.handle }).where(eq(users.id, userId));
+  await executor
+    .update(users)
+    .set({ avatarUrl: null, bio: '', displayName: users.handle })
+    .where(eq(users.id, userId));
 }

@@ -27,7 +27,8 @@ export const currentUserSchema = z
     id: idSchema,
     email: z.string().nullable(),
     role: z.enum(roleEnum.enumValues).openapi('Role'),
-    profile: allowNull(profileSchema), isSuspended: z.boolean(),
+    profile: allowNull(profileSchema),
+    isSuspended: z.boolean(),
   })
   .openapi('CurrentUser');
 

@@ -26,12 +26,14 @@ export async function createActiveAccount(server: TestServer) {
   const suggestedPhotoUrl = (await requireSuccess(account.upload<Upload>('/media', photo))).url;
   const pinId = (await createPin(server)).id;
 
-  await requireSuccess(account.put('/me/profile', { handle, displayName: handle, bio: handle, country: 'US', avatarUrl }));
+  await requireSuccess(
+    account.put('/me/profile', { handle, displayName: handle, bio: handle, country: 'US', avatarUrl }),
+  );
   await requireSuccess(server.guest.post('/auth/email-codes', { email: account.email }));
   await server.database.insert(identities).values({ provider: 'google', subject: handle, userId: id });
   await requireSuccess(account.put('/me/push-token', { platform: 'ios', token: handle }));
   await requireSuccess(account.put('/me/notification-preferences', { mutedCategories: ['follower'] }));
-  await requireSuccess(account.put('/me/sharing', { isCollectionShared: true, isWishlistShared: true }));
+  await requireSuccess(account.patch('/me/sharing', { isCollectionShared: true, isWishlistShared: true }));
 
   const boardId = await account.createBoard(true, [pinId]);
   await account.push([
@@ -46,15 +48,24 @@ export async function createActiveAccount(server: TestServer) {
   await market.createOrder('shipped', otherListing, account);
   await requireSuccess(account.put(`/cart/items/${otherListing.id}`, { quantity: 1 }));
   await requireSuccess(account.post(`${otherListing.path}/comments`, { body: handle }));
-  await requireSuccess(account.post('/reports', { targetType: 'listing', targetId: otherListing.id, reason: `From ${handle}` }));
+  await requireSuccess(
+    account.post('/reports', { targetType: 'listing', targetId: otherListing.id, reason: `From ${handle}` }),
+  );
 
   await requireSuccess(account.put(`/me/following/${friend.id}`));
   await requireSuccess(friend.put(`/me/following/${id}`));
   await requireSuccess(account.put(`/me/blocks/${stranger.id}`));
   await createMessage(account, friend, handle);
 
-  await requireSuccess(account.post('/locations', { name: handle, type: 'event', lat: 0, lng: 0, hoursNote: '', pinsNote: '' }));
-  await requireSuccess(account.post('/pin-suggestions', { photoUrl: suggestedPhotoUrl, details: createPinDetails('Contributed') }));
+  await requireSuccess(
+    account.post('/locations', { name: handle, type: 'event', lat: 0, lng: 0, hoursNote: '', pinsNote: '' }),
+  );
+  await requireSuccess(
+    account.post('/pin-suggestions', {
+      photoUrl: suggestedPhotoUrl,
+      details: createPinDetails('Contributed'),
+    }),
+  );
   const [suggestion] = (await account.get<Page<{ id: string }>>('/pin-suggestions')).body.items;
   await requireSuccess(moderator.post(`/moderation/pin-suggestions/${suggestion?.id}/approval`, {}));
 

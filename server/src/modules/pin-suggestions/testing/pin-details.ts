@@ -2,5 +2,14 @@
 import type { PinDetails } from '../pin-details.ts';
 
 export function createPinDetails(name: string): PinDetails {
-  return { name, setName: null, seriesName: null, characterNames: [], releaseDate: null, editionType: 'unknown', editionSize: null, origin: null };
+  return {
+    name,
+    setName: null,
+    seriesName: null,
+    characterNames: [],
+    releaseDate: null,
+    editionType: 'unknown',
+    editionSize: null,
+    origin: null,
+  };
 }
