@@ -41,7 +41,13 @@ export function createSetPins(pinCount: number, values: Partial<Pin> = {}): Pin[
 
 export function signIn(store: AppStore, accountId: string = randomUUID()): void {
   const profile = { handle: 'collector', displayName: 'Collector', avatarUrl: null, bio: '', country: 'US' };
-  const user: CurrentUser = { id: accountId, email: 'collector@example.com', role: 'collector', isSuspended: false, profile };
+  const user: CurrentUser = {
+    id: accountId,
+    email: 'collector@example.com',
+    role: 'collector',
+    isSuspended: false,
+    profile,
+  };
   store.dispatch(startSession({ token: `token-${accountId}`, user }));
 }
 

@@ -1,5 +1,14 @@
 import sharp from 'sharp';
-import { chooseFile, fillField, getButton, getHeading, getSheet, getVisibleText, tapButton, tapTab } from '../support/actions';
+import {
+  chooseFile,
+  fillField,
+  getButton,
+  getHeading,
+  getSheet,
+  getVisibleText,
+  tapButton,
+  tapTab,
+} from '../support/actions';
 import { createUniqueHandle } from '../support/apiClient';
 import { expect, test } from '../support/fixtures';
 import { createListing, createPaidOrder } from '../support/market';
@@ -11,11 +20,20 @@ test.use({ serverName: 'moderation' });
 
 /** Two pins on top of each other, in colours that no catalog pin has. */
 async function renderUncataloguedPin(): Promise<Buffer> {
-  const overlay = await sharp(await renderPinPhoto('finch-the-fox', 200)).flop().toBuffer();
-  return sharp(await renderPinPhoto('orbit-express', 70)).composite([{ input: overlay, blend: 'difference' }]).modulate({ hue: 120, brightness: 1.6 }).jpeg().toBuffer();
+  const overlay = await sharp(await renderPinPhoto('finch-the-fox', 200))
+    .flop()
+    .toBuffer();
+  return sharp(await renderPinPhoto('orbit-express', 70))
+    .composite([{ input: overlay, blend: 'difference' }])
+    .modulate({ hue: 120, brightness: 1.6 })
+    .jpeg()
+    .toBuffer();
 }
 
-test('a suggested pin is approved, added with one tap, and then found by a scan', async ({ openApp, api }) => {
+test('a suggested pin is approved, added with one tap, and then found by a scan', async ({
+  openApp,
+  api,
+}) => {
   const collector = await api.signIn(createUniqueHandle());
   const page = await openCamera(openApp, collector, await renderUncataloguedPin());
   await tapButton(page, 'Take photo');
@@ -51,7 +69,11 @@ test('a photo is suggested for a pin that has none', async ({ openApp, api }) =>
   const pin = await api.findPin('Opening Day Name Tag');
   const page = await openApp({ as: createUniqueHandle(), path: `/pins/${pin.id}` });
   await tapButton(page, 'Add the first photo');
-  await chooseFile(page, () => tapButton(page, 'Choose a photo'), createPhotoFile(await renderPinPhoto('tea-party')));
+  await chooseFile(
+    page,
+    () => tapButton(page, 'Choose a photo'),
+    createPhotoFile(await renderPinPhoto('tea-party')),
+  );
   await tapButton(page, 'Use photo');
   await page.getByRole('img', { name: 'Your photo' }).waitFor();
   await tapButton(page, 'Send suggestion');

@@ -7,7 +7,9 @@ import { createListing } from '../support/market';
 
 test('a listing of a wished-for pin appears in Activity and opens from there', async ({ openApp, api }) => {
   const collector = await api.signIn(createUniqueHandle());
-  await pushEdits(collector, [{ type: 'setWish', pinId: (await api.findPin('Ringed World')).id, priority: 'grail' }]);
+  await pushEdits(collector, [
+    { type: 'setWish', pinId: (await api.findPin('Ringed World')).id, priority: 'grail' },
+  ]);
   await createListing(api, 'Ringed World');
   await expect.poll(() => collector.get('/activity/unread')).toEqual({ count: 1 });
   const page = await openApp({ as: collector, path: '/activity' });
@@ -17,14 +19,19 @@ test('a listing of a wished-for pin appears in Activity and opens from there', a
 
 test('turning notifications on registers the device', async ({ openApp }) => {
   const page = await openApp({ as: createUniqueHandle(), path: '/activity' });
-  const [response] = await Promise.all([page.waitForResponse('**/me/push-token'), tapButton(page, 'Turn on')]);
+  const [response] = await Promise.all([
+    page.waitForResponse('**/me/push-token'),
+    tapButton(page, 'Turn on'),
+  ]);
   expect(response.status()).toBe(204);
 });
 
 test('a tapped notification opens its screen', async ({ openApp }) => {
   const page = await openApp({ as: 'maya' });
   await getHeading(page, 'Discover').waitFor();
-  await page.evaluate(() => window.dispatchEvent(new CustomEvent('notificationtap', { detail: '/suggestions' })));
+  await page.evaluate(() =>
+    window.dispatchEvent(new CustomEvent('notificationtap', { detail: '/suggestions' })),
+  );
   await expect(getHeading(page, 'My suggestions')).toBeVisible();
 });
 
@@ -33,5 +40,7 @@ test('a switch in Settings mutes its category on the server', async ({ openApp, 
   const page = await openApp({ as: collector, path: '/settings' });
   await tapButton(page, 'Notifications');
   await page.getByRole('switch', { name: /^Followers/ }).click();
-  await expect.poll(() => collector.get<NotificationPreferences>('/me/notification-preferences')).toEqual({ mutedCategories: ['follower'] });
+  await expect
+    .poll(() => collector.get<NotificationPreferences>('/me/notification-preferences'))
+    .toEqual({ mutedCategories: ['follower'] });
 });

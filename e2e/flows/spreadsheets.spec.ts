@@ -5,7 +5,9 @@ import { expect, test } from '../support/fixtures';
 import { dropRequests, restoreRequests } from '../support/network';
 import { chooseCsv, MIXED_CSV, readSharedFile } from '../support/spreadsheets';
 
-test('a file is previewed, an ambiguous row is chosen by picture, and the pins are added', async ({ openApp }) => {
+test('a file is previewed, an ambiguous row is chosen by picture, and the pins are added', async ({
+  openApp,
+}) => {
   const page = await openApp({ as: createUniqueHandle(), path: '/collection' });
   await tapButton(page, 'Import a spreadsheet');
   await chooseCsv(page, MIXED_CSV);
@@ -36,9 +38,15 @@ test('each of a collector’s exports imports into a new account unchanged', asy
   }
 });
 
-test('a file of 10,000 rows shows its progress, and resumes after a lost connection', async ({ openApp, api }) => {
+test('a file of 10,000 rows shows its progress, and resumes after a lost connection', async ({
+  openApp,
+  api,
+}) => {
   const newest = await api.get<PinPage>('/pins?limit=100');
-  const pins = [...newest.items, ...(await api.get<PinPage>(`/pins?limit=100&cursor=${newest.nextCursor}`)).items];
+  const pins = [
+    ...newest.items,
+    ...(await api.get<PinPage>(`/pins?limit=100&cursor=${newest.nextCursor}`)).items,
+  ];
   const rows = Array.from({ length: 10_000 }, (_, index) => pins[index % pins.length]?.externalId);
   const page = await openApp({ as: createUniqueHandle(), path: '/spreadsheets' });
   await chooseCsv(page, ['Catalog number', ...rows].join('\n'));
@@ -50,7 +58,10 @@ test('a file of 10,000 rows shows its progress, and resumes after a lost connect
     return outcome;
   });
   await tapButton(page, 'Import 10,000 rows');
-  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toHaveAttribute('aria-valuenow', '1');
+  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toHaveAttribute(
+    'aria-valuenow',
+    '1',
+  );
   await getButton(page, 'Retry').waitFor();
   await restoreRequests(page);
   await tapButton(page, 'Retry');

@@ -33,5 +33,9 @@ test('the queues', async ({ openApp }) => {
   await tapButton(page, /^Blue sailboat/);
   await captureScreen(page, 'moderation/review-pin', getButton(page, /^Reject as a duplicate/));
   const suspended = await openApp({ as: 'ines', path: '/settings' });
-  await captureScreen(suspended, 'moderation/suspended', getVisibleText(suspended, 'Your account is suspended'));
+  await captureScreen(
+    suspended,
+    'moderation/suspended',
+    getVisibleText(suspended, 'Your account is suspended'),
+  );
 });

@@ -5,7 +5,11 @@ import { chooseFile, tapButton } from './actions';
 
 /** Starts on Import and export, and ends on the file's preview. */
 export function chooseCsv(page: Page, text: string): Promise<void> {
-  return chooseFile(page, () => tapButton(page, 'Choose a file'), { name: 'My pins.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  return chooseFile(page, () => tapButton(page, 'Choose a file'), {
+    name: 'My pins.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
 }
 
 /** The preview downloads what a phone would hand to its share sheet. */

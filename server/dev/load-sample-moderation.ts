@@ -17,10 +17,23 @@ export async function loadSampleModeration(dependencies: Dependencies): Promise<
   if (await database.$count(pinSuggestions)) return;
   const kenjiId = await findOrCreateCollector(dependencies, 'kenji');
 
-  const photo = await storeUpload(dependencies, kenjiId, await renderSamplePhoto('Harbor Regatta', { rotationDegrees: 8 }));
+  const photo = await storeUpload(
+    dependencies,
+    kenjiId,
+    await renderSamplePhoto('Harbor Regatta', { rotationDegrees: 8 }),
+  );
   await createSuggestion(dependencies, kenjiId, {
     photoUrl: photo.url,
-    details: { name: 'Blue sailboat', setName: null, seriesName: null, characterNames: [], releaseDate: '2024', editionType: 'open', editionSize: null, origin: 'Harbor gift shop' },
+    details: {
+      name: 'Blue sailboat',
+      setName: null,
+      seriesName: null,
+      characterNames: [],
+      releaseDate: '2024',
+      editionType: 'open',
+      editionSize: null,
+      origin: 'Harbor gift shop',
+    },
   });
   await suggestLocation(dependencies, kenjiId, {
     name: 'Lakeside swap meet',
@@ -31,7 +44,15 @@ export async function loadSampleModeration(dependencies: Dependencies): Promise<
     pinsNote: 'Mostly limited editions',
   });
   const sellerId = await findOrCreateCollector(dependencies, 'ines');
-  for (const { id } of await database.select().from(listings).where(eq(listings.sellerId, sellerId)).limit(1)) {
-    await createReport(dependencies, kenjiId, { targetType: 'listing', targetId: id, reason: 'Not as described: the back stamp looks blurry' });
+  for (const { id } of await database
+    .select()
+    .from(listings)
+    .where(eq(listings.sellerId, sellerId))
+    .limit(1)) {
+    await createReport(dependencies, kenjiId, {
+      targetType: 'listing',
+      targetId: id,
+      reason: 'Not as described: the back stamp looks blurry',
+    });
   }
 }

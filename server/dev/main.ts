@@ -21,6 +21,7 @@ import { createAdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databases.ts';
 import { createDevRoutes } from './dev-routes.ts';
 import { loadSampleData } from './load-sample-data.ts';
+import { loadSampleModeration } from './load-sample-moderation.ts';
 import { startLocalIdentityProvider } from './local-identity-provider.ts';
 import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
@@ -74,6 +75,7 @@ await runEntryPoint(async () => {
     console.log('Loading the sample data');
     await loadSampleData(dependencies);
     await loadSampleMarket(dependencies, fakeProcessor);
+    await loadSampleModeration(dependencies);
   }
 
   const jobRunner = await startJobRunner(dependencies);

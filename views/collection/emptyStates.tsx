@@ -24,7 +24,11 @@ export function NoPinsState() {
         onPress={() => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true })}
       />
       <BrowseCatalogButton />
-      <Button label="Import a spreadsheet" variant="link" onPress={() => navigation.navigate('Spreadsheets')} />
+      <Button
+        label="Import a spreadsheet"
+        variant="link"
+        onPress={() => navigation.navigate('Spreadsheets')}
+      />
     </EmptyState>
   );
 }

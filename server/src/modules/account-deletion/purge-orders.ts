@@ -1,6 +1,6 @@
-// Deletes orders after the 7 years that accounting needs, with what was kept of deleted sellers for their sake.
+// Deletes orders 7 years after they ended, with what was kept of deleted sellers for their sake.
 import dayjs from 'dayjs';
-import { and, isNotNull, lte } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import { isAnyId } from '../../db/queries.ts';
 import { defineCronJob } from '../../jobs/define-job.ts';
 import { orders } from '../orders/tables.ts';
@@ -18,7 +18,9 @@ export const purgeOldOrdersJob = defineCronJob({
       const threshold = dayjs(clock.now()).subtract(RETENTION_YEARS, 'year').toDate();
       const purged = await transaction
         .delete(orders)
-        .where(lte(orders.createdAt, threshold))
+        .where(
+          sql`coalesce(${orders.completedAt}, ${orders.cancelledAt}, ${orders.refundedAt}) <= ${threshold}`,
+        )
         .returning({ sellerId: orders.sellerId });
       const deletedSellers = await transaction
         .select({ userId: users.id })
