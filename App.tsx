@@ -23,6 +23,7 @@ import { RootStack } from './navigation/RootStack';
 import type { Services } from './services/types';
 import { createStore } from './store/createStore';
 import { useAppSelector } from './store/hooks';
+import { connectSocket } from './store/messages/connectSocket';
 import { selectAccountId } from './store/session';
 import { tamaguiConfig } from './tamagui.config';
 
@@ -58,6 +59,7 @@ function ThemedApp() {
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));
+  useEffect(() => connectSocket(store, services), [store, services]);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) return null;
   return (

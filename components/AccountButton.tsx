@@ -1,15 +1,15 @@
-// The avatar in a tab's header. It opens the collector's own screen, or Sign-in for a guest.
+// The avatar in a tab's header. It opens the collector's own profile, or Sign-in for a guest.
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../store/hooks';
-import { selectProfile } from '../store/session';
+import { selectCurrentUser } from '../store/session';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 export function AccountButton() {
   const navigation = useNavigation();
-  const profile = useAppSelector(selectProfile);
-  if (!profile) {
+  const user = useAppSelector(selectCurrentUser);
+  if (!user?.profile) {
     return (
       <IconButton
         icon="person-outline"
@@ -20,8 +20,11 @@ export function AccountButton() {
     );
   }
   return (
-    <Touchable label="Profile and settings" onPress={() => navigation.navigate('Settings')}>
-      <Avatar collector={profile} tone="selected" />
+    <Touchable
+      label="Profile and settings"
+      onPress={() => navigation.navigate('Profile', { collectorId: user.id })}
+    >
+      <Avatar collector={user.profile} tone="selected" />
     </Touchable>
   );
 }

@@ -13,6 +13,7 @@ interface BoardCardProps {
   board: Pick<Board, 'name' | 'isPublic' | 'background'>;
   pinCount: number;
   previewPins: readonly PinPicture[];
+  caption?: string;
   onPress: () => void;
 }
 
@@ -31,8 +32,13 @@ export function BoardCaption({ isPublic, text }: { isPublic: boolean; text: stri
   );
 }
 
-export function BoardCard({ board, pinCount, previewPins, onPress }: BoardCardProps) {
-  const caption = formatBoardCaption(board, pinCount);
+export function BoardCard({
+  board,
+  pinCount,
+  previewPins,
+  caption = formatBoardCaption(board, pinCount),
+  onPress,
+}: BoardCardProps) {
   return (
     <Touchable
       label={`${board.name}, ${caption}`}

@@ -30,6 +30,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     },
     connectivity: { subscribe: () => () => {} },
     appActivity: { subscribe: () => () => {} },
+    openSocket: () => ({ send: () => {}, close: () => {} }),
     files: { pickSpreadsheet: async () => null, readUploadPart: async (uri) => new Blob([uri]) },
     photos: {
       pickFromGallery: async () => ['file:///gallery.jpg'],

@@ -11,6 +11,7 @@ export interface AddToCollectionOptions {
 export interface PinActions {
   openAddToCollection: (pin: Pin, options?: AddToCollectionOptions) => void;
   openAddToWishlist: (pin: Pin) => void;
+  openAddToBoard: (pin: Pin) => void;
   openMarkForTrade: (pin: Pin) => void;
   /** The actions behind a long press. */
   openPinMenu: (pin: Pin) => void;

@@ -2,7 +2,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../hooks/useServices';
+import { useUnreadMessageCount } from '../hooks/useUnreadCounts';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { MarketScreen } from '../screens/market/MarketScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -17,6 +19,7 @@ export function Tabs() {
   const { storage, appActivity, now } = useServices();
   const [initialTab] = useState(() => readInitialTab(storage, now()));
   const focusedTab = useRef(initialTab);
+  const unreadMessageCount = useUnreadMessageCount();
   usePushNavigation();
 
   useEffect(
@@ -38,6 +41,11 @@ export function Tabs() {
       <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Scan" component={ScanScreen} />
       <Tab.Screen name="Market" component={MarketScreen} />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
+      />
     </Tab.Navigator>
   );
 }

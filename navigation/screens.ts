@@ -5,6 +5,10 @@ import { BoardScreen } from '../screens/collection/BoardScreen';
 import { ImportScreen } from '../screens/collection/ImportScreen';
 import { SpreadsheetsScreen } from '../screens/collection/SpreadsheetsScreen';
 import { ActivityScreen } from '../screens/community/ActivityScreen';
+import { FollowsScreen } from '../screens/community/FollowsScreen';
+import { PinTradersScreen } from '../screens/community/PinTradersScreen';
+import { ProfileScreen } from '../screens/community/ProfileScreen';
+import { PublicBoardScreen } from '../screens/community/PublicBoardScreen';
 import { AlmostCompleteScreen } from '../screens/discover/AlmostCompleteScreen';
 import { BrowseScreen } from '../screens/discover/BrowseScreen';
 import { CharacterDetailScreen } from '../screens/discover/CharacterDetailScreen';
@@ -28,6 +32,8 @@ import { OrdersScreen } from '../screens/market/OrdersScreen';
 import { PayoutsScreen } from '../screens/market/PayoutsScreen';
 import { PinListingsScreen } from '../screens/market/PinListingsScreen';
 import { ShippingSettingsScreen } from '../screens/market/ShippingSettingsScreen';
+import { ConversationScreen } from '../screens/messages/ConversationScreen';
+import { ConversationsScreen } from '../screens/messages/ConversationsScreen';
 import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { MySuggestionsScreen } from '../screens/moderation/MySuggestionsScreen';
 import { ReviewSuggestionScreen } from '../screens/moderation/ReviewSuggestionScreen';
@@ -35,11 +41,13 @@ import { SuggestPinScreen } from '../screens/moderation/SuggestPinScreen';
 import { RecentScansScreen } from '../screens/scan/RecentScansScreen';
 import { ScanDetailScreen } from '../screens/scan/ScanDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { BlockedCollectorsScreen } from '../screens/settings/BlockedCollectorsScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SharingScreen } from '../screens/settings/SharingScreen';
 import { Tabs } from './Tabs';
 import type { RootParamList, ScreenProps } from './types';
 
@@ -68,6 +76,12 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   ScanDetail: ScanDetailScreen,
 
   Activity: ActivityScreen,
+  Profile: ProfileScreen,
+  Follows: FollowsScreen,
+  PublicBoard: PublicBoardScreen,
+  PinTraders: PinTradersScreen,
+  Conversations: ConversationsScreen,
+  Conversation: ConversationScreen,
 
   SuggestPin: SuggestPinScreen,
   MySuggestions: MySuggestionsScreen,
@@ -91,6 +105,8 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Order: OrderScreen,
 
   Settings: SettingsScreen,
+  Sharing: SharingScreen,
+  BlockedCollectors: BlockedCollectorsScreen,
   NotificationSettings: NotificationSettingsScreen,
   DeleteAccount: DeleteAccountScreen,
   About: AboutScreen,

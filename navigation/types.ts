@@ -1,7 +1,7 @@
 // The routes and their parameters. Any layer may import this file.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { PinSuggestion, TradingLocation } from '../api/generated';
+import type { Pin, PinSuggestion, TradingLocation } from '../api/generated';
 import type { Region } from '../utils/geography';
 
 export type TabParamList = {
@@ -9,7 +9,7 @@ export type TabParamList = {
   Collection: undefined;
   Scan: undefined;
   Market: undefined;
-  Community: undefined;
+  Community: { segment?: string } | undefined;
 };
 
 export type AuthParamList = {
@@ -43,6 +43,12 @@ export type RootParamList = {
   ScanDetail: { scanId: string };
 
   Activity: undefined;
+  Profile: { collectorId: string };
+  Follows: { collectorId: string; relation: 'followers' | 'following' };
+  PublicBoard: { boardId: string };
+  PinTraders: { pin: Pin };
+  Conversations: undefined;
+  Conversation: { conversationId: string };
 
   SuggestPin: { photoUri?: string; name?: string; pinId?: string };
   MySuggestions: undefined;
@@ -67,6 +73,8 @@ export type RootParamList = {
   Order: { orderId: string };
 
   Settings: undefined;
+  Sharing: undefined;
+  BlockedCollectors: undefined;
   NotificationSettings: undefined;
   DeleteAccount: undefined;
   About: undefined;

@@ -11,6 +11,7 @@ import { NativeMap } from './NativeMap';
 import { photos } from './photos';
 import { pickSpreadsheet } from './pickSpreadsheet';
 import { sharing } from './sharing';
+import { openSocket } from './socket';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -24,6 +25,7 @@ export function createPhoneServices(
     tokenStorage,
     connectivity: createConnectivity(apiUrl),
     appActivity,
+    openSocket,
     // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
     files: { pickSpreadsheet, readUploadPart: async (uri) => new File(uri) },
     photos,

@@ -88,6 +88,18 @@ export interface CrashReporter {
   setUserId(userId: string | null): void;
 }
 
+export interface Socket {
+  send(text: string): void;
+  /** No listener is called afterwards. */
+  close(): void;
+}
+
+export type OpenSocket = (
+  url: string,
+  subprotocols: string[],
+  listeners: { onText: (text: string) => void; onClose: () => void },
+) => Socket;
+
 export interface Services {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
@@ -99,6 +111,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   connectivity: Connectivity;
   appActivity: AppActivity;
+  openSocket: OpenSocket;
   files: Files;
   photos: Photos;
   imageCache: ImageCache;

@@ -4,6 +4,7 @@ import { baseApi, type ThunkExtra } from '../api/baseApi';
 import type { Services } from '../services/types';
 import { selectIsOnline, setIsOnline } from './connectivity';
 import { persistDeviceState, readDeviceState } from './deviceState';
+import { persistMessages } from './messages/persistMessages';
 import { rootReducer } from './rootReducer';
 import { expireSession, selectToken } from './session';
 import { connectCollection } from './sync/connectCollection';
@@ -30,6 +31,7 @@ export function createStore(services: Services) {
   });
 
   persistDeviceState(store, services);
+  persistMessages(store, services.storage);
   // Responses fetched for one account are never shown to another.
   watchState(store, selectToken, () => store.dispatch(baseApi.util.resetApiState()));
   watchState(store, selectIsOnline, (isOnline) =>

@@ -3,6 +3,7 @@ import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction
 import { baseApi, type ThunkExtra } from '../api/baseApi';
 import { collectionReducer } from './collection/collectionReducer';
 import { connectivitySlice } from './connectivity';
+import { messagesSlice } from './messages/messagesSlice';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 import { syncSlice } from './sync/syncSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   preferencesSlice,
   connectivitySlice,
   syncSlice,
+  messagesSlice,
   { collection: collectionReducer },
 );
 

@@ -30,3 +30,14 @@ export function formatTimeAgo(timestamp: string, now: number): string {
   if (time.isSame(current.subtract(1, 'day'), 'day')) return 'Yesterday';
   return formatDay(timestamp, now);
 }
+
+/** "Today", "Yesterday", then the day. */
+export function formatRelativeDay(timestamp: string, now: number): string {
+  if (dayjs(timestamp).isSame(now, 'day')) return 'Today';
+  return dayjs(timestamp).add(1, 'day').isSame(now, 'day') ? 'Yesterday' : formatDay(timestamp, now);
+}
+
+/** "4:12 PM". */
+export function formatClockTime(timestamp: string): string {
+  return dayjs(timestamp).format('h:mm A');
+}

@@ -13,6 +13,7 @@ import { Button } from '../Button';
 import { ChoiceChips } from '../ChoiceChips';
 import { Notice } from '../Notice';
 import { Stepper } from '../Stepper';
+import { AdditionPrivacyHint } from './AdditionPrivacyHint';
 import { BoardStrip } from './BoardStrip';
 import { PinSheetContent } from './PinSheetContent';
 
@@ -68,6 +69,7 @@ export function AddToCollectionForm({ pin, initialCopy, onSubmit }: AddToCollect
         onChange={setCondition}
       />
       <BoardStrip pin={pin} selectedIds={boardIds} onChange={setBoardIds} />
+      {ownedRows.length === 0 && <AdditionPrivacyHint boardIds={boardIds} />}
     </PinSheetContent>
   );
 }

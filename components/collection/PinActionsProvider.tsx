@@ -53,6 +53,7 @@ export function PinActionsProvider({ children }: { children: ReactNode }) {
     return {
       openAddToCollection: (pin, options) => openSheet({ kind: 'add', pin, ...options }),
       openAddToWishlist: (pin) => openSheet({ kind: 'wish', pin }),
+      openAddToBoard: (pin) => openSheet({ kind: 'boards', pin }),
       openMarkForTrade: (pin) => openSheet({ kind: 'trade', pin }),
       openPinMenu(pin) {
         playImpactHaptic();

@@ -6,6 +6,7 @@ import { deviceLocation } from '../../services/deviceLocation';
 import { imageCache } from '../../services/imageCache';
 import { photos } from '../../services/photos';
 import { pickSpreadsheet } from '../../services/pickSpreadsheet';
+import { openSocket } from '../../services/socket';
 import type { Browser, Connectivity, KeyValueStorage, Services, Sharing } from '../../services/types';
 import { createPushStandIn } from '../createPushStandIn';
 import { DEV_BUILD_SERVICES } from '../devBuild';
@@ -77,6 +78,7 @@ export function createPreviewServices(apiUrl: string): Services {
     },
     connectivity,
     appActivity,
+    openSocket,
     files: { pickSpreadsheet, readUploadPart: async (uri) => (await fetch(uri)).blob() },
     photos,
     imageCache,

@@ -84,16 +84,16 @@ test('unavailable listings', async ({ api, openApp }) => {
   const { seller, listing } = await createListing(api, 'Sky Wheel');
   await createUnpaidOrder(await api.signIn(createUniqueHandle()), listing);
   const page = await openApp({ as: 'maya', path: `/listings/${listing.id}` });
-  await captureScreen(page, 'market/listing-reserved', getButton(page, 'See other listings'));
+  await captureScreen(page, 'market/listing-reserved', getButton(page, 'Other listings'));
   await seller.send('PUT', `/listings/${listing.id}/status`, { status: 'paused' });
   await page.reload();
-  await captureScreen(page, 'market/listing-paused', getButton(page, 'See other listings'));
+  await captureScreen(page, 'market/listing-paused', getButton(page, 'Other listings'));
   await seller.send('DELETE', `/listings/${listing.id}`);
   await page.reload();
   await captureScreen(page, 'market/listing-removed', getHeading(page, 'This listing was removed'));
   const { items } = await (await api.signIn('theo')).get<ListingPage>('/me/listings?status=sold');
   await page.goto(`/listings/${items[0]?.id}`);
-  await captureScreen(page, 'market/listing-sold', getButton(page, 'See other listings'));
+  await captureScreen(page, 'market/listing-sold', getButton(page, 'Other listings'));
 });
 
 test('selling', async ({ openApp }) => {

@@ -6,6 +6,7 @@ import { AuthenticityNote } from '../../components/AuthenticityNote';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { ShareLinkButton } from '../../components/ShareLinkButton';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,6 +20,8 @@ import { PinHero } from '../../views/discover/PinHero';
 import { PinMarketRows } from '../../views/discover/PinMarketRows';
 import { PinSkeleton } from '../../views/discover/PinSkeleton';
 import { PinSummary } from '../../views/discover/PinSummary';
+import { PinTraders } from '../../views/discover/PinTraders';
+import { PrivatePinNotice } from '../../views/discover/PrivatePinNotice';
 import { RestOfSet } from '../../views/discover/RestOfSet';
 
 export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
@@ -30,7 +33,9 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
   const hasHero = currentData !== undefined;
   return (
     <Screen isFullBleed={hasHero}>
-      <StackHeader isFloating={hasHero} />
+      <StackHeader isFloating={hasHero}>
+        {currentData && <ShareLinkButton directory="pins" id={pinId} title={currentData.name} />}
+      </StackHeader>
       <QueryView query={{ ...query, currentData }} subject="pin" skeleton={<PinSkeleton />}>
         {(pin) => (
           <>
@@ -41,6 +46,8 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
                 <MarketValueCard value={pin.marketValue} />
                 <PinMarketRows pinId={pin.id} />
                 <MyCopies pinId={pin.id} />
+                <PrivatePinNotice pin={pin} />
+                <PinTraders pin={pin} />
                 <AuthenticityNote />
                 {pin.description && <Text marginVertical="$xs">{pin.description}</Text>}
                 <PinFacts pin={pin} />

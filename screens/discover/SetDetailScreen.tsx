@@ -2,6 +2,7 @@
 import { NotFoundState } from '../../components/ErrorState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ShareLinkButton } from '../../components/ShareLinkButton';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
 import { GroupSkeleton } from '../../views/discover/GroupHeader';
@@ -10,9 +11,10 @@ import { useSetPins } from '../../views/discover/useSetPins';
 
 export function SetDetailScreen({ route }: ScreenProps<'SetDetail'>) {
   const query = useSetPins(route.params.setId);
+  const set = query.currentData?.[0]?.set;
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader>{set && <ShareLinkButton directory="sets" id={set.id} title={set.name} />}</StackHeader>
       <QueryView query={query} subject="set" skeleton={<GroupSkeleton />}>
         {(pins) =>
           pins[0]?.set ? (

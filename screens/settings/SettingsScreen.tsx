@@ -40,6 +40,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           </RowGroup>
         )}
         {profile && (
+          <RowGroup title="Privacy">
+            <ListRow icon="eye-outline" label="Sharing" onPress={() => navigation.navigate('Sharing')} />
+            <ListRow
+              icon="ban-outline"
+              label="Blocked collectors"
+              onPress={() => navigation.navigate('BlockedCollectors')}
+            />
+          </RowGroup>
+        )}
+        {profile && (
           <RowGroup title="Selling">
             <ListRow
               icon="cube-outline"

@@ -3,13 +3,13 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { BoardFrame } from '../../components/BoardFrame';
 import { BOARD_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { playImpactHaptic, playSelectionHaptic } from '../../services/haptics';
 import { moveBoardPin } from '../../store/collection/boardActions';
 import { selectBoardPinIds } from '../../store/collection/selectors';
 import type { Board } from '../../store/collection/types';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
-import { BoardFrame } from './BoardFrame';
 import { BoardPin, type MoveDirection } from './BoardPin';
 import { GRID_COLUMN_COUNT } from './PinGrid';
 

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { View as NativeView } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { View, XStack, YStack } from 'tamagui';
+import { BoardFrame } from '../../components/BoardFrame';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PinImage } from '../../components/PinImage';
@@ -11,12 +12,12 @@ import { SheetContent } from '../../components/SheetContent';
 import { Text } from '../../components/Text';
 import { BOARD_COLORS } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
+import { useShareLink } from '../../hooks/useShareLink';
 import { selectBoardPinCount, selectBoardPins } from '../../store/collection/selectors';
 import type { Board } from '../../store/collection/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/session';
 import { formatCount, joinDetails } from '../../utils/format';
-import { BoardFrame } from './BoardFrame';
 import { GRID_COLUMN_COUNT } from './PinGrid';
 
 /** Beyond a grid of ten by ten, the pins are too small to recognise. */
@@ -55,6 +56,7 @@ function BoardPicture({ board }: { board: Board }) {
 
 function ShareBoardContent({ board, onDone }: { board: Board; onDone: () => void }) {
   const { sharing } = useServices();
+  const shareLink = useShareLink();
   const pictureRef = useRef<NativeView>(null);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
 
@@ -78,6 +80,14 @@ function ShareBoardContent({ board, onDone }: { board: Board; onDone: () => void
             isLoading={status === 'sharing'}
             onPress={sharePicture}
           />
+          {board.isPublic && (
+            <Button
+              label="Share link"
+              icon="link-outline"
+              variant="secondary"
+              onPress={() => shareLink({ directory: 'boards', id: board.id, title: board.name })}
+            />
+          )}
         </>
       }
     >

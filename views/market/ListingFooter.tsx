@@ -1,4 +1,4 @@
-// A listing's main action: Add to cart for a buyer, or why they can't; Edit, Pause and Delete for its seller.
+// A listing's main action: Message seller and Add to cart for a buyer; Edit, Pause and Delete for its seller.
 import { useNavigation } from '@react-navigation/native';
 import { XStack } from 'tamagui';
 import { useSetCartQuantityMutation, type ListingDetail } from '../../api/generated';
@@ -7,6 +7,7 @@ import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
 import { useRequestToast } from '../../hooks/useRequestToast';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useStartConversation } from '../../hooks/useStartConversation';
 import { playImpactHaptic } from '../../services/haptics';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
@@ -26,6 +27,7 @@ function BuyerActions({ listing }: { listing: ListingDetail }) {
   const requireAccount = useRequireAccount();
   const reportRequest = useRequestToast();
   const [setCartQuantity, { isLoading }] = useSetCartQuantityMutation();
+  const { startConversation, isStarting } = useStartConversation();
   const explanation = explainUnavailability(listing);
 
   async function addToCart() {
@@ -33,36 +35,48 @@ function BuyerActions({ listing }: { listing: ListingDetail }) {
     if (await reportRequest(request, { message: 'Added to your cart' })) playImpactHaptic();
   }
 
-  if (listing.cartQuantity > 0 && listing.status === 'active') {
+  const isInCart = listing.cartQuantity > 0 && listing.status === 'active';
+  const isTradeOnly = listing.kind === 'trade' && !explanation;
+
+  function renderMainButton() {
+    if (isInCart) return <Button label="View in cart" flex={1} onPress={() => navigation.navigate('Cart')} />;
+    if (explanation) {
+      return (
+        <Button
+          label="Other listings"
+          flex={1}
+          onPress={() => navigation.navigate('PinListings', { pinId: listing.pin.id })}
+        />
+      );
+    }
     return (
-      <Button
-        label="View in cart"
-        icon="checkmark"
-        variant="secondary"
-        onPress={() => navigation.navigate('Cart')}
+      <SubmitButton
+        label="Add to cart"
+        flex={1}
+        isLoading={isLoading}
+        onPress={() => requireAccount(() => void addToCart())}
       />
     );
   }
-  if (explanation) {
-    return (
-      <>
-        <Notice tone="muted" message={explanation} />
-        <Button
-          label="See other listings"
-          variant="secondary"
-          onPress={() => navigation.navigate('PinListings', { pinId: listing.pin.id })}
-        />
-      </>
-    );
-  }
-  if (listing.kind === 'trade')
-    return <Notice icon="swap-horizontal" message="This pin is offered for trade, not for sale." />;
+
   return (
-    <SubmitButton
-      label="Add to cart"
-      isLoading={isLoading}
-      onPress={() => requireAccount(() => void addToCart())}
-    />
+    <>
+      {explanation && !isInCart && <Notice tone="muted" message={explanation} />}
+      {isTradeOnly && (
+        <Notice icon="swap-horizontal" message="This pin is offered for trade, not for sale." />
+      )}
+      <XStack gap="$sm">
+        <SubmitButton
+          label="Message seller"
+          variant={isTradeOnly ? 'primary' : 'secondary'}
+          flex={1}
+          paddingHorizontal="$sm"
+          isLoading={isStarting}
+          onPress={() => startConversation(listing.seller.id, { type: 'listing', listing })}
+        />
+        {!isTradeOnly && renderMainButton()}
+      </XStack>
+    </>
   );
 }
 

@@ -2,10 +2,12 @@
 import { View, XStack, YStack } from 'tamagui';
 import type { Listing, ListingDetail } from '../../api/generated';
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
+import { TouchableCard } from '../../components/Card';
 import { CollectorLine } from '../../components/CollectorLine';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useDestination } from '../../hooks/useDestination';
+import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
 import { getCountryName } from '../../utils/countries';
 import { formatCount, formatEstimate, joinDetails } from '../../utils/format';
@@ -31,6 +33,7 @@ function ValueBadge({ listing: { pin, priceCents, currency } }: { listing: Listi
 
 export function ListingSummary({ listing }: { listing: ListingDetail }) {
   const { seller, sellerSaleCount } = listing;
+  const openProfile = useOpenProfile();
   const availability = describeUnavailability(listing) ?? `${listing.availableQuantity} available`;
   const shipping = formatShipping(listing, useDestination());
   return (
@@ -55,16 +58,21 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
       </YStack>
       <LinkedPinCard pin={listing.pin} />
       {listing.description !== '' && <Text>{listing.description}</Text>}
-      <Card padding="$md">
+      <TouchableCard
+        label={`${seller.displayName}, view profile`}
+        padding="$md"
+        onPress={() => openProfile(seller.id)}
+      >
         <CollectorLine
           collector={seller}
+          trailing={<Icon name="chevron-forward" size="small" color="$textSecondary" />}
           caption={joinDetails(
             `@${seller.handle}`,
             sellerSaleCount > 0 && formatCount(sellerSaleCount, 'sale'),
             getCountryName(seller.country),
           )}
         />
-      </Card>
+      </TouchableCard>
     </>
   );
 }

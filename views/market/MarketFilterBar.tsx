@@ -1,13 +1,12 @@
 // The market's filter and sort chips.
 import { Chip } from '../../components/Chip';
-import { CountrySheet } from '../../components/CountrySheet';
+import { CountryFilterChip } from '../../components/CountryFilterChip';
 import { FilterChip } from '../../components/FilterChip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ScrollRow } from '../../components/ScrollRow';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { MarketFilters } from '../../store/preferences';
 import { CONDITION_LABELS, listChoices } from '../../utils/collectionLabels';
-import { getCountryName } from '../../utils/countries';
 import { PriceFilterChip } from './PriceFilterChip';
 
 const SHIPPING_LABELS = { ships_to_me: 'Ships to me', free: 'Free shipping' };
@@ -21,7 +20,6 @@ interface MarketFilterBarProps {
 }
 
 export function MarketFilterBar({ filters, currency, onChange }: MarketFilterBarProps) {
-  const countrySheet = useDisclosure();
   const sortSheet = useDisclosure();
   const { country, sort = 'newest' } = filters;
   const changeFilters = (changes: MarketFilters) => onChange({ ...filters, ...changes });
@@ -34,12 +32,7 @@ export function MarketFilterBar({ filters, currency, onChange }: MarketFilterBar
         value={filters.condition}
         onChange={(condition) => changeFilters({ condition })}
       />
-      <Chip
-        label={country ? getCountryName(country) : 'Country'}
-        opensSheet
-        isSelected={country !== undefined}
-        onPress={countrySheet.open}
-      />
+      <CountryFilterChip value={country} onChange={(code) => changeFilters({ country: code })} />
       <FilterChip
         label="Shipping"
         choices={listChoices(SHIPPING_LABELS)}
@@ -51,12 +44,6 @@ export function MarketFilterBar({ filters, currency, onChange }: MarketFilterBar
         label={SORT_LABELS[sort]}
         accessibilityHint="Changes the order"
         onPress={sortSheet.open}
-      />
-      <CountrySheet
-        {...countrySheet.sheetProps}
-        value={country ?? null}
-        onChange={(code) => changeFilters({ country: code })}
-        onClear={() => changeFilters({ country: undefined })}
       />
       <OptionSheet
         {...sortSheet.sheetProps}

@@ -37,6 +37,7 @@ export async function subscribeToEvents(
   async function listenUntilFailure(onListening: () => void): Promise<void> {
     const client = new pg.Client({
       connectionString: config.DATABASE_URL,
+      application_name: CHANNEL,
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
     });

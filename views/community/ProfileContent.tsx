@@ -1,0 +1,102 @@
+// A profile with its segments. The owner sees the same lists as everyone else.
+import { useState } from 'react';
+import { YStack } from 'tamagui';
+import type { CollectorProfile } from '../../api/generated';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Segments } from '../../components/Segments';
+import { OwnerActions, VisitorActions } from './ProfileActions';
+import { ProfileBoards, ProfileListings, ProfilePins } from './ProfileLists';
+import { ProfileSummary } from './ProfileSummary';
+
+const SEGMENTS = [
+  {
+    value: 'boards',
+    label: 'Boards',
+    icon: 'grid-outline',
+    emptyTitle: 'No public boards',
+    ownerHint: 'Make a board public in Collection to show it here.',
+  },
+  {
+    value: 'trade',
+    label: 'For trade',
+    icon: 'swap-horizontal',
+    emptyTitle: 'Nothing for trade',
+    ownerHint: 'Mark a spare pin for trade to show it here.',
+  },
+  {
+    value: 'listings',
+    label: 'Listings',
+    icon: 'pricetag-outline',
+    emptyTitle: 'No listings',
+    ownerHint: 'Pins that you list in the Market show here.',
+  },
+  {
+    value: 'collection',
+    label: 'Collection',
+    icon: 'albums-outline',
+    emptyTitle: 'No shared pins',
+    ownerHint: 'Pins that you own and haven’t hidden show here.',
+  },
+  {
+    value: 'wishlist',
+    label: 'Wishlist',
+    icon: 'star-outline',
+    emptyTitle: 'No wishes',
+    ownerHint: 'Pins that you wish for show here.',
+  },
+] as const;
+
+export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; isOwn: boolean }) {
+  const [selectedValue, setSelectedValue] = useState<string>('boards');
+  const [isPreview, setIsPreview] = useState(false);
+  const segments = SEGMENTS.filter(
+    ({ value }) =>
+      (value !== 'collection' || profile.isCollectionShared) &&
+      (value !== 'wishlist' || profile.isWishlistShared),
+  );
+  const { value, icon, emptyTitle, ownerHint } =
+    segments.find((segment) => segment.value === selectedValue) ?? SEGMENTS[0];
+  const isOwnerView = isOwn && !isPreview;
+
+  const listProps = {
+    collectorId: profile.id,
+    header: (
+      <YStack gap="$sm" paddingBottom="$sm">
+        <YStack gap="$md" paddingHorizontal="$lg">
+          {isPreview && (
+            <Notice
+              icon="eye-outline"
+              message="This is what other collectors see."
+              action={{ label: 'Done', onPress: () => setIsPreview(false) }}
+            />
+          )}
+          <ProfileSummary profile={profile} isOwn={isOwnerView} />
+          {isOwnerView ? (
+            <OwnerActions profile={profile} onPreview={() => setIsPreview(true)} />
+          ) : (
+            <VisitorActions profile={profile} disabled={isPreview} />
+          )}
+        </YStack>
+        <Segments
+          segments={segments}
+          value={value}
+          onChange={setSelectedValue}
+          isStacked={segments.length > 3}
+        />
+      </YStack>
+    ),
+    empty: (
+      <EmptyState
+        icon={icon}
+        title={emptyTitle}
+        message={
+          isOwnerView ? ownerHint : `Follow ${profile.displayName} to see when they share something new.`
+        }
+      />
+    ),
+  };
+  if (value === 'boards') return <ProfileBoards {...listProps} />;
+  if (value === 'listings') return <ProfileListings {...listProps} />;
+  return <ProfilePins key={value} list={value} {...listProps} />;
+}

@@ -1,0 +1,20 @@
+// A public board in a grid. It opens the board.
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { PublicBoard } from '../../api/generated';
+import { BoardCard } from '../../components/BoardCard';
+import { formatCount, joinDetails } from '../../utils/format';
+
+export function PublicBoardCard({ board, hasOwner = false }: { board: PublicBoard; hasOwner?: boolean }) {
+  const navigation = useNavigation();
+  return (
+    <BoardCard
+      board={{ ...board, isPublic: true }}
+      pinCount={board.pinCount}
+      previewPins={board.pins}
+      caption={
+        hasOwner ? joinDetails(board.owner.displayName, formatCount(board.pinCount, 'pin')) : undefined
+      }
+      onPress={() => navigation.dispatch(StackActions.push('PublicBoard', { boardId: board.id }))}
+    />
+  );
+}
