@@ -73,7 +73,9 @@ export async function subscribeToEvents(
   }
 
   let loop: Promise<void>;
-  await new Promise<void>((resolve) => (loop = keepListening(resolve)));
+  await new Promise<void>((resolve) => {
+    loop = keepListening(resolve);
+  });
   return () => {
     shutdown.abort();
     return loop;
