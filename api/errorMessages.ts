@@ -48,5 +48,9 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   total_too_high: 'This total is above the largest card payment. Split it into two orders.',
   unpaid_order_exists: 'You have an unpaid order with this seller. Pay or cancel it first, in Orders.',
   unpaid_order_limit: 'You have too many unpaid orders. Pay or cancel one first, in Orders.',
+  trade_pins_unavailable:
+    'Some of these pins are no longer for trade. Make a new offer with the ones that are.',
+  quantity_limit: 'One of you already has 999 of a pin in this trade, which is the most a collection holds.',
+  already_rated: 'You’ve already rated this one.',
   payment_unavailable: 'Payments aren’t responding right now. Please try again in a moment.',
 };

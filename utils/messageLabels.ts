@@ -9,6 +9,8 @@ export function getCardTitle(card: MessageCard): string {
       return card.pin.name;
     case 'listing':
       return card.listing.pin.name;
+    case 'trade':
+      return 'Trade offer';
     case 'unavailable':
       return 'No longer available';
   }

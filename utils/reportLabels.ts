@@ -21,6 +21,11 @@ export const REPORT_TARGETS: Record<ReportTargetType, { name: string; title: str
     title: 'Report this spot',
     reasons: ['No trading here', 'Wrong position', 'Closed', 'Unsafe'],
   },
+  trade: {
+    name: 'Trade',
+    title: 'Report a problem',
+    reasons: ['Their pins haven’t arrived', 'Arrived damaged', 'Not as described', 'Counterfeit or scrapper'],
+  },
   order: {
     name: 'Order',
     title: 'Report a problem',

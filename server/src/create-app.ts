@@ -26,6 +26,8 @@ import { sharePageRoutes } from './modules/social/share-pages.ts';
 import { moderationRoutes } from './modules/moderation/routes.ts';
 import { suggestionReviewRoutes, suggestionRoutes } from './modules/pin-suggestions/routes.ts';
 import { spreadsheetRoutes } from './modules/spreadsheets/routes.ts';
+import { ratingRoutes } from './modules/ratings/routes.ts';
+import { tradeMatchRoutes, tradeRoutes } from './modules/trades/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
@@ -52,7 +54,9 @@ const ROUTES_BY_TAG: Record<string, Route[]> = {
   suggestions: suggestionRoutes,
   moderation: [...moderationRoutes, ...suggestionReviewRoutes],
   deletion: accountDeletionRoutes,
-  social: socialRoutes,
+  // Blocks and sharing settings change matches, and a rating changes a profile.
+  social: [...socialRoutes, ...tradeMatchRoutes, ...ratingRoutes],
+  trades: tradeRoutes,
   messages: messageRoutes,
   share: sharePageRoutes,
 };

@@ -47,6 +47,8 @@ export const LIMITS = {
   /** With a shipping line, this stays within a Stripe payment's 100 lines. */
   cartItemCount: 99,
   unpaidOrderCount: 5,
+  /** Distinct pins and conditions on each side of an offer. */
+  tradeItemCount: 24,
   trackingNoteLength: 200,
   addressLineLength: 100,
   /** Countries whose addresses need a state or province. */

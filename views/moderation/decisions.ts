@@ -17,6 +17,16 @@ export const DECISIONS: Record<
     variant: 'primary',
     consequence: 'The buyer gets the full amount back, and the seller is not paid.',
   },
+  complete: {
+    label: 'Complete',
+    variant: 'primary',
+    consequence: 'The pins move between the two collections, as if both sides had confirmed receipt.',
+  },
+  cancel: {
+    label: 'Cancel trade',
+    variant: 'danger',
+    consequence: 'Each side keeps its own pins in its collection, and they are no longer held.',
+  },
   suspend: {
     label: 'Suspend',
     variant: 'danger',
@@ -33,6 +43,8 @@ export const DECISIONS: Record<
 export const AUDIT_VERBS: Record<AuditEntry['action'], string> = {
   remove: 'removed',
   refund: 'refunded',
+  complete: 'completed',
+  cancel: 'cancelled',
   suspend: 'suspended the owner of',
   dismiss: 'dismissed a report on',
   reinstate: 'lifted the suspension of',

@@ -48,6 +48,10 @@ const STATUS_BY_ERROR_CODE = {
   unpaid_order_limit: 409,
   payment_unavailable: 503,
   webhook_signature_invalid: 400,
+
+  trade_pins_unavailable: 409,
+  quantity_limit: 409,
+  already_rated: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -8,6 +8,8 @@ export const idSchema = z.uuid().toLowerCase();
 /** In responses: `date.toISOString()`. */
 export const timestampSchema = z.iso.datetime();
 
+export const formatTime = (time: Date | null) => time?.toISOString() ?? null;
+
 /** Trimmed text that PostgreSQL can store: NUL and unpaired surrogates are refused. */
 export function createTextSchema(maxLength: number) {
   return z

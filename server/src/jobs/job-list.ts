@@ -16,6 +16,7 @@ import { settleOrderJob } from '../modules/orders/settle-order.ts';
 import { indexApprovedImagesJob } from '../modules/pin-suggestions/review-suggestion.ts';
 import { deleteExpiredScanImagesJob } from '../modules/scans/scan-images.ts';
 import { deleteOldFeedEventsJob } from '../modules/social/feed-events.ts';
+import { advanceOverdueTradesJob } from '../modules/trades/trade-sweeps.ts';
 import type { Job } from './define-job.ts';
 
 export const JOBS: Job[] = [
@@ -38,4 +39,5 @@ export const JOBS: Job[] = [
   sendOrderEmailJob,
   refreshSaleValuesJob,
   expireOldSalesJob,
+  advanceOverdueTradesJob,
 ];

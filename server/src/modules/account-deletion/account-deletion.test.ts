@@ -51,7 +51,7 @@ describe('an account that has used every feature', async () => {
     expect(await findTablesContaining(account.handle)).toEqual([]);
   });
 
-  test('leaves its id only in emptied rows, moderation records and what its orders need', async () => {
+  test('leaves its id only in emptied rows, moderation records and what its orders and trades need', async () => {
     expect(await findTablesContaining(account.id)).toEqual([
       'audit_entries',
       'comments',
@@ -60,7 +60,11 @@ describe('an account that has used every feature', async () => {
       'messages',
       'orders',
       'payout_accounts',
+      'ratings',
       'reports',
+      'trade_items',
+      'trade_sides',
+      'trades',
       'uploads',
       'users',
     ]);

@@ -2,6 +2,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { deleteIdentities } from '../identities/delete-identities.ts';
+import { closeTradesOfAccount, listOpenTrades } from '../trades/close-trades.ts';
 import { eraseUser } from '../users/account-status.ts';
 import { closeOpenOrders, listOpenOrders } from './close-orders.ts';
 import { deleteAccountFilesJob } from './delete-files.ts';
@@ -12,12 +13,15 @@ export function deleteAccount({ database, clock }: Dependencies, userId: string)
   return database.transaction(async (transaction) => {
     // Every collection that will change is locked in one statement, in the order that checkout uses.
     const openOrders = await listOpenOrders(transaction, userId);
+    const openTrades = await listOpenTrades(transaction, userId);
     await lockCollections(transaction, [
       userId,
       ...openOrders.flatMap(({ buyerId, sellerId }) => [buyerId, sellerId]),
+      ...openTrades.flatMap(({ proposerId, recipientId }) => [proposerId, recipientId]),
     ]);
 
     await closeOpenOrders(transaction, userId, now);
+    await closeTradesOfAccount(transaction, userId, now);
     await deleteIdentities(transaction, userId);
     await deleteAccountRows(transaction, userId, now);
     await eraseUser(transaction, userId, now);

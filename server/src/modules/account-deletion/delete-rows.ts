@@ -21,6 +21,7 @@ import { reports } from '../moderation/tables.ts';
 import { notificationMutes, notifications } from '../notifications/tables.ts';
 import { orders, payoutAccounts } from '../orders/tables.ts';
 import { pinSuggestions } from '../pin-suggestions/tables.ts';
+import { ratings } from '../ratings/tables.ts';
 import { blocks, feedEvents, follows, sharingSettings } from '../social/tables.ts';
 import { syncMutations } from '../sync/tables.ts';
 import { users } from '../users/tables.ts';
@@ -48,6 +49,7 @@ const OWNER_COLUMNS = [
   notifications.actorId,
   notificationMutes.userId,
   pinSuggestions.userId,
+  ratings.rateeId,
 ];
 
 /** A seller's payout account stays with their orders, one of which may still have to be paid out. */

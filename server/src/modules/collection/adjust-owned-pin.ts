@@ -15,6 +15,8 @@ export interface OwnedPinAdjustment {
   quantityDelta?: number;
   /** Positive to reserve units, negative to release them. A sale lowers both by the same amount. */
   reservedDelta?: number;
+  /** Negative when units that were for trade have been traded. */
+  tradeDelta?: number;
   /** For a refund: the units keep the date on which they were first added. */
   isReturn?: boolean;
 }
@@ -28,7 +30,15 @@ export function adjustOwnedPin(
   adjustment: OwnedPinAdjustment,
   now: Date,
 ): Promise<void> {
-  const { userId, pinId, condition, quantityDelta = 0, reservedDelta = 0, isReturn } = adjustment;
+  const {
+    userId,
+    pinId,
+    condition,
+    quantityDelta = 0,
+    reservedDelta = 0,
+    tradeDelta = 0,
+    isReturn,
+  } = adjustment;
   const id = getOwnedPinId(userId, pinId, condition);
 
   return writeCollection(transaction, userId, async (writer) => {
@@ -54,7 +64,10 @@ export function adjustOwnedPin(
       delta: quantityDelta,
       isUndo: isReturn,
     } as const;
-    await saveStock(writer, pinId, rows, applyStockEdit(toStock(rows), edit, now.getTime()));
+    const tradeQuantity = Math.max((row?.tradeQuantity ?? 0) + tradeDelta, 0);
+    const tradeEdit = { type: 'setTradeQuantity', pinId, condition, tradeQuantity } as const;
+    const stock = applyStockEdit(toStock(rows), edit, now.getTime());
+    await saveStock(writer, pinId, rows, applyStockEdit(stock, tradeEdit, now.getTime()));
     if (reservedDelta > 0) await setReserved(reservedQuantity);
 
     // Without the history, an offline edit that arrives later applies after this change and cannot undo it.

@@ -3,9 +3,11 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
+import { LIMITS } from '../../limits.ts';
 import { adjustOwnedPin } from '../collection/adjust-owned-pin.ts';
-import { lockCollections } from '../collection/collection-writer.ts';
-import { getOwnedPinId } from '../collection/owned-rows.ts';
+import { lockCollections, writeCollection } from '../collection/collection-writer.ts';
+import { setWish } from '../collection/edit-pin-fields.ts';
+import { getOwnedPinId, lockOwnedRows } from '../collection/owned-rows.ts';
 import type { Condition } from '../collection/schemas.ts';
 import { ownedPins } from '../collection/tables.ts';
 import { adjustListingStock } from '../listings/listing-stock.ts';
@@ -36,7 +38,7 @@ async function countUnreserved(
 async function adjustStock(
   transaction: Transaction,
   { userId, pinId, condition, listingId }: Units,
-  deltas: { quantityDelta?: number; reservedDelta: number },
+  deltas: { quantityDelta?: number; reservedDelta: number; tradeDelta?: number },
   now: Date,
 ): Promise<void> {
   await lockCollections(transaction, [userId]);
@@ -85,4 +87,36 @@ export async function returnUnits(
     { userId, pinId, condition, quantityDelta: quantity, isReturn: true },
     now,
   );
+}
+
+/** Like `takeReservedUnits`, and lowers the quantity for trade, so that a kept duplicate is not offered next. */
+export function takeTradedUnits(transaction: Transaction, units: Units, now: Date): Promise<void> {
+  const delta = -units.quantity;
+  return adjustStock(
+    transaction,
+    units,
+    { quantityDelta: delta, reservedDelta: delta, tradeDelta: delta },
+    now,
+  );
+}
+
+/** Adds units to `userId`'s collection and ends their wish for the pin. Throws quantity_limit rather than drop a unit. */
+export async function receiveTradedUnits(
+  transaction: Transaction,
+  { userId, pinId, condition, quantity }: Units,
+  now: Date,
+): Promise<void> {
+  await writeCollection(transaction, userId, async (writer) => {
+    const rows = await lockOwnedRows(writer, pinId);
+    const ownedQuantity = rows.find((row) => row.condition === condition)?.quantity ?? 0;
+    if (ownedQuantity + quantity > LIMITS.ownedQuantity) {
+      throw new ApiError(
+        'quantity_limit',
+        `Collector ${userId} would own more than ${LIMITS.ownedQuantity} units of pin ${pinId}`,
+      );
+    }
+    await setWish(writer, { type: 'setWish', pinId, priority: null }, now);
+    if (rows.every((row) => row.quantity === 0)) writer.additions.push({ pinId, addedAt: now });
+  });
+  await adjustOwnedPin(transaction, { userId, pinId, condition, quantityDelta: quantity }, now);
 }

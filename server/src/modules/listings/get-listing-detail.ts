@@ -1,8 +1,9 @@
-// A listing with what its own screen adds: the seller's sales, its link and the viewer's cart quantity.
+// A listing with what its own screen adds: the seller's sales and rating, its link and the viewer's cart quantity.
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { cartItems } from '../cart/tables.ts';
 import { orders, SOLD_STATUSES } from '../orders/tables.ts';
+import { getRatingSummary } from '../ratings/rating-summary.ts';
 import { requireVisibleListing } from './load-listings.ts';
 import type { ListingDetail } from './schemas.ts';
 
@@ -12,7 +13,8 @@ export async function getListingDetail(
   listingId: string,
 ): Promise<ListingDetail> {
   const listing = await requireVisibleListing(database, viewerId, listingId);
-  const [sellerSaleCount, [cartItem]] = await Promise.all([
+  const [sellerRating, sellerSaleCount, [cartItem]] = await Promise.all([
+    getRatingSummary(database, listing.seller.id),
     database.$count(
       orders,
       and(eq(orders.sellerId, listing.seller.id), inArray(orders.status, SOLD_STATUSES)),
@@ -27,6 +29,7 @@ export async function getListingDetail(
   return {
     ...listing,
     sellerSaleCount,
+    sellerRating,
     cartQuantity: cartItem?.quantity ?? 0,
     shareUrl: `${config.PUBLIC_URL}/share/listings/${listingId}`,
   };

@@ -13,6 +13,7 @@ import {
 import { LIMITS } from '../../limits.ts';
 import { pinSchema } from '../catalog/schemas.ts';
 import { conditionSchema } from '../collection/schemas.ts';
+import { ratingSummarySchema } from '../ratings/schemas.ts';
 import { collectorSummarySchema } from '../users/collector-summary.ts';
 import { listingKindEnum, listingStatusEnum } from './tables.ts';
 
@@ -53,7 +54,12 @@ export const listingSchema = z
   .openapi('Listing');
 
 export const listingDetailSchema = listingSchema
-  .extend({ shareUrl: z.string(), sellerSaleCount: z.int(), cartQuantity: z.int() })
+  .extend({
+    shareUrl: z.string(),
+    sellerSaleCount: z.int(),
+    sellerRating: ratingSummarySchema,
+    cartQuantity: z.int(),
+  })
   .openapi('ListingDetail');
 
 export const listingPageSchema = createPageSchema('ListingPage', listingSchema);

@@ -2,6 +2,7 @@
 import type { Executor } from '../../db/database.ts';
 import { loadPinsById } from '../catalog/load-pins.ts';
 import { loadListings } from '../listings/load-listings.ts';
+import { loadTradeOffers } from '../trades/load-trades.ts';
 import type { CardReference, MessageCard } from './schemas.ts';
 
 const UNAVAILABLE_CARD: MessageCard = { type: 'unavailable' };
@@ -19,11 +20,19 @@ export async function loadCards(
     executor,
     references.flatMap((reference) => (reference.type === 'listing' ? reference.listingId : [])),
   );
+  const offers = await loadTradeOffers(
+    executor,
+    references.flatMap((reference) => (reference.type === 'trade' ? reference.tradeId : [])),
+  );
   return (reference) => {
     switch (reference.type) {
       case 'pin': {
         const pin = pinsById.get(reference.pinId);
         return pin ? { type: 'pin', pin } : UNAVAILABLE_CARD;
+      }
+      case 'trade': {
+        const trade = offers.find(({ id }) => id === reference.tradeId);
+        return trade ? { type: 'trade', trade } : UNAVAILABLE_CARD;
       }
       case 'listing': {
         const listing = listings.find(({ id, status }) => id === reference.listingId && status !== 'removed');

@@ -6,6 +6,7 @@ import { allowNull, createTextSchema, idSchema, timestampSchema } from '../../ht
 import { LIMITS } from '../../limits.ts';
 import { pinSchema } from '../catalog/schemas.ts';
 import { listingSchema } from '../listings/schemas.ts';
+import { tradeOfferSchema } from '../trades/schemas.ts';
 import { collectorSummarySchema } from '../users/collector-summary.ts';
 
 /** The cards that a collector can attach. */
@@ -20,6 +21,7 @@ const cardSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('pin'), pin: pinSchema }),
     z.object({ type: z.literal('listing'), listing: listingSchema }),
+    z.object({ type: z.literal('trade'), trade: tradeOfferSchema }),
     z.object({ type: z.literal('unavailable') }),
   ])
   .openapi('MessageCard');
@@ -82,7 +84,7 @@ export const serverFrameSchema = z
   .openapi('ServerFrame');
 
 /** What a message stores of its card. */
-export type CardReference = z.infer<typeof cardInputSchema>;
+export type CardReference = z.infer<typeof cardInputSchema> | { type: 'trade'; tradeId: string };
 export type MessageCard = z.infer<typeof cardSchema>;
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type Message = z.infer<typeof messageSchema>;

@@ -4,8 +4,16 @@ import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { users } from '../users/tables.ts';
 
-export const REPORT_TARGET_TYPES = ['listing', 'comment', 'profile', 'location', 'message', 'order'] as const;
-export const REPORT_DECISIONS = ['remove', 'suspend', 'refund', 'dismiss'] as const;
+export const REPORT_TARGET_TYPES = [
+  'listing',
+  'comment',
+  'profile',
+  'location',
+  'message',
+  'order',
+  'trade',
+] as const;
+export const REPORT_DECISIONS = ['remove', 'suspend', 'refund', 'complete', 'cancel', 'dismiss'] as const;
 
 export const reportTargetEnum = pgEnum('report_target', REPORT_TARGET_TYPES);
 export const reportStatusEnum = pgEnum('report_status', ['open', 'actioned', 'dismissed']);

@@ -4,6 +4,7 @@ import { messageTarget } from './message-target.ts';
 import { orderTarget } from './order-target.ts';
 import type { ReportTargetType } from './tables.ts';
 import type { TargetHandler } from './target-handler.ts';
+import { tradeTarget } from './trade-target.ts';
 
 export const TARGET_HANDLERS: Record<ReportTargetType, TargetHandler> = {
   listing: listingTarget,
@@ -12,4 +13,5 @@ export const TARGET_HANDLERS: Record<ReportTargetType, TargetHandler> = {
   location: locationTarget,
   message: messageTarget,
   order: orderTarget,
+  trade: tradeTarget,
 };

@@ -4,12 +4,11 @@ import type { Executor } from '../../db/database.ts';
 import { isAnyId } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { formatTime } from '../../http/schemas.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import { getDueTime } from './order-transitions.ts';
 import type { Order, OrderQuery } from './schemas.ts';
 import { orderItems, type OrderRow, orders } from './tables.ts';
-
-const formatTime = (time: Date | null) => time?.toISOString() ?? null;
 
 /** A seller sees an order, and with it the address, only once it is paid. */
 function filterByRole(role: Order['role'], userId: string): SQL | undefined {

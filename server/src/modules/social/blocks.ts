@@ -7,6 +7,7 @@ import { createKeyset, type Page, type PageQuery } from '../../http/pagination.t
 import { removeSellerFromCart } from '../cart/edit-cart.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { withdrawSocialNotifications } from '../notifications/send-notification.ts';
+import { abortProposedTrades } from '../trades/close-trades.ts';
 import { IS_ACTIVE_ACCOUNT } from '../users/active-account.ts';
 import { users } from '../users/tables.ts';
 import { selectCollector } from './collectors.ts';
@@ -27,6 +28,7 @@ const BLOCK_CONSEQUENCES: BlockConsequence[] = [
   unfollowCollector,
   removeSellerFromCart,
   withdrawSocialNotifications,
+  abortProposedTrades,
 ];
 
 export function blockCollector(

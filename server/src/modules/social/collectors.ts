@@ -2,6 +2,7 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { requireFound } from '../../http/errors.ts';
+import { selectRatingSummary } from '../ratings/rating-summary.ts';
 import { users } from '../users/tables.ts';
 import type { CollectorProfile } from './schemas.ts';
 import { follows, sharingSettings } from './tables.ts';
@@ -42,6 +43,7 @@ export async function findCollectorProfile(
       isFollower: isFollowing(users.id, viewerId),
       followerCount: countFollows(follows.followeeId, follows.followerId),
       followingCount: countFollows(follows.followerId, follows.followeeId),
+      rating: selectRatingSummary(users.id),
       isCollectionShared: sql<boolean>`${sharingSettings.isCollectionShared} is true`,
       isWishlistShared: sql<boolean>`${sharingSettings.isWishlistShared} is true`,
     })

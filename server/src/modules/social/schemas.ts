@@ -11,6 +11,7 @@ import {
 import { pinSchema } from '../catalog/schemas.ts';
 import { boardBackgroundSchema, conditionSchema, wishPrioritySchema } from '../collection/schemas.ts';
 import { listingSchema } from '../listings/schemas.ts';
+import { ratingSummarySchema } from '../ratings/schemas.ts';
 import { collectorSummarySchema } from '../users/collector-summary.ts';
 
 export const collectorParamsSchema = z.object({ collectorId: idSchema });
@@ -37,6 +38,7 @@ export const collectorProfileSchema = z
     isFollower: z.boolean().openapi({ description: 'This collector follows the caller' }),
     followerCount: z.int(),
     followingCount: z.int(),
+    rating: ratingSummarySchema,
   })
   .openapi('CollectorProfile');
 

@@ -6,8 +6,9 @@ import type { Page } from '../../../http/pagination.ts';
 import { identities } from '../../identities/tables.ts';
 import type { Upload } from '../../media/schemas.ts';
 import { createMessage } from '../../messages/testing/create-message.ts';
-import { createMarketFixtures } from '../../orders/testing/market-fixtures.ts';
+import { ADDRESS, createMarketFixtures } from '../../orders/testing/market-fixtures.ts';
 import { createPinDetails } from '../../pin-suggestions/testing/pin-details.ts';
+import { createTradeFixtures } from '../../trades/testing/trade-fixtures.ts';
 
 async function requireSuccess<Body>(request: Promise<TestResponse<Body>>): Promise<Body> {
   const { error, body } = await request;
@@ -51,6 +52,15 @@ export async function createActiveAccount(server: TestServer) {
   await requireSuccess(
     account.post('/reports', { targetType: 'listing', targetId: otherListing.id, reason: `From ${handle}` }),
   );
+
+  const { createTrade } = createTradeFixtures(server);
+  const openTrade = await createTrade('in_progress', { proposer: account });
+  await requireSuccess(account.put(`${openTrade.path}/address`, { address: { ...ADDRESS, name: handle } }));
+  await requireSuccess(account.put(`${openTrade.path}/shipment`, { trackingNote: handle }));
+  const completedTrade = await createTrade('completed', { recipient: account });
+  for (const side of [account, completedTrade.proposer]) {
+    await requireSuccess(side.put(`/ratings/trade/${completedTrade.id}`, { isPositive: true }));
+  }
 
   await requireSuccess(account.put(`/me/following/${friend.id}`));
   await requireSuccess(friend.put(`/me/following/${id}`));
