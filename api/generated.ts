@@ -19,6 +19,7 @@ export const addTagTypes = [
   "suggestions",
   "moderation",
   "social",
+  "trades",
   "messages",
   "share",
 ] as const;
@@ -996,6 +997,118 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["social"],
       }),
+      listTradeMatches: build.query<
+        ListTradeMatchesApiResponse,
+        ListTradeMatchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trade-matches`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            country: queryArg.country,
+            collectorId: queryArg.collectorId,
+          },
+        }),
+        providesTags: ["social"],
+      }),
+      getOwnRating: build.query<GetOwnRatingApiResponse, GetOwnRatingApiArg>({
+        query: (queryArg) => ({
+          url: `/ratings/${encodeURIComponent(String(queryArg.subjectType))}/${encodeURIComponent(String(queryArg.subjectId))}`,
+        }),
+        providesTags: ["social"],
+      }),
+      ratePartner: build.mutation<RatePartnerApiResponse, RatePartnerApiArg>({
+        query: (queryArg) => ({
+          url: `/ratings/${encodeURIComponent(String(queryArg.subjectType))}/${encodeURIComponent(String(queryArg.subjectId))}`,
+          method: "PUT",
+          body: queryArg.ratingInput,
+        }),
+        invalidatesTags: ["social"],
+      }),
+      listTradablePins: build.query<
+        ListTradablePinsApiResponse,
+        ListTradablePinsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/collectors/${encodeURIComponent(String(queryArg.collectorId))}/tradable-pins`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            side: queryArg.side,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["trades"],
+      }),
+      createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/trades`,
+          method: "POST",
+          body: queryArg.offerInput,
+        }),
+        invalidatesTags: ["trades"],
+      }),
+      listTrades: build.query<ListTradesApiResponse, ListTradesApiArg>({
+        query: (queryArg) => ({
+          url: `/trades`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            list: queryArg.list,
+          },
+        }),
+        providesTags: ["trades"],
+      }),
+      getTrade: build.query<GetTradeApiResponse, GetTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}`,
+        }),
+        providesTags: ["trades"],
+      }),
+      applyTradeAction: build.mutation<
+        ApplyTradeActionApiResponse,
+        ApplyTradeActionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/actions`,
+          method: "POST",
+          body: queryArg.tradeActionInput,
+        }),
+        invalidatesTags: ["trades"],
+      }),
+      setTradeAddress: build.mutation<
+        SetTradeAddressApiResponse,
+        SetTradeAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/address`,
+          method: "PUT",
+          body: queryArg.tradeAddressInput,
+        }),
+        invalidatesTags: ["trades"],
+      }),
+      markTradeSent: build.mutation<
+        MarkTradeSentApiResponse,
+        MarkTradeSentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/shipment`,
+          method: "PUT",
+          body: queryArg.shipment,
+        }),
+        invalidatesTags: ["trades"],
+      }),
+      confirmTradeReceipt: build.mutation<
+        ConfirmTradeReceiptApiResponse,
+        ConfirmTradeReceiptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/receipt`,
+          method: "POST",
+        }),
+        invalidatesTags: ["trades"],
+      }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket` }),
         providesTags: ["messages"],
@@ -1577,6 +1690,67 @@ export type UpdateSharingSettingsApiArg = {
     isWishlistShared?: boolean;
   };
 };
+export type ListTradeMatchesApiResponse =
+  /** status 200 Success */ TradeMatchPage;
+export type ListTradeMatchesApiArg = {
+  limit?: number;
+  cursor?: string;
+  country?: string;
+  collectorId?: string;
+};
+export type GetOwnRatingApiResponse = /** status 200 Success */ OwnRating;
+export type GetOwnRatingApiArg = {
+  subjectType: RatingSubjectType;
+  subjectId: string;
+};
+export type RatePartnerApiResponse = unknown;
+export type RatePartnerApiArg = {
+  subjectType: RatingSubjectType;
+  subjectId: string;
+  ratingInput: RatingInput;
+};
+export type ListTradablePinsApiResponse =
+  /** status 200 Success */ TradablePinPage;
+export type ListTradablePinsApiArg = {
+  collectorId: string;
+  limit?: number;
+  cursor?: string;
+  side: TradeSideName;
+  query?: string;
+};
+export type CreateOfferApiResponse = /** status 200 Success */ Trade;
+export type CreateOfferApiArg = {
+  offerInput: OfferInput;
+};
+export type ListTradesApiResponse = /** status 200 Success */ TradePage;
+export type ListTradesApiArg = {
+  limit?: number;
+  cursor?: string;
+  list: TradeList;
+};
+export type GetTradeApiResponse = /** status 200 Success */ Trade;
+export type GetTradeApiArg = {
+  tradeId: string;
+};
+export type ApplyTradeActionApiResponse = unknown;
+export type ApplyTradeActionApiArg = {
+  tradeId: string;
+  tradeActionInput: TradeActionInput;
+};
+export type SetTradeAddressApiResponse = unknown;
+export type SetTradeAddressApiArg = {
+  tradeId: string;
+  tradeAddressInput: TradeAddressInput;
+};
+export type MarkTradeSentApiResponse = unknown;
+export type MarkTradeSentApiArg = {
+  tradeId: string;
+  shipment: Shipment;
+};
+export type ConfirmTradeReceiptApiResponse = unknown;
+export type ConfirmTradeReceiptApiArg = {
+  tradeId: string;
+};
 export type OpenSocketApiResponse = /** status 200 Success */ ServerFrame;
 export type OpenSocketApiArg = void;
 export type ListConversationsApiResponse =
@@ -1679,7 +1853,10 @@ export type ErrorCode =
   | "unpaid_order_exists"
   | "unpaid_order_limit"
   | "payment_unavailable"
-  | "webhook_signature_invalid";
+  | "webhook_signature_invalid"
+  | "trade_pins_unavailable"
+  | "quantity_limit"
+  | "already_rated";
 export type ErrorResponse = {
   error: {
     code: ErrorCode;
@@ -1882,9 +2059,14 @@ export type ListingInput = {
   photoUrls: string[];
   description: string;
 };
+export type RatingSummary = {
+  count: number;
+  positiveCount: number;
+};
 export type ListingDetail = Listing & {
   shareUrl: string;
   sellerSaleCount: number;
+  sellerRating: RatingSummary;
   cartQuantity: number;
 };
 export type SellerSettings = {
@@ -2337,7 +2519,13 @@ export type PinSuggestionPage = {
   nextCursor: string | null;
 };
 export type ReportTargetType =
-  "listing" | "comment" | "profile" | "location" | "message" | "order";
+  | "listing"
+  | "comment"
+  | "profile"
+  | "location"
+  | "message"
+  | "order"
+  | "trade";
 export type ReportInput = {
   targetType: ReportTargetType;
   targetId: string;
@@ -2348,7 +2536,8 @@ export type ModerationCounts = {
   pinCount: number;
   locationCount: number;
 };
-export type ReportDecision = "remove" | "suspend" | "refund" | "dismiss";
+export type ReportDecision =
+  "remove" | "suspend" | "refund" | "complete" | "cancel" | "dismiss";
 export type Report = {
   id: string;
   reporter: CollectorSummary | null;
@@ -2383,6 +2572,8 @@ export type AuditEntry = {
     | "remove"
     | "suspend"
     | "refund"
+    | "complete"
+    | "cancel"
     | "dismiss"
     | "reinstate"
     | "approve"
@@ -2395,6 +2586,7 @@ export type AuditEntry = {
     | "location"
     | "message"
     | "order"
+    | "trade"
     | "pin";
   targetId: string;
   subject: CollectorSummary | null;
@@ -2466,6 +2658,7 @@ export type CollectorProfile = {
   isFollower: boolean;
   followerCount: number;
   followingCount: number;
+  rating: RatingSummary;
 };
 export type SharedPin = {
   id: string;
@@ -2507,6 +2700,122 @@ export type SharingSettings = {
   isCollectionShared: boolean;
   isWishlistShared: boolean;
 };
+export type MatchedPins = {
+  count: number;
+  /** Up to four, most wished-for first */
+  previewPins: Pin[];
+};
+export type TradeMatch = {
+  id: string;
+  collector: CollectorSummary;
+  rating: RatingSummary;
+  grailCount: number;
+  partnerPins: MatchedPins;
+  ownPins: MatchedPins;
+};
+export type TradeMatchPage = {
+  items: TradeMatch[];
+  nextCursor: string | null;
+};
+export type OwnRating = {
+  /** Null until I have rated */
+  isPositive: boolean | null;
+};
+export type RatingSubjectType = "trade" | "order";
+export type RatingInput = {
+  isPositive: boolean;
+};
+export type TradablePin = {
+  id: string;
+  pin: Pin;
+  condition: Condition;
+  quantity: number;
+  priority: WishPriority | null;
+};
+export type TradablePinPage = {
+  items: TradablePin[];
+  nextCursor: string | null;
+};
+export type TradeSideName = "own" | "partner";
+export type TradeStatus =
+  | "offered"
+  | "accepted"
+  | "in_progress"
+  | "in_review"
+  | "completed"
+  | "declined"
+  | "countered"
+  | "withdrawn"
+  | "expired"
+  | "cancelled";
+export type TradeMethod = "postal" | "in_person";
+export type TradeItem = {
+  pin: Pin;
+  condition: Condition;
+  quantity: number;
+  giverId: string;
+};
+export type TradeSide = {
+  collector: CollectorSummary;
+  address: Address | null;
+  trackingNote: string | null;
+  sentAt: string | null;
+  receivedAt: string | null;
+};
+export type Trade = {
+  id: string;
+  status: TradeStatus;
+  method: TradeMethod;
+  proposerId: string;
+  recipientId: string;
+  items: TradeItem[];
+  /** When the offer expires, or the stalled trade goes to a moderator */
+  dueAt: string | null;
+  number: number;
+  conversationId: string;
+  ownSide: TradeSide;
+  partnerSide: TradeSide;
+  createdAt: string;
+  acceptedAt: string | null;
+  updatedAt: string;
+};
+export type OfferItemInput = {
+  pinId: string;
+  condition: Condition;
+  quantity: number;
+};
+export type OfferInput = {
+  /** Sending the same clientId again stores nothing */
+  clientId?: string;
+  recipientId: string;
+  method: TradeMethod;
+  givenItems: OfferItemInput[];
+  requestedItems: OfferItemInput[];
+  /** The recipient's offer that this one declines */
+  counteredTradeId?: string;
+};
+export type TradePage = {
+  items: Trade[];
+  nextCursor: string | null;
+};
+export type TradeList = "active" | "past";
+export type TradeAction = "accept" | "decline" | "withdraw" | "cancel";
+export type TradeActionInput = {
+  action: TradeAction;
+};
+export type TradeAddressInput = {
+  address: Address;
+};
+export type TradeOffer = {
+  id: string;
+  status: TradeStatus;
+  method: TradeMethod;
+  proposerId: string;
+  recipientId: string;
+  items: TradeItem[];
+  /** When the offer expires, or the stalled trade goes to a moderator */
+  dueAt: string | null;
+};
 export type ServerFrame =
   | {
       type: "ready";
@@ -2530,6 +2839,10 @@ export type ServerFrame =
         | {
             type: "listing";
             listing: Listing;
+          }
+        | {
+            type: "trade";
+            trade: TradeOffer;
           }
         | {
             type: "unavailable";
@@ -2563,6 +2876,10 @@ export type Message = {
     | {
         type: "listing";
         listing: Listing;
+      }
+    | {
+        type: "trade";
+        trade: TradeOffer;
       }
     | {
         type: "unavailable";
@@ -2707,6 +3024,17 @@ export const {
   useUnblockCollectorMutation,
   useGetSharingSettingsQuery,
   useUpdateSharingSettingsMutation,
+  useListTradeMatchesQuery,
+  useGetOwnRatingQuery,
+  useRatePartnerMutation,
+  useListTradablePinsQuery,
+  useCreateOfferMutation,
+  useListTradesQuery,
+  useGetTradeQuery,
+  useApplyTradeActionMutation,
+  useSetTradeAddressMutation,
+  useMarkTradeSentMutation,
+  useConfirmTradeReceiptMutation,
   useOpenSocketQuery,
   useListConversationsQuery,
   useStartConversationMutation,

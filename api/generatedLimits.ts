@@ -41,6 +41,7 @@ export const LIMITS = {
   shippingCents: 100000,
   cartItemCount: 99,
   unpaidOrderCount: 5,
+  tradeItemCount: 24,
   trackingNoteLength: 200,
   addressLineLength: 100,
   regionCountries: ['US', 'CA', 'AU', 'JP', 'MX', 'BR'],
