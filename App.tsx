@@ -12,6 +12,7 @@ import { AccountGate } from './components/AccountGate';
 import { PinActionsProvider } from './components/collection/PinActionsProvider';
 import { PinSheetHost } from './components/collection/PinSheetHost';
 import { CrashBoundary } from './components/CrashBoundary';
+import { SheetBackground } from './components/SheetBackground';
 import { ToastHost } from './components/ToastHost';
 import { ToastProvider } from './components/ToastProvider';
 import { FONT_ASSETS } from './constants/fonts';
@@ -45,9 +46,11 @@ function ThemedApp() {
           <AccountGate>
             <PinActionsProvider>
               <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-                <RootStack />
-                <PinSheetHost />
-                <ToastHost />
+                <SheetBackground>
+                  <RootStack />
+                  <PinSheetHost />
+                  <ToastHost />
+                </SheetBackground>
               </TamaguiProvider>
             </PinActionsProvider>
           </AccountGate>

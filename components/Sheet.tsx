@@ -3,6 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { memo, useContext, useEffect, useState, type ReactNode } from 'react';
 import { Portal } from 'tamagui';
 import { DURATION_MS } from '../constants/theme';
+import { useCoverBackground } from './SheetBackground';
 import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps {
@@ -29,6 +30,7 @@ export function Sheet({ isOpen, onClose, isTall = false, children }: SheetProps)
   const navigation = useContext(NavigationContext);
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
+  useCoverBackground(isOpen);
 
   useEffect(() => {
     if (isOpen || !isMounted) return;

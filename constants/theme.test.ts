@@ -16,7 +16,9 @@ function getContrast(first: string, second: string): number {
 
 const CANVASES = ['background', 'surface', 'surfaceMuted'];
 const TEXT_PAIRS = [
-  ...['text', 'textSecondary', 'link', 'danger', 'success', 'warning', 'info'].flatMap((text) => CANVASES.map((canvas) => [text, canvas])),
+  ...['text', 'textSecondary', 'link', 'danger', 'success', 'warning', 'info'].flatMap((text) =>
+    CANVASES.map((canvas) => [text, canvas]),
+  ),
   ...Object.values(TONES).map(({ color, background }) => [color.slice(1), background.slice(1)]),
   ['text', 'selected'],
   ['background', 'text'],
@@ -29,6 +31,9 @@ describe.each(['light', 'dark'] as const)('the %s theme', (themeName) => {
   });
 });
 
-test.each(Object.entries(BOARD_COLORS))('text on %s has a contrast of at least 4.5', (_material, { text, base }) => {
-  expect(getContrast(text, base)).toBeGreaterThanOrEqual(4.5);
-});
+test.each(Object.entries(BOARD_COLORS))(
+  'text on %s has a contrast of at least 4.5',
+  (_material, { text, base }) => {
+    expect(getContrast(text, base)).toBeGreaterThanOrEqual(4.5);
+  },
+);

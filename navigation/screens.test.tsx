@@ -13,7 +13,20 @@ jest.mock('expo-camera', () => ({
 }));
 
 const ID_PARAMS = Object.fromEntries(
-  ['pin', 'set', 'series', 'character', 'scan', 'board', 'listing', 'order', 'seller', 'collector', 'conversation', 'trade'].map((name) => [`${name}Id`, SAMPLE_ID]),
+  [
+    'pin',
+    'set',
+    'series',
+    'character',
+    'scan',
+    'board',
+    'listing',
+    'order',
+    'seller',
+    'collector',
+    'conversation',
+    'trade',
+  ].map((name) => [`${name}Id`, SAMPLE_ID]),
 );
 const OTHER_PARAMS: Record<string, object> = {
   PhotoViewer: { title: 'Sample', urls: ['/media/a.jpg', '/media/b.jpg'], initialIndex: 0 },
@@ -36,7 +49,9 @@ async function renderRoute(route: { name: string; params?: object }, { isSignedI
     getStateFromPath: () => ({ routes: [route] }),
   });
   const errors: unknown[] = [];
-  const services = createMemoryServices({ crashReporter: { reportError: (error) => errors.push(error), setUserId: () => {} } });
+  const services = createMemoryServices({
+    crashReporter: { reportError: (error) => errors.push(error), setUserId: () => {} },
+  });
   if (isSignedIn) await services.tokenStorage.writeToken('token');
   render(<App services={services} />);
   await waitFor(
@@ -65,7 +80,11 @@ test.each(['SignIn', 'EmailSignIn', 'VerifyCode'])('%s renders', async (name) =>
 });
 
 test('ProfileSetup renders', async () => {
-  jest.mocked(fetch).mockImplementation(async () => new Response(JSON.stringify({ ...(createSample('CurrentUser') as object), profile: null })));
+  jest
+    .mocked(fetch)
+    .mockImplementation(
+      async () => new Response(JSON.stringify({ ...(createSample('CurrentUser') as object), profile: null })),
+    );
   await renderRoute({ name: 'Auth' });
   expect(screen.getByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
 });
