@@ -25,8 +25,7 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   handle_taken: 'Someone already has that handle.',
 
   scanner_busy: 'Lots of collectors are scanning right now. Please try again in a moment.',
-  file_unreadable:
-    'We couldn’t read that file. Save it as “CSV UTF-8”, with a Name or Catalog number column and at most 50,000 rows.',
+  file_unreadable: 'Save it as “CSV UTF-8”, with a Name or Catalog number column and at most 50,000 rows.',
   image_corrupt: 'That photo couldn’t be read. Try another one.',
   image_too_large: 'That photo is too large. Try another one.',
   image_unsupported: 'Use a JPEG, PNG or WebP photo.',

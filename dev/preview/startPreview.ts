@@ -14,6 +14,7 @@ const PHONE_STYLES = `
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   body { user-select: none; -webkit-font-smoothing: antialiased; }
   button { text-align: left; }
+  div:has(> input[role='switch']) > div:nth-child(2) { background: white !important; }
   img { -webkit-user-drag: none; }`;
 
 /** An iframe, so that the app measures the phone's size as its window. */

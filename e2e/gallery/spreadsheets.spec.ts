@@ -9,7 +9,7 @@ test('import', async ({ openApp }) => {
   const page = await openApp({ as: createUniqueHandle(), path: '/spreadsheets' });
   await captureScreen(page, 'spreadsheets/start', getButton(page, 'Choose a file'));
   await chooseCsv(page, 'no,header');
-  await captureScreen(page, 'spreadsheets/unreadable', getHeading(page, 'That didn’t load'));
+  await captureScreen(page, 'spreadsheets/unreadable', getHeading(page, 'We can’t read that file'));
   await tapButton(page, 'Back');
   await chooseCsv(page, MIXED_CSV);
   await captureScreen(page, 'spreadsheets/matched', getButton(page, 'Import 3 rows'));

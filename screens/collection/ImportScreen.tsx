@@ -1,7 +1,10 @@
 // One chosen file, from its preview to the saved result.
 import { useCallback, useEffect, useState } from 'react';
+import { getErrorCode, getErrorMessage } from '../../api/errors';
 import type { ListKind } from '../../api/generated';
 import { usePreviewImportMutation } from '../../api/uploads';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { RowsSkeleton } from '../../components/Skeleton';
@@ -12,7 +15,7 @@ import { ImportProgress } from '../../views/collection/ImportProgress';
 import { ImportReview } from '../../views/collection/ImportReview';
 import { useImportRun } from '../../views/collection/useImportRun';
 
-export function ImportScreen({ route }: ScreenProps<'Import'>) {
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
   const { uri, name } = route.params;
   const { files } = useServices();
   const [previewImport, { data: preview, error: previewError }] = usePreviewImportMutation();
@@ -30,6 +33,19 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
     if (run) return <ImportProgress kind={kind} run={run} error={error} onResume={resumeRun} />;
     if (preview)
       return <ImportReview preview={preview} kind={kind} onChangeKind={setChosenKind} onImport={startRun} />;
+    if (getErrorCode(previewError) === 'file_unreadable') {
+      return (
+        <EmptyState
+          icon="document-text-outline"
+          pin="ghost"
+          material="plum"
+          title="We can’t read that file"
+          message={getErrorMessage(previewError)}
+        >
+          <Button label="Choose another file" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      );
+    }
     return previewError ? <ErrorState error={previewError} onRetry={uploadFile} /> : <RowsSkeleton />;
   }
 

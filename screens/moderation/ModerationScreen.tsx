@@ -21,9 +21,9 @@ export function ModerationScreen() {
       <StackHeader title="Moderation" />
       <Segments
         segments={[
-          { value: 'reports', label: 'Reports', count: counts?.reportCount },
-          { value: 'pins', label: 'Pins', count: counts?.pinCount },
-          { value: 'spots', label: 'Spots', count: counts?.locationCount },
+          { value: 'reports', label: 'Reports', count: counts?.reportCount || undefined },
+          { value: 'pins', label: 'Pins', count: counts?.pinCount || undefined },
+          { value: 'spots', label: 'Spots', count: counts?.locationCount || undefined },
           { value: 'log', label: 'Log' },
         ]}
         value={sectionName}

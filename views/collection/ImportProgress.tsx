@@ -27,7 +27,7 @@ function describeOutcome(kind: ListKind, { skippedCount, refusedCount }: ImportR
     skippedCount > 0 && `${formatNumber(skippedCount)} you already had, left unchanged.`,
     refusedCount > 0 && `${formatNumber(refusedCount)} couldn’t be added. ${refusalReason}.`,
   ];
-  return sentences.filter(Boolean).join(' ') || 'Everything is in your collection now.';
+  return sentences.filter(Boolean).join(' ') || 'Every row that you imported is in your collection now.';
 }
 
 export function ImportProgress({ kind, run, error, onResume }: ImportProgressProps) {
@@ -56,7 +56,7 @@ export function ImportProgress({ kind, run, error, onResume }: ImportProgressPro
         <EmptyState
           icon="download-outline"
           pin="castle"
-          title="Importing…"
+          title={run.status === 'failed' ? 'Import paused' : 'Importing…'}
           message={`${addedLabel} added so far. Keep Lanyard open.`}
         >
           <ProgressBar label="Import progress" value={run.savedBatchCount} max={run.batches.length} />
