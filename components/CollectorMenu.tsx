@@ -1,8 +1,9 @@
-// The button and menu of what I can do about another collector: the screen's own actions, then Block.
+// The button and menu of what I can do about another collector: the screen's own actions, then Report and Block.
 import { useNavigation } from '@react-navigation/native';
 import { invalidateTags } from '../api/communityPages';
 import { useBlockCollectorMutation, type CollectorSummary } from '../api/generated';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { useReportSheet } from '../hooks/useReportSheet';
 import { useRequestToast } from '../hooks/useRequestToast';
 import { useRequireAccount } from '../hooks/useRequireAccount';
 import { useAppDispatch } from '../store/hooks';
@@ -10,6 +11,7 @@ import { Avatar } from './Avatar';
 import { ConfirmSheet } from './ConfirmSheet';
 import { IconButton } from './IconButton';
 import { MenuSheet, type MenuAction } from './MenuSheet';
+import { ReportSheet } from './ReportSheet';
 
 export function CollectorMenu({
   collector,
@@ -25,6 +27,7 @@ export function CollectorMenu({
   const [blockCollector] = useBlockCollectorMutation();
   const menu = useDisclosure();
   const confirmation = useDisclosure();
+  const report = useReportSheet();
   const name = collector.displayName;
 
   async function confirmBlock() {
@@ -45,6 +48,11 @@ export function CollectorMenu({
         actions={[
           ...actions,
           {
+            label: 'Report',
+            icon: 'flag-outline',
+            onPress: () => report.open({ targetType: 'profile', targetId: collector.id }),
+          },
+          {
             label: 'Block',
             icon: 'ban-outline',
             isDestructive: true,
@@ -52,6 +60,7 @@ export function CollectorMenu({
           },
         ]}
       />
+      <ReportSheet {...report.sheetProps} />
       <ConfirmSheet
         {...confirmation.sheetProps}
         title={`Block ${name}?`}

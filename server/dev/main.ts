@@ -20,6 +20,7 @@ import { runEntryPoint, StartupError } from '../src/startup-error.ts';
 import { createAdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databases.ts';
 import { createDevRoutes } from './dev-routes.ts';
+import { loadSampleCommunity } from './load-sample-community.ts';
 import { loadSampleData } from './load-sample-data.ts';
 import { loadSampleModeration } from './load-sample-moderation.ts';
 import { startLocalIdentityProvider } from './local-identity-provider.ts';
@@ -75,6 +76,7 @@ await runEntryPoint(async () => {
     console.log('Loading the sample data');
     await loadSampleData(dependencies);
     await loadSampleMarket(dependencies, fakeProcessor);
+    await loadSampleCommunity(dependencies);
     await loadSampleModeration(dependencies);
   }
 

@@ -1,4 +1,5 @@
 // Writes and sends a message. Without a connection, sending is disabled and the draft is kept.
+import { useState } from 'react';
 import { XStack } from 'tamagui';
 import type { Conversation } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
@@ -31,6 +32,7 @@ export function Composer({
   const { createId, now } = useServices();
   const draft = useAppSelector((state) => selectDraft(state, conversationId));
   const isConnected = useAppSelector(selectIsConnected);
+  const [contentHeight, setContentHeight] = useState(0);
   const isOnline = useAppSelector(selectIsOnline);
   // The debounce hides the brief reconnection on returning to the app.
   const isReconnecting = useDebouncedValue(!isConnected) && isOnline;
@@ -80,7 +82,13 @@ export function Composer({
             aria-label={`Message ${peer.displayName}`}
             placeholder="Message"
             maxLength={LIMITS.messageLength}
-            style={[INPUT_STYLE, draft.body === '' && { height: SIZE.touch }]}
+            style={[
+              INPUT_STYLE,
+              draft.body === ''
+                ? { height: SIZE.touch }
+                : { minHeight: Math.min(contentHeight, INPUT_STYLE.maxHeight) },
+            ]}
+            onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
             value={draft.body}
             onChangeText={(text) => changeDraft({ body: text })}
           />

@@ -1,8 +1,12 @@
 // One message in a thread: its day, bubble and card, and its time or sending state.
+import { useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { Button } from '../../components/Button';
+import { ReportButton } from '../../components/ReportButton';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SPACE } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -15,6 +19,25 @@ import type { ThreadRow } from '../../store/messages/threadRows';
 import { formatClockTime, formatRelativeDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { MessageCardView } from './MessageCardView';
+
+const PEER_BUBBLE_STYLE = {
+  maxWidth: '80%',
+  paddingHorizontal: '$md',
+  paddingVertical: '$sm',
+  borderRadius: '$card',
+  borderBottomLeftRadius: '$small',
+  borderWidth: 1,
+  borderColor: '$border',
+  backgroundColor: '$surface',
+} as const;
+
+const OWN_BUBBLE_STYLE = {
+  ...PEER_BUBBLE_STYLE,
+  borderBottomLeftRadius: '$card',
+  borderBottomRightRadius: '$small',
+  borderColor: '$selected',
+  backgroundColor: '$selected',
+} as const;
 
 function SendStatus({ outgoing: { clientId, errorCode } }: { outgoing: OutgoingMessage }) {
   const dispatch = useAppDispatch();
@@ -44,9 +67,41 @@ function SendStatus({ outgoing: { clientId, errorCode } }: { outgoing: OutgoingM
   );
 }
 
+/** A tap on the other collector's message shows its Report link. */
+function Bubble({ row: { body, message }, isOwn }: { row: ThreadRow; isOwn: boolean }) {
+  const [isSelected, setIsSelected] = useState(false);
+  const text = (
+    <Text color={message?.isRemoved ? '$textSecondary' : isOwn ? '$onSelected' : '$text'} userSelect="text">
+      {message?.isRemoved ? 'Message removed' : body}
+    </Text>
+  );
+  if (isOwn) return <YStack {...OWN_BUBBLE_STYLE}>{text}</YStack>;
+  if (!message || message.isRemoved) return <YStack {...PEER_BUBBLE_STYLE}>{text}</YStack>;
+  return (
+    <>
+      <Touchable
+        {...PEER_BUBBLE_STYLE}
+        label={body}
+        accessibilityHint="Shows the link that reports this message"
+        hitSlop={SPACE.xs}
+        onPress={() => setIsSelected(!isSelected)}
+      >
+        {text}
+      </Touchable>
+      {isSelected && (
+        <ReportButton
+          targetType="message"
+          targetId={message.id}
+          variant="link"
+          onReported={() => setIsSelected(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function MessageRow({ row, isOwn, isLatest }: { row: ThreadRow; isOwn: boolean; isLatest: boolean }) {
   const { now } = useServices();
-  const text = row.message?.isRemoved ? 'Message removed' : row.body;
   return (
     <YStack
       alignItems={isOwn ? 'flex-end' : 'flex-start'}
@@ -58,25 +113,7 @@ export function MessageRow({ row, isOwn, isLatest }: { row: ThreadRow; isOwn: bo
           {formatRelativeDay(row.createdAt, now())}
         </Text>
       )}
-      {text !== '' && (
-        <YStack
-          maxWidth="80%"
-          paddingHorizontal="$md"
-          paddingVertical="$sm"
-          borderRadius="$card"
-          {...{ [isOwn ? 'borderBottomRightRadius' : 'borderBottomLeftRadius']: '$small' }}
-          borderWidth={1}
-          borderColor={isOwn ? '$selected' : '$border'}
-          backgroundColor={isOwn ? '$selected' : '$surface'}
-        >
-          <Text
-            color={row.message?.isRemoved ? '$textSecondary' : isOwn ? '$onSelected' : '$text'}
-            userSelect="text"
-          >
-            {text}
-          </Text>
-        </YStack>
-      )}
+      {(row.body !== '' || !row.card) && <Bubble row={row} isOwn={isOwn} />}
       {row.card && <MessageCardView card={row.card} />}
       {row.outgoing && <SendStatus outgoing={row.outgoing} />}
       {!row.outgoing && row.isLastOfGroup && (

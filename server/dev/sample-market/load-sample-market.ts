@@ -1,6 +1,6 @@
 // Gives the sample collectors listings, comments and past orders, through the server's own operations.
 import { and, eq, gt } from 'drizzle-orm';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/clock.ts';
+import { DAY_MS, MINUTE_MS } from '../../src/clock.ts';
 import { getOnlyRow } from '../../src/db/queries.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { setCartQuantity } from '../../src/modules/cart/edit-cart.ts';
@@ -20,6 +20,7 @@ import { reconcileOrder } from '../../src/modules/orders/reconcile-order.ts';
 import { settleOrder } from '../../src/modules/orders/settle-order.ts';
 import { type FakeProcessor, getFakeAccountRef, getFakePaymentRef } from '../payments/fake-processor.ts';
 import { findOrCreateCollector } from '../sample-collectors.ts';
+import { shiftClock } from '../shift-clock.ts';
 import { renderListingPhoto, restoreListingPhotos } from './listing-photos.ts';
 import {
   SAMPLE_ADDRESSES,
@@ -32,10 +33,6 @@ import {
 
 const PHOTO_INDEXES = [0, 1];
 const OLDEST_ORDER_AGE_MS = 13 * DAY_MS;
-
-function shiftClock(dependencies: Dependencies, ageMs: number): Dependencies {
-  return { ...dependencies, clock: { now: () => addMilliseconds(dependencies.clock.now(), -ageMs) } };
-}
 
 /** Returns null if the seller no longer owns the pin. */
 async function loadListing(
