@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { getButton, getHeading, getSheet, getVisibleText, tapButton, tapTab } from '../support/actions';
-import { dismissSheet, ownPins } from '../support/collection';
+import { dismissSheet, ownPins, pushEdits } from '../support/collection';
 import { signInCollector } from '../support/community';
 import { test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { dropRequests, failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 
 test('community tab', async ({ openApp }) => {
@@ -39,6 +40,9 @@ test('feed states', async ({ api, openApp }) => {
   await captureScreen(loadingPage, 'community/profile-loading', getButton(loadingPage, 'Settings'));
   const errorPage = await openApp({ as: 'maya', path, prepare: (page) => failRequests(page, /^\/feed$/) });
   await captureScreen(errorPage, 'community/feed-error', getButton(errorPage, 'Try again'));
+  await dropRequests(errorPage, /^\/feed$/);
+  await tapButton(errorPage, 'Try again');
+  await captureScreen(errorPage, 'community/feed-offline', getHeading(errorPage, 'You’re offline'));
 });
 
 test('another collector’s profile', async ({ api, openApp }) => {
@@ -67,7 +71,9 @@ test('another collector’s profile', async ({ api, openApp }) => {
   await tapButton(page, 'Settings');
   await tapButton(page, 'Blocked collectors');
   await captureScreen(page, 'community/blocked', getButton(page, /^Unblock/));
-  await page.goto(`/collectors/${id}`);
+  await tapButton(page, /^Unblock/);
+  await captureScreen(page, 'community/blocked-empty', getHeading(page, 'Nobody is blocked'));
+  await page.goto(`/collectors/${randomUUID()}`);
   await captureScreen(page, 'community/profile-not-found', getButton(page, 'Go back'));
 });
 
@@ -98,4 +104,18 @@ test('a pin’s traders and privacy', async ({ api, openApp }) => {
   await captureScreen(page, 'community/pin-traders', getButton(page, 'Share'));
   await tapButton(page, 'Share');
   await captureScreen(page, 'community/share-pin', getHeading(page, 'Share this pin'));
+});
+
+test('everyone who has a pin for trade', async ({ api, openApp }) => {
+  const pin = await api.findPin('Sky Wheel');
+  for (let index = 0; index < 4; index++) {
+    const { client } = await signInCollector(api);
+    await ownPins(client, [pin]);
+    await pushEdits(client, [
+      { type: 'setTradeQuantity', pinId: pin.id, condition: 'new', tradeQuantity: 1 },
+    ]);
+  }
+  const page = await openApp({ path: `/pins/${pin.id}` });
+  await tapButton(page, 'See everyone');
+  await captureScreen(page, 'community/traders', getHeading(page, 'Sky Wheel for trade'));
 });

@@ -11,7 +11,7 @@ interface Operation {
   operationId: string;
   tags: string[];
   'x-access': Access;
-  parameters?: { name: string; in: string; required: boolean; schema: { enum?: string[] } }[];
+  parameters?: { name: string; in: string; required: boolean; schema: JsonSchema }[];
   responses: Record<string, { content?: Record<string, { schema: JsonSchema }> }>;
 }
 
@@ -32,11 +32,16 @@ type Route = (typeof routes)[number];
 const server = await startTestServer();
 const { owner, pinId, cases } = await arrangePrivateResources(server);
 
+function getSampleValue(schema: JsonSchema): string {
+  const referenced = document.components.schemas[schema.$ref?.split('/').at(-1) ?? ''];
+  return (referenced ?? schema).enum?.[0] ?? pinId;
+}
+
 function callRoute(client: TestClient, { operationId, method, path, parameters = [] }: Route) {
   const values = [...(cases[operationId]?.values ?? [])];
   const query = parameters
     .filter((parameter) => parameter.in === 'query' && parameter.required)
-    .map(({ name, schema }) => `${name}=${schema.enum?.[0] ?? pinId}`);
+    .map(({ name, schema }) => `${name}=${getSampleValue(schema)}`);
   const url = `${path.replace(/\{\w+\}/g, () => values.shift() ?? pinId)}?${query.join('&')}`;
   return client[method](url, cases[operationId]?.body);
 }

@@ -1,7 +1,8 @@
 // One collector's resources, and what each route with a path parameter must answer to a stranger who names them.
 import { createActiveAccount } from '../modules/account-deletion/testing/create-active-account.ts';
 import { createMessage } from '../modules/messages/testing/create-message.ts';
-import { createMarketFixtures } from '../modules/orders/testing/market-fixtures.ts';
+import { ADDRESS, createMarketFixtures } from '../modules/orders/testing/market-fixtures.ts';
+import { createTradeFixtures } from '../modules/trades/testing/trade-fixtures.ts';
 import { createCollector } from './fixtures.ts';
 import type { TestClient } from './test-client.ts';
 import type { TestServer } from './test-server.ts';
@@ -32,6 +33,11 @@ export async function arrangePrivateResources(server: TestServer) {
   const otherListing = await market.createListing({ pinId });
   const comment = (await owner.post<{ id: string }>(`${listing.path}/comments`, { body: 'Hello' })).body;
   const { conversationId } = await createMessage(owner, await createCollector(server), PRIVATE_TEXT);
+  const { createTrade } = createTradeFixtures(server);
+  const [trade, completedTrade] = [
+    await createTrade('in_progress', { proposer: owner }),
+    await createTrade('completed', { proposer: owner }),
+  ];
   const boardId = await owner.createBoard(false, [pinId]);
   await owner.push([
     { type: 'updateBoard', boardId, fields: { name: PRIVATE_TEXT } },
@@ -55,6 +61,13 @@ export async function arrangePrivateResources(server: TestServer) {
     shipOrder: expectStatus(404, paidOrder.id, { trackingNote: '' }),
     completeOrder: expectStatus(404, shippedOrder.id),
     refundOrder: expectStatus(404, paidOrder.id),
+    getTrade: expectStatus(404, trade.id),
+    applyTradeAction: expectStatus(404, trade.id, { action: 'cancel' }),
+    setTradeAddress: expectStatus(404, trade.id, { address: ADDRESS }),
+    markTradeSent: expectStatus(404, trade.id, { trackingNote: '' }),
+    confirmTradeReceipt: expectStatus(404, trade.id),
+    getOwnRating: { values: ['trade', completedTrade.id], status: 404 },
+    ratePartner: { values: ['trade', completedTrade.id], body: { isPositive: false }, status: 404 },
     getScan: expectStatus(404, owner.scanId),
     getScanImage: expectStatus(404, owner.scanId),
     getPublicBoard: expectStatus(404, boardId),
@@ -74,6 +87,7 @@ export async function arrangePrivateResources(server: TestServer) {
     getCollectorPage: expectStatus(200, owner.id),
     listFollows: expectStatus(200, owner.id),
     listSharedPins: expectStatus(200, owner.id),
+    listTradablePins: expectStatus(200, owner.id),
     listTraders: expectStatus(200, pinId),
     getPinPage: expectStatus(200, pinId),
     getSetPage: expectStatus(404, pinId),

@@ -1,6 +1,7 @@
 // Compares a JSON value with its schema in openapi.json, and lists the fields that the schema does not declare.
 export interface JsonSchema {
   $ref?: string;
+  enum?: string[];
   properties?: Record<string, JsonSchema>;
   additionalProperties?: JsonSchema | boolean;
   items?: JsonSchema;

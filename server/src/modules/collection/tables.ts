@@ -52,9 +52,9 @@ export const ownedPins = pgTable(
     index('owned_pins_for_trade')
       .on(table.pinId)
       .where(sql`${table.tradeQuantity} > 0`),
-    index('owned_pins_newest').on(table.userId, table.addedAt),
+    index('owned_pins_newest').on(table.userId, table.addedAt, table.id),
     index('owned_pins_newest_for_trade')
-      .on(table.userId, table.addedAt)
+      .on(table.userId, table.addedAt, table.id)
       .where(sql`${table.tradeQuantity} > 0`),
     check('owned_pins_trade_quantity', sql`${table.tradeQuantity} between 0 and ${table.quantity}`),
     check('owned_pins_reserved_quantity', sql`${table.reservedQuantity} between 0 and ${table.quantity}`),

@@ -13,9 +13,9 @@ import { isVisibleCollector } from './visibility.ts';
 
 const PREVIEW_PIN_COUNT = 6;
 
-// `offset 0` keeps each pin's check an index probe, which the planner would otherwise turn into a join.
+// The scalar subquery keeps each pin's check an index probe, which the planner would otherwise turn into a join.
 const FROM_SHARED_PINS = sql`from unnest(${feedEvents.pinIds}) with ordinality as added (pin_id, position)
-  where (select ${isSharedPin(feedEvents.actorId, sql`added.pin_id`)} offset 0)`;
+  where (select ${isSharedPin(feedEvents.actorId, sql`added.pin_id`)})`;
 
 const IS_SHOWN = sql`case when ${feedEvents.listingId} is null then exists (select ${FROM_SHARED_PINS})
   else (select status = 'active' from ${listings} where id = ${feedEvents.listingId}) end`;
@@ -26,9 +26,15 @@ export async function listFeed(
   query: PageQuery,
 ): Promise<Page<FeedItem>> {
   const keyset = createKeyset(query, 'desc', [
-    [feedEvents.createdAt, 'timestamptz'],
-    [feedEvents.id, 'uuid'],
+    [sql`followed.created_at`, 'timestamptz'],
+    [sql`followed.id`, 'uuid'],
   ]);
+  // Sorts the keys from an index alone. `offset 0` defers the costly privacy check, which stops when the page is full.
+  const followedKeys = sql`(
+    select followed.id, followed.created_at from ${follows} as follow
+    cross join lateral (select id, created_at from ${feedEvents} where actor_id = follow.followee_id offset 0) as followed
+    where ${and(sql`follow.follower_id = ${viewerId}`, keyset.where)}
+    order by ${sql.join(keyset.orderBy, sql`, `)} offset 0) as followed`;
   const { items: rows, nextCursor } = keyset.createPage(
     await executor
       .select({
@@ -40,14 +46,8 @@ export async function listFeed(
         sortKey: keyset.sortKey,
       })
       .from(feedEvents)
-      .where(
-        and(
-          sql`${feedEvents.actorId} in (select followee_id from ${follows} where follower_id = ${viewerId})`,
-          isVisibleCollector(feedEvents.actorId, viewerId),
-          IS_SHOWN,
-          keyset.where,
-        ),
-      )
+      .innerJoin(followedKeys, sql`followed.id = ${feedEvents.id}`)
+      .where(sql`(select ${isVisibleCollector(feedEvents.actorId, viewerId)} and ${IS_SHOWN})`)
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
   );

@@ -132,6 +132,19 @@ describe('feed', () => {
     expect(await listFeed()).toMatchObject([{ pins: [{ id: laterPin.id }] }, { pins: [{ id: pinId }] }]);
   });
 
+  test('pages follow one another without repeats', async () => {
+    const { owner, follower, shareCollection } = await arrangeFollower();
+    await shareCollection();
+    const { pins } = await createPinSet(server, 3);
+    for (const [index, pin] of pins.entries())
+      await owner.push([changeQuantity(pin.id, 1)], index * 180 * MINUTE_MS);
+    const { nextCursor } = (await follower.get<Page<FeedItem>>('/feed?limit=2')).body;
+    expect((await follower.get(`/feed?limit=2&cursor=${nextCursor}`)).body).toMatchObject({
+      items: [{ pins: [pins[2]] }],
+      nextCursor: null,
+    });
+  });
+
   test('a listing and its pin show until the listing is paused', async () => {
     const { owner, listFeed } = await arrangeFollower();
     const listing = await market.createListing({ seller: owner });

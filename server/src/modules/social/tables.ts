@@ -48,8 +48,8 @@ export const feedEvents = pgTable(
     createdAt: timestampColumn().notNull(),
   },
   (table) => [
-    index('feed_events_newest').on(table.createdAt, table.id),
-    index('feed_events_actor').on(table.actorId, table.createdAt),
+    index('feed_events_created_at').on(table.createdAt),
+    index('feed_events_actor').on(table.actorId, table.createdAt, table.id),
     index('feed_events_listing').on(table.listingId),
   ],
 );
