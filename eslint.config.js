@@ -20,6 +20,7 @@ const areas = [
   'scan',
   'market',
   'community',
+  'messages',
   'map',
   'settings',
   'moderation',

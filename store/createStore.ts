@@ -2,6 +2,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { baseApi, type ThunkExtra } from '../api/baseApi';
 import type { Services } from '../services/types';
+import { eraseStorageOnSignOut } from './accountStorage';
 import { selectIsOnline, setIsOnline } from './connectivity';
 import { persistDeviceState, readDeviceState } from './deviceState';
 import { persistMessages } from './messages/persistMessages';
@@ -39,6 +40,7 @@ export function createStore(services: Services) {
   );
   services.connectivity.subscribe((isOnline) => store.dispatch(setIsOnline(isOnline)));
   const syncOpenAccount: ThunkExtra['syncCollection'] = connectCollection(store, services);
+  eraseStorageOnSignOut(store, services.storage);
 
   return store;
 }

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { NoFilterMatchState } from '../../components/NoFilterMatchState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -11,7 +12,6 @@ import { CatalogFilterBar } from '../../views/discover/CatalogFilterBar';
 import { createFilterArgs, hasFilters, type CatalogFilters } from '../../views/discover/catalogFilters';
 import { CatalogGrid } from '../../views/discover/CatalogGrid';
 import { NewReleases } from '../../views/discover/NewReleases';
-import { NoFilterMatchState } from '../../views/discover/NoFilterMatchState';
 import { SearchLauncher } from '../../views/discover/SearchLauncher';
 
 export function DiscoverScreen() {

@@ -1,6 +1,7 @@
 // Catalog search as you type, across pins, sets, series, characters and catalog numbers.
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { NoFilterMatchState } from '../../components/NoFilterMatchState';
 import { CatalogPinTile } from '../../components/CatalogPinTile';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -16,7 +17,6 @@ import { CatalogFilterBar } from '../../views/discover/CatalogFilterBar';
 import { createFilterArgs, hasFilters, type CatalogFilters } from '../../views/discover/catalogFilters';
 import { CatalogGrid } from '../../views/discover/CatalogGrid';
 import { MatchingGroups } from '../../views/discover/MatchingGroups';
-import { NoFilterMatchState } from '../../views/discover/NoFilterMatchState';
 import { SEARCH_PLACEHOLDER } from '../../views/discover/SearchLauncher';
 import { SearchSuggestions } from '../../views/discover/SearchSuggestions';
 

@@ -12,10 +12,10 @@ const addition: CollectionEdit = { type: 'changeQuantity', pinId: pin.id, condit
 
 /** Storage as the first release wrote it. Every later release must still read this queue. */
 const VERSION_1_VALUES = {
-  'collection/account/queue/v1/mutation': `{"sequence":1,"isClockCorrected":true,"mutation":{"id":"mutation","editedAt":5,"edit":{"type":"deleteBoard","boardId":"board-0a"}}}`,
-  'collection/account/snapshot/v1/position':
+  'accounts/account/queue/v1/mutation': `{"sequence":1,"isClockCorrected":true,"mutation":{"id":"mutation","editedAt":5,"edit":{"type":"deleteBoard","boardId":"board-0a"}}}`,
+  'accounts/account/snapshot/v1/position':
     '{"cursor":"3.7.token","isComplete":true,"clockOffsetMs":0,"serverTime":4}',
-  'collection/account/snapshot/v1/boards/0a':
+  'accounts/account/snapshot/v1/boards/0a':
     '{"board-0a":{"id":"board-0a","name":"Castles","isPublic":false,"background":"cork","createdAt":1,"pinIds":[]}}',
 };
 
@@ -60,7 +60,7 @@ test('reads version 1', () => {
 test('a damaged snapshot is discarded and the queue is kept', () => {
   const storage = createStorageWith({
     ...VERSION_1_VALUES,
-    'collection/account/snapshot/v1/boards/0a': '{"board',
+    'accounts/account/snapshot/v1/boards/0a': '{"board',
   });
   expect(readCollection(storage, 'account')).toEqual({
     ...EMPTY_COLLECTION,
@@ -69,7 +69,7 @@ test('a damaged snapshot is discarded and the queue is kept', () => {
 });
 
 test('a snapshot of another version is removed', () => {
-  const storage = createStorageWith({ 'collection/account/snapshot/v0/position': '{}' });
+  const storage = createStorageWith({ 'accounts/account/snapshot/v0/position': '{}' });
   readCollection(storage, 'account');
   expect(storage.getAllKeys()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 // Stores one account's queue and snapshot in the device's key-value storage. docs/sync.md describes the format.
 import type { KeyValueStorage } from '../../services/types';
 import { listChangedShardKeys, type Shard, type ShardedMap } from '../../utils/shardedMap';
+import { getAccountPrefix, listKeys } from '../accountStorage';
 import { EMPTY_COLLECTION } from './collectionReducer';
 import type { QueuedMutation, StoredCollection, SyncPosition } from './types';
 
@@ -8,20 +9,12 @@ import type { QueuedMutation, StoredCollection, SyncPosition } from './types';
 export const SNAPSHOT_VERSION = 1;
 const QUEUE_VERSION = 1;
 
-function getAccountPrefix(accountId: string): string {
-  return `collection/${accountId}/`;
-}
-
 function getQueuePrefix(accountId: string): string {
   return `${getAccountPrefix(accountId)}queue/v${QUEUE_VERSION}/`;
 }
 
 function getSnapshotPrefix(accountId: string): string {
   return `${getAccountPrefix(accountId)}snapshot/v${SNAPSHOT_VERSION}/`;
-}
-
-function listKeys(storage: KeyValueStorage, prefix: string): string[] {
-  return storage.getAllKeys().filter((key) => key.startsWith(prefix));
 }
 
 function readJson<Value>(storage: KeyValueStorage, key: string): Value {
@@ -101,8 +94,4 @@ export function writeSnapshot(
   const queuePrefix = getQueuePrefix(accountId);
   const pendingKeys = new Set(next.queue.map(({ mutation }) => queuePrefix + mutation.id));
   for (const key of listKeys(storage, queuePrefix)) if (!pendingKeys.has(key)) storage.remove(key);
-}
-
-export function eraseCollection(storage: KeyValueStorage, accountId: string): void {
-  for (const key of listKeys(storage, getAccountPrefix(accountId))) storage.remove(key);
 }

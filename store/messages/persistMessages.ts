@@ -1,18 +1,17 @@
-// Keeps each account's drafts and unacknowledged messages across restarts. Signing out erases them.
+// Keeps each account's drafts and unacknowledged messages across restarts.
 import type { KeyValueStorage } from '../../services/types';
+import { getAccountPrefix } from '../accountStorage';
 import type { AppStore } from '../rootReducer';
-import { selectAccountId, selectSession } from '../session';
+import { selectAccountId } from '../session';
 import { defineStoredValue } from '../storedValue';
 import { watchState } from '../watchState';
 import { openMessages, selectDrafts, selectOutbox, type UnsentMessages } from './messagesSlice';
 
-const getStorageKey = (accountId: string) => `messages:${accountId}`;
-const defineRecord = (accountId: string) => defineStoredValue<UnsentMessages>(getStorageKey(accountId), 1);
+const defineRecord = (accountId: string) =>
+  defineStoredValue<UnsentMessages>(`${getAccountPrefix(accountId)}messages`, 1);
 
 export function persistMessages(store: AppStore, storage: KeyValueStorage): void {
-  function openAccount(accountId: string | null, previousAccountId: string | null): void {
-    if (previousAccountId && !selectSession(store.getState()).hasExpired)
-      storage.remove(getStorageKey(previousAccountId));
+  function openAccount(accountId: string | null): void {
     store.dispatch(openMessages(accountId ? defineRecord(accountId).read(storage) : undefined));
   }
 
@@ -23,7 +22,7 @@ export function persistMessages(store: AppStore, storage: KeyValueStorage): void
       defineRecord(accountId).write(storage, { drafts: selectDrafts(state), outbox: selectOutbox(state) });
   }
 
-  openAccount(selectAccountId(store.getState()), null);
+  openAccount(selectAccountId(store.getState()));
   watchState(store, selectAccountId, openAccount);
   watchState(store, selectDrafts, saveUnsentMessages);
   watchState(store, selectOutbox, saveUnsentMessages);

@@ -1,9 +1,8 @@
 // Opens the signed-in account's collection, closes it when the account changes, and offers the sync thunk.
 import type { Services } from '../../services/types';
-import { eraseCollection } from '../collection/collectionStorage';
 import { selectIsCollectionLoaded } from '../collection/selectors';
 import type { AppStore, AppThunk } from '../rootReducer';
-import { selectAccountId, selectSession } from '../session';
+import { selectAccountId } from '../session';
 import { watchState } from '../watchState';
 import { AccountSync } from './AccountSync';
 
@@ -11,16 +10,13 @@ import { AccountSync } from './AccountSync';
 export function connectCollection(store: AppStore, services: Services): () => Promise<boolean> {
   let accountSync: AccountSync | undefined;
 
-  function openAccount(accountId: string | null, previousAccountId: string | null): void {
+  function openAccount(accountId: string | null): void {
     accountSync?.close();
-    // An expired session keeps its queue for the account's next sign-in; signing out leaves nothing behind.
-    const isSignedOut = accountId === null && !selectSession(store.getState()).hasExpired;
-    if (previousAccountId !== null && isSignedOut) eraseCollection(services.storage, previousAccountId);
     accountSync = accountId === null ? undefined : new AccountSync(store, services, accountId);
   }
 
   watchState(store, selectAccountId, openAccount);
-  openAccount(selectAccountId(store.getState()), null);
+  openAccount(selectAccountId(store.getState()));
   return async () => accountSync?.sync() ?? false;
 }
 

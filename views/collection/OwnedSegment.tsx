@@ -1,12 +1,13 @@
 // The Owned and For trade segments: a grid with sorting, filters and selection.
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { NoFilterMatchState } from '../../components/NoFilterMatchState';
 import { EmptyState } from '../../components/EmptyState';
 import { usePinList } from '../../hooks/usePinList';
 import { selectCollectionTotals } from '../../store/collection/totals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences';
-import { NoFilterMatchesState, NoPinsState } from './emptyStates';
+import { NoPinsState } from './emptyStates';
 import { FilterBar, NO_FILTERS, useCollectionSort } from './FilterBar';
 import { PinGrid } from './PinGrid';
 import { SelectionFooter } from './SelectionFooter';
@@ -65,7 +66,7 @@ export function OwnedSegment({ scope }: { scope: 'owned' | 'forTrade' }) {
             )}
           </>
         }
-        empty={hasPins ? <NoFilterMatchesState onClear={() => setFilters(NO_FILTERS)} /> : emptyState}
+        empty={hasPins ? <NoFilterMatchState onClear={() => setFilters(NO_FILTERS)} /> : emptyState}
       />
       {isSelecting && <SelectionFooter listedIds={pinIds} selection={selection} isTradeList={isTradeList} />}
     </>

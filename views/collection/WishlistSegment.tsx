@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { XStack } from 'tamagui';
 import { Chip } from '../../components/Chip';
+import { NoFilterMatchState } from '../../components/NoFilterMatchState';
 import { PRIORITY_ICONS } from '../../components/collection/WishlistForm';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { PRIORITY_LABELS } from '../../utils/collectionLabels';
 import { formatEstimate, joinDetails } from '../../utils/format';
 import { formatPinCaption } from '../../utils/pinLabels';
-import { BrowseCatalogButton, NoFilterMatchesState } from './emptyStates';
+import { BrowseCatalogButton } from './emptyStates';
 import { FilterBar, NO_FILTERS, useCollectionSort } from './FilterBar';
 import { SectionedPinList } from './SectionedPinList';
 import { useCollectionRefresh } from './useCollectionRefresh';
@@ -73,7 +74,7 @@ export function WishlistSegment() {
       header={hasWishes && <FilterBar scope="wished" filters={filters} onChange={setFilters} />}
       empty={
         hasWishes ? (
-          <NoFilterMatchesState onClear={() => setFilters(NO_FILTERS)} />
+          <NoFilterMatchState onClear={() => setFilters(NO_FILTERS)} />
         ) : (
           <EmptyState
             icon="star-outline"

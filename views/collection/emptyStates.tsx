@@ -32,17 +32,3 @@ export function NoPinsState() {
     </EmptyState>
   );
 }
-
-export function NoFilterMatchesState({ onClear }: { onClear: () => void }) {
-  return (
-    <EmptyState
-      icon="funnel-outline"
-      pin="owl"
-      material="green"
-      title="No pins match"
-      message="Nothing here fits all of these filters."
-    >
-      <Button label="Clear filters" variant="secondary" onPress={onClear} />
-    </EmptyState>
-  );
-}

@@ -2,6 +2,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices';
+import { getAccountPrefix } from '../../store/accountStorage';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { defineStoredValue } from '../../store/storedValue';
@@ -10,7 +11,7 @@ import type { ListingDraft } from './listingDraft';
 /** `subjectId` is the pin of a new listing, or the listing being edited. */
 export function useListingDraft(subjectId: string, initialDraft: ListingDraft) {
   const { storage } = useServices();
-  const key = `listingDraft:${useAppSelector(selectAccountId)}:${subjectId}`;
+  const key = `${getAccountPrefix(useAppSelector(selectAccountId))}listingDrafts/${subjectId}`;
   const storedDraft = useMemo(() => defineStoredValue<ListingDraft>(key, 1), [key]);
   const [restoredDraft, setRestoredDraft] = useState(() => storedDraft.read(storage));
   const form = useForm({ defaultValues: restoredDraft ?? initialDraft });

@@ -1,6 +1,6 @@
-// Shown where the catalog's filters together exclude every pin.
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+// Shown where the chosen filters together exclude every pin.
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
 export function NoFilterMatchState({ onClear }: { onClear: () => void }) {
   return (
