@@ -1,5 +1,6 @@
 // Order status: where one purchase or sale stands, and what can be done with it.
 import { YStack } from 'tamagui';
+import { MessageButton } from '../../components/MessageButton';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { ReportButton } from '../../components/ReportButton';
@@ -18,8 +19,12 @@ import { useOrder } from '../../views/market/useOrder';
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { now } = useServices();
   const query = useOrder(route.params.orderId);
+  const partner = query.currentData?.[query.currentData.role === 'buyer' ? 'seller' : 'buyer'];
   return (
-    <AccountScreen title={query.currentData ? `Order ${query.currentData.number}` : 'Order'}>
+    <AccountScreen
+      headerButtons={partner?.handle ? <MessageButton collector={partner} /> : null}
+      title={query.currentData ? `Order ${query.currentData.number}` : 'Order'}
+    >
       <QueryView query={query} subject="order" skeleton={<RowsSkeleton rowCount={4} />}>
         {(order) => {
           const [title, message] = describeOrder(order, now());

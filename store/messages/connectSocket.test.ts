@@ -43,7 +43,7 @@ function arrangeSocket() {
     sentClientIds,
     receiveFrame: (frame: ServerFrame) => connections.at(-1)?.listeners.onText(JSON.stringify(frame)),
     dropConnection: () => connections.at(-1)?.listeners.onClose(),
-    sendMessage() {
+    sendMessage: () => {
       const clientId = randomUUID();
       store.dispatch(
         queueMessage({ clientId, conversationId: 'c', body: 'Hello', card: null, createdAt: '' }),

@@ -21,7 +21,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
+import { SPACE } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { useRequestToast } from '../../hooks/useRequestToast';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useServices } from '../../hooks/useServices';
@@ -35,10 +38,18 @@ function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string 
   const isOwn = useAppSelector(selectAccountId) === comment.author.id;
   const [deleteComment, { isLoading }] = useDeleteCommentMutation();
   const reportRequest = useRequestToast();
+  const openProfile = useOpenProfile();
   const confirmation = useDisclosure();
   return (
     <XStack gap="$md">
-      <Avatar collector={comment.author} size="small" />
+      <Touchable
+        label={`Profile of ${comment.author.displayName}`}
+        alignSelf="flex-start"
+        hitSlop={SPACE.xs}
+        onPress={() => openProfile(comment.author.id)}
+      >
+        <Avatar collector={comment.author} size="small" />
+      </Touchable>
       <YStack flex={1}>
         <XStack alignItems="center" flexWrap="wrap" columnGap="$sm">
           <Text variant="label" weight="semibold" numberOfLines={1} flexShrink={1}>
