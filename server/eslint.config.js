@@ -50,7 +50,11 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: restrictImports(
       { regex: '(routes|create-app)\\.ts$', message: 'Only create-app.ts imports routes.' },
-      { regex: '/adapters/(?!payment-processor)', allowTypeImports: true, message: 'Only an entry point creates an adapter.' },
+      {
+        regex: '/adapters/(?!payment-processor)',
+        allowTypeImports: true,
+        message: 'Only an entry point creates an adapter.',
+      },
     ),
   },
   {

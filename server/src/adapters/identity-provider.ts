@@ -1,9 +1,7 @@
 // What the server needs from Google or Apple to sign a collector in, and the token verification that they share.
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload } from 'jose';
 
-export const IDENTITY_PROVIDER_IDS = ['apple', 'google'] as const;
-
-export type IdentityProviderId = (typeof IDENTITY_PROVIDER_IDS)[number];
+export type IdentityProviderId = 'apple' | 'google';
 
 export interface IdentityClaims {
   subject: string;

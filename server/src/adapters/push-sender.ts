@@ -1,8 +1,6 @@
 // Delivers a push notification to one device, through its platform's own service.
 
-export const PUSH_PLATFORMS = ['ios', 'android'] as const;
-
-export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+export type PushPlatform = 'ios' | 'android';
 
 export interface PushMessage {
   /** A message with the same id replaces the earlier one on the device, which makes a retry harmless. */

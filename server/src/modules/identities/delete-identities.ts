@@ -1,15 +1,14 @@
 // Unlinks a deleted account from its providers, and revokes the grants that a provider requires to be revoked.
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { IDENTITY_PROVIDER_IDS } from '../../adapters/identity-provider.ts';
 import type { Executor } from '../../db/database.ts';
 import { defineQueuedJob } from '../../jobs/define-job.ts';
 import { getProvider } from './attempts.ts';
-import { identities } from './tables.ts';
+import { identities, identityProviderEnum } from './tables.ts';
 
 export const revokeGrantJob = defineQueuedJob({
   name: 'revoke_identity_grant',
-  payload: z.object({ provider: z.enum(IDENTITY_PROVIDER_IDS), encryptedRefreshToken: z.string() }),
+  payload: z.object({ provider: z.enum(identityProviderEnum.enumValues), encryptedRefreshToken: z.string() }),
   async run(dependencies, { provider, encryptedRefreshToken }) {
     await getProvider(dependencies, provider).grants?.revoke(encryptedRefreshToken, dependencies.clock.now());
   },

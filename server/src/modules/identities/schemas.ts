@@ -1,13 +1,13 @@
 // Request and response schemas of social sign-in.
 import { z } from '@hono/zod-openapi';
-import { IDENTITY_PROVIDER_IDS } from '../../adapters/identity-provider.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createTextSchema } from '../../http/schemas.ts';
+import { identityProviderEnum } from './tables.ts';
 
 const MAX_URL_LENGTH = 500;
 const MAX_TOKEN_LENGTH = 8_000;
 
-const providerSchema = z.enum(IDENTITY_PROVIDER_IDS).openapi('IdentityProviderId');
+const providerSchema = z.enum(identityProviderEnum.enumValues).openapi('IdentityProviderId');
 
 export const providerPageSchema = createPageSchema('IdentityProviderPage', providerSchema);
 

@@ -1,10 +1,9 @@
 // Accounts' Google and Apple identities, and the sign-in attempts that are under way.
 import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { IDENTITY_PROVIDER_IDS } from '../../adapters/identity-provider.ts';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { users } from '../users/tables.ts';
 
-export const identityProviderEnum = pgEnum('identity_provider', IDENTITY_PROVIDER_IDS);
+export const identityProviderEnum = pgEnum('identity_provider', ['apple', 'google']);
 
 export const identities = pgTable(
   'identities',

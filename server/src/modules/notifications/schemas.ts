@@ -1,10 +1,9 @@
 // Request and response schemas of notifications.
 import { z } from '@hono/zod-openapi';
-import { PUSH_PLATFORMS } from '../../adapters/push-sender.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { allowNull, idSchema, timestampSchema } from '../../http/schemas.ts';
 import { collectorSummarySchema } from '../users/collector-summary.ts';
-import { notificationCategoryEnum } from './tables.ts';
+import { notificationCategoryEnum, pushPlatformEnum } from './tables.ts';
 
 const MAX_DEVICE_TOKEN_LENGTH = 1_000;
 
@@ -34,7 +33,7 @@ export const preferencesSchema = z
 
 export const pushTokenSchema = z
   .object({
-    platform: z.enum(PUSH_PLATFORMS),
+    platform: z.enum(pushPlatformEnum.enumValues),
     token: z
       .string()
       .max(MAX_DEVICE_TOKEN_LENGTH)

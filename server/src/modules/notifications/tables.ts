@@ -1,7 +1,6 @@
 // Each collector's activity list, the categories that they have muted, and their devices' push tokens.
 import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { PUSH_PLATFORMS } from '../../adapters/push-sender.ts';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { sessions } from '../auth/tables.ts';
 import { users } from '../users/tables.ts';
@@ -15,7 +14,7 @@ export const notificationCategoryEnum = pgEnum('notification_category', [
   'trade',
   'moderation',
 ]);
-export const pushPlatformEnum = pgEnum('push_platform', PUSH_PLATFORMS);
+export const pushPlatformEnum = pgEnum('push_platform', ['ios', 'android']);
 
 export type NotificationCategory = (typeof notificationCategoryEnum.enumValues)[number];
 
