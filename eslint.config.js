@@ -21,6 +21,7 @@ const areas = [
   'market',
   'community',
   'messages',
+  'trades',
   'map',
   'settings',
   'moderation',

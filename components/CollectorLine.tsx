@@ -1,17 +1,19 @@
 // A collector's avatar, name and one line about them. Wrap it in a card or a Touchable as needed.
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
-import type { CollectorSummary } from '../api/generated';
+import type { CollectorSummary, RatingSummary } from '../api/generated';
 import { Avatar } from './Avatar';
+import { RatingLine } from './RatingLine';
 import { Text } from './Text';
 
 interface CollectorLineProps {
   collector: CollectorSummary;
   caption: string;
+  rating?: RatingSummary;
   trailing?: ReactNode;
 }
 
-export function CollectorLine({ collector, caption, trailing }: CollectorLineProps) {
+export function CollectorLine({ collector, caption, rating, trailing }: CollectorLineProps) {
   return (
     <XStack alignItems="center" gap="$md">
       <Avatar collector={collector} />
@@ -22,6 +24,7 @@ export function CollectorLine({ collector, caption, trailing }: CollectorLinePro
         <Text variant="caption" secondary numberOfLines={2}>
           {caption}
         </Text>
+        {rating && <RatingLine rating={rating} />}
       </YStack>
       {trailing}
     </XStack>

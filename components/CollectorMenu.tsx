@@ -33,7 +33,7 @@ export function CollectorMenu({
   async function confirmBlock() {
     if (!(await reportRequest(blockCollector({ collectorId: collector.id }), { message: `Blocked ${name}` })))
       return;
-    dispatch(invalidateTags(['market', 'comments', 'messages', 'activity']));
+    dispatch(invalidateTags(['market', 'comments', 'messages', 'activity', 'trades']));
     navigation.goBack();
   }
 
@@ -64,7 +64,7 @@ export function CollectorMenu({
       <ConfirmSheet
         {...confirmation.sheetProps}
         title={`Block ${name}?`}
-        message="They won’t be able to message you, follow you, comment or buy from you, and you won’t see each other. Open orders still complete. We don’t tell them."
+        message="They won’t be able to message you, follow you, comment or buy from you, and you won’t see each other. Open orders still complete, and trades are cancelled unless pins have been sent. We don’t tell them."
         confirmLabel="Block collector"
         onConfirm={() => void confirmBlock()}
       />

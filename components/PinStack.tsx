@@ -6,10 +6,16 @@ const PIN_SIZE = 50;
 const PIN_STEP = 28;
 const MAX_PIN_COUNT = 3;
 
-export function PinStack({ pins }: { pins: readonly PinPicture[] }) {
+export function PinStack({
+  pins,
+  slotCount = MAX_PIN_COUNT,
+}: {
+  pins: readonly PinPicture[];
+  slotCount?: number;
+}) {
   return (
-    <XStack width={PIN_SIZE + PIN_STEP * (MAX_PIN_COUNT - 1)} height={PIN_SIZE} justifyContent="center">
-      {pins.slice(0, MAX_PIN_COUNT).map((pin, index) => (
+    <XStack width={PIN_SIZE + PIN_STEP * (slotCount - 1)} height={PIN_SIZE} justifyContent="center">
+      {pins.slice(0, slotCount).map((pin, index) => (
         <PinImage
           key={index}
           pin={pin}

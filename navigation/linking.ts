@@ -45,6 +45,8 @@ export function createLinking(): LinkingOptions<RootParamList> {
         Cart: 'cart',
         Orders: 'orders',
         Order: 'orders/:orderId',
+        Trades: 'trades',
+        Trade: 'trades/:tradeId',
         Settings: 'settings',
         About: 'about',
         CommunityRules: 'rules',

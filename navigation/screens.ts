@@ -48,6 +48,10 @@ import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SharingScreen } from '../screens/settings/SharingScreen';
+import { TradeAddressScreen } from '../screens/trades/TradeAddressScreen';
+import { TradeOfferScreen } from '../screens/trades/TradeOfferScreen';
+import { TradeScreen } from '../screens/trades/TradeScreen';
+import { TradesScreen } from '../screens/trades/TradesScreen';
 import { Tabs } from './Tabs';
 import type { RootParamList, ScreenProps } from './types';
 
@@ -103,6 +107,11 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Checkout: CheckoutScreen,
   Orders: OrdersScreen,
   Order: OrderScreen,
+
+  Trades: TradesScreen,
+  Trade: TradeScreen,
+  TradeOffer: TradeOfferScreen,
+  TradeAddress: TradeAddressScreen,
 
   Settings: SettingsScreen,
   Sharing: SharingScreen,

@@ -1,7 +1,7 @@
 // The routes and their parameters. Any layer may import this file.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Pin, PinSuggestion, TradingLocation } from '../api/generated';
+import type { Pin, PinSuggestion, TradeOffer, TradingLocation } from '../api/generated';
 import type { Region } from '../utils/geography';
 
 export type TabParamList = {
@@ -71,6 +71,11 @@ export type RootParamList = {
   Checkout: { sellerId: string };
   Orders: { role?: 'buyer' | 'seller' } | undefined;
   Order: { orderId: string };
+
+  Trades: undefined;
+  Trade: { tradeId: string };
+  TradeOffer: { collectorId: string; counteredOffer?: TradeOffer };
+  TradeAddress: { tradeId: string };
 
   Settings: undefined;
   Sharing: undefined;

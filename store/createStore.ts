@@ -9,6 +9,7 @@ import { persistMessages } from './messages/persistMessages';
 import { rootReducer } from './rootReducer';
 import { expireSession, selectToken } from './session';
 import { connectCollection } from './sync/connectCollection';
+import { refreshAfterTradeStep } from './tradeRefresh';
 import { watchState } from './watchState';
 
 export function createStore(services: Services) {
@@ -28,7 +29,7 @@ export function createStore(services: Services) {
         thunk: { extraArgument: extra },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, refreshAfterTradeStep),
   });
 
   persistDeviceState(store, services);

@@ -1,4 +1,4 @@
-// The Community tab: the feed, collectors and public boards, with the way to activity and messages.
+// The Community tab: the feed, trade matches, collectors and public boards, with the way to activity and messages.
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { TabHeader } from '../../components/TabHeader';
+import { TradeMatchesSegment } from '../../components/trades/TradeMatchesSegment';
 import { useUnreadActivityCount, useUnreadMessageCount } from '../../hooks/useUnreadCounts';
 import type { TabParamList } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,6 +18,7 @@ import { PublicBoardsSegment } from '../../views/community/PublicBoardsSegment';
 
 const SEGMENTS = [
   { value: 'following', label: 'Following', Content: FeedSegment },
+  { value: 'matches', label: 'Trade matches', Content: TradeMatchesSegment },
   { value: 'collectors', label: 'Collectors', Content: CollectorsSegment },
   { value: 'boards', label: 'Boards', Content: PublicBoardsSegment },
 ] as const;

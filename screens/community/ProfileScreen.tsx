@@ -48,12 +48,30 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
         {profile && <ShareLinkButton directory="collectors" id={collectorId} title={profile.displayName} />}
         {isOwn && (
           <IconButton
+            icon="swap-horizontal"
+            label="My trades"
+            onPress={() => navigation.navigate('Trades')}
+          />
+        )}
+        {isOwn && (
+          <IconButton
             icon="settings-outline"
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
         )}
-        {!isOwn && profile && <CollectorMenu collector={profile} actions={[]} />}
+        {!isOwn && profile && (
+          <CollectorMenu
+            collector={profile}
+            actions={[
+              {
+                label: 'Offer a trade',
+                icon: 'swap-horizontal',
+                onPress: () => navigation.navigate('TradeOffer', { collectorId }),
+              },
+            ]}
+          />
+        )}
       </StackHeader>
       <QueryView
         query={{ ...query, currentData: profile }}

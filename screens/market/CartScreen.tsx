@@ -8,7 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { CartGroupCard } from '../../views/market/CartGroupCard';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>) {

@@ -3,7 +3,7 @@ import { useGetCartQuery } from '../../api/generated';
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { CheckoutForm } from '../../views/market/CheckoutForm';
 
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {

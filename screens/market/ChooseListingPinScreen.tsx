@@ -12,7 +12,7 @@ import { usePinStatus } from '../../hooks/usePinStatus';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCachedPin, selectIsCollectionLoaded } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { AccountScreen } from '../../views/market/AccountScreen';
+import { AccountScreen } from '../../components/AccountScreen';
 
 const NO_FILTERS = {};
 

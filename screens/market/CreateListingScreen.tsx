@@ -7,7 +7,7 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCachedPin, selectOwnedRows } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { createEmptyDraft } from '../../views/market/listingDraft';
 import { ListingForm } from '../../views/market/ListingForm';
 

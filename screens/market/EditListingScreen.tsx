@@ -4,7 +4,7 @@ import { useGetListingQuery, useGetSellerSettingsQuery } from '../../api/generat
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { createDraftFromListing } from '../../views/market/listingDraft';
 import { ListingForm } from '../../views/market/ListingForm';
 import { DeleteListingButton, PauseListingButton } from '../../views/market/listingStatusButtons';

@@ -17,7 +17,7 @@ import { selectProfile } from '../../store/session';
 import { CartButton } from '../../views/market/CartButton';
 import { ListingGrid } from '../../views/market/ListingGrid';
 import { MarketEmptyState } from '../../views/market/MarketEmptyState';
-import { useMarketRefresh } from '../../views/market/useMarketRefresh';
+import { useRefetchOnCollectionChange } from '../../hooks/useRefetchOnCollectionChange';
 
 export function MarketScreen() {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function MarketScreen() {
   const [segment, setSegment] = useState<MarketSegment>('sale');
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  useMarketRefresh();
+  useRefetchOnCollectionChange('market');
 
   function openOrders() {
     requireAccount(() =>

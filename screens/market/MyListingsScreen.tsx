@@ -13,7 +13,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Segments } from '../../components/Segments';
 import type { ScreenProps } from '../../navigation/types';
 import { listChoices } from '../../utils/collectionLabels';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { ShippingRow } from '../../views/market/ShippingRow';
 
 const STATUS_LABELS = { active: 'Active', paused: 'Paused', sold: 'Sold' };

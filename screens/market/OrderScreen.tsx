@@ -3,17 +3,18 @@ import { YStack } from 'tamagui';
 import { MessageButton } from '../../components/MessageButton';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
+import { RatingCard } from '../../components/RatingCard';
 import { ReportButton } from '../../components/ReportButton';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen } from '../../views/market/AccountScreen';
+import { AccountScreen } from '../../components/AccountScreen';
 import { OrderDetails } from '../../views/market/OrderDetails';
 import { OrderFooter } from '../../views/market/OrderFooter';
 import { describeOrder, listOrderSteps } from '../../views/market/orderLabels';
-import { OrderTimeline } from '../../views/market/OrderTimeline';
 import { useOrder } from '../../views/market/useOrder';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
@@ -43,7 +44,14 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
                     message="A moderator is looking into this order. The payout waits until they decide."
                   />
                 )}
-                <OrderTimeline steps={listOrderSteps(order, now())} />
+                {order.status === 'completed' && (
+                  <RatingCard
+                    subjectType="order"
+                    subjectId={order.id}
+                    partner={order.role === 'buyer' ? order.seller : order.buyer}
+                  />
+                )}
+                <Timeline steps={listOrderSteps(order, now())} />
                 <OrderDetails order={order} />
                 {order.paidAt && order.status !== 'refunded' && (
                   <ReportButton

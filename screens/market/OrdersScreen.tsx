@@ -7,7 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { Segments } from '../../components/Segments';
 import type { ScreenProps } from '../../navigation/types';
 import { listChoices } from '../../utils/collectionLabels';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { OrderRow } from '../../views/market/OrderRow';
 
 const ROLE_LABELS = { buyer: 'Purchases', seller: 'Sales' };

@@ -13,8 +13,8 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPrice } from '../../utils/format';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
-import { SubmitButton } from '../../views/market/SubmitButton';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from '../../views/market/useProcessorPage';
 
 const ACCOUNT_NOTICES = {

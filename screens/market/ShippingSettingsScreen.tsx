@@ -2,7 +2,7 @@
 import { useGetSellerSettingsQuery } from '../../api/generated';
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/Skeleton';
-import { AccountScreen, useSkipForGuest } from '../../views/market/AccountScreen';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { ShippingForm } from '../../views/market/ShippingForm';
 
 export function ShippingSettingsScreen() {

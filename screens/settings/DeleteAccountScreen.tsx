@@ -33,13 +33,18 @@ const SECTIONS: { title: string; icon: IconName; items: string[] }[] = [
     items: [
       'Unpaid orders are cancelled and unshipped ones refunded',
       'Shipped orders run to completion',
+      'Trades are cancelled, or go to a moderator if pins have been sent',
       'Trades are cancelled, or go to a moderator once pins are sent',
     ],
   },
   {
     title: 'What stays',
     icon: 'archive-outline',
-    items: ['Orders, for 7 years, for our accounts', 'Pins and photos you added to the catalog'],
+    items: [
+      'Orders, for 7 years, for our accounts',
+      'Past trades and ratings you gave, without your name',
+      'Pins and photos you added to the catalog',
+    ],
   },
 ];
 

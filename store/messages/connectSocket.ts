@@ -80,7 +80,7 @@ export function connectSocket(store: AppStore, services: Services): Unsubscribe 
     if (frame.type === 'ready') {
       failureCount = 0;
       store.dispatch(setIsConnected(true));
-      store.dispatch(invalidateTags(['thread']));
+      store.dispatch(invalidateTags(['thread', 'trades']));
       sendOutbox();
     }
     if (frame.type === 'message') store.dispatch(receiveMessage(frame));

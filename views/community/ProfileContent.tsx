@@ -5,6 +5,7 @@ import type { CollectorProfile } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
+import { TradeMatchBanner } from '../../components/trades/TradeMatchBanner';
 import { OwnerActions, VisitorActions } from './ProfileActions';
 import { ProfileBoards, ProfileListings, ProfilePins } from './ProfileLists';
 import { ProfileSummary } from './ProfileSummary';
@@ -77,6 +78,7 @@ export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; 
           ) : (
             <VisitorActions profile={profile} disabled={isPreview} />
           )}
+          {!isOwn && <TradeMatchBanner collectorId={profile.id} />}
         </YStack>
         <Segments
           segments={segments}

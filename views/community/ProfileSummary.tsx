@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from 'tamagui';
 import type { CollectorProfile } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
+import { RatingLine } from '../../components/RatingLine';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
@@ -49,6 +50,7 @@ export function ProfileSummary({ profile, isOwn }: { profile: CollectorProfile; 
           <Text variant="caption" secondary>
             {joinDetails(formatCollectorCaption(profile), profile.isFollower && 'Follows you')}
           </Text>
+          <RatingLine rating={profile.rating} />
           <XStack flexWrap="wrap" columnGap="$md">
             <FollowCount profile={profile} relation="followers" />
             <FollowCount profile={profile} relation="following" />

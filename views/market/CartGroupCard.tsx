@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { getCountryName } from '../../utils/countries';
 import { CartItemRow } from './CartItemRow';
 import { Totals } from './lineItems';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 export function CartGroupCard({ group }: { group: CartGroup }) {
   const navigation = useNavigation();

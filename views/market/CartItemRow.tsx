@@ -17,7 +17,7 @@ import { useRequestToast } from '../../hooks/useRequestToast';
 import { formatPrice, joinDetails } from '../../utils/format';
 import { explainChanges, toLineItem } from './cartItems';
 import { LineItem } from './lineItems';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 interface CartItemFormProps {
   item: CartItem;

@@ -19,7 +19,7 @@ import { getCountryName } from '../../utils/countries';
 import { formatPrice } from '../../utils/format';
 import { explainChanges, toLineItem } from './cartItems';
 import { LineItem, Totals } from './lineItems';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from './useProcessorPage';
 
 function CheckoutSummary({ group }: { group: CartGroup }) {

@@ -31,7 +31,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { formatTimeAgo } from '../../utils/dates';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string }) {
   const { now } = useServices();

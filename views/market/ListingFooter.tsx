@@ -12,7 +12,7 @@ import { playImpactHaptic } from '../../services/haptics';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { DeleteListingButton, PauseListingButton } from './listingStatusButtons';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 function explainUnavailability({ status, availableQuantity }: ListingDetail): string | null {
   if (status === 'sold') return 'This one has been sold.';

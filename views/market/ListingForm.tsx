@@ -28,7 +28,7 @@ import { createListingInput, validateQuantity, type ListingDraft } from './listi
 import { ListingPhotosField } from './ListingPhotosField';
 import { PriceField } from './PriceField';
 import { ShippingRow } from './ShippingRow';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useListingDraft } from './useListingDraft';
 
 const KIND_LABELS = { sale: 'For sale', trade: 'For trade', both: 'Sale or trade' };

@@ -65,6 +65,7 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
       >
         <CollectorLine
           collector={seller}
+          rating={listing.sellerRating}
           trailing={<Icon name="chevron-forward" size="small" color="$textSecondary" />}
           caption={joinDetails(
             `@${seller.handle}`,

@@ -6,39 +6,17 @@ import {
   useCompleteOrderMutation,
   useGetPayoutsQuery,
   useRefundOrderMutation,
+  useShipOrderMutation,
   type Order,
 } from '../../api/generated';
-import type { ButtonProps } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmedAction } from '../../components/ConfirmedAction';
 import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
+import { TrackingNoteSheet } from '../../components/TrackingNoteSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useRequestToast } from '../../hooks/useRequestToast';
 import { formatPrice } from '../../utils/format';
-import { ShipOrderSheet } from './ShipOrderSheet';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from './useProcessorPage';
-
-interface ConfirmedActionProps extends Pick<ButtonProps, 'label' | 'variant' | 'isLoading'> {
-  question: { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
-  sendRequest: () => { unwrap: () => Promise<unknown> };
-}
-
-function ConfirmedAction({ question, sendRequest, ...buttonProps }: ConfirmedActionProps) {
-  const confirmation = useDisclosure();
-  const reportRequest = useRequestToast();
-  return (
-    <>
-      <SubmitButton {...buttonProps} flex={1} onPress={confirmation.open} />
-      <ConfirmSheet
-        {...confirmation.sheetProps}
-        {...question}
-        cancelLabel="Not now"
-        onConfirm={() => void reportRequest(sendRequest())}
-      />
-    </>
-  );
-}
 
 function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency } }: { order: Order }) {
   const [cancelOrder, { isLoading }] = useCancelOrderMutation();
@@ -46,6 +24,7 @@ function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency
   return (
     <XStack gap="$sm">
       <ConfirmedAction
+        flex={1}
         label="Cancel order"
         variant="outline"
         isLoading={isLoading}
@@ -73,6 +52,7 @@ function ArrivalAction({ order }: { order: Order }) {
   return (
     <XStack>
       <ConfirmedAction
+        flex={1}
         label="My pins arrived"
         isLoading={isLoading}
         question={{
@@ -90,6 +70,7 @@ function ArrivalAction({ order }: { order: Order }) {
 function SellerActions({ order }: { order: Order }) {
   const navigation = useNavigation();
   const [refundOrder, { isLoading }] = useRefundOrderMutation();
+  const [shipOrder] = useShipOrderMutation();
   const accountStatus = useGetPayoutsQuery().data?.accountStatus;
   const shipSheet = useDisclosure();
   const needsAccount = accountStatus !== undefined && accountStatus !== 'ready';
@@ -101,6 +82,7 @@ function SellerActions({ order }: { order: Order }) {
       )}
       <XStack gap="$sm">
         <ConfirmedAction
+          flex={1}
           label="Refund"
           variant="outline"
           isLoading={isLoading}
@@ -118,7 +100,13 @@ function SellerActions({ order }: { order: Order }) {
           />
         )}
       </XStack>
-      <ShipOrderSheet order={order} {...shipSheet.sheetProps} />
+      <TrackingNoteSheet
+        {...shipSheet.sheetProps}
+        recipientName={order.buyer.displayName}
+        isSent={order.status === 'shipped'}
+        savedNote={order.trackingNote}
+        sendRequest={(trackingNote) => shipOrder({ orderId: order.id, shipment: { trackingNote } })}
+      />
     </>
   );
 }

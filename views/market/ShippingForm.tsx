@@ -15,7 +15,7 @@ import { useDestination } from '../../hooks/useDestination';
 import { getCountryName } from '../../utils/countries';
 import { formatPriceInput, parsePriceInput } from '../../utils/priceInput';
 import { PriceField } from './PriceField';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 export function ShippingForm({ settings: { shipping, currency, canSell } }: { settings: SellerSettings }) {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useDeleteListingMutation, useSetListingStatusMutation, type Listing } f
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRequestToast } from '../../hooks/useRequestToast';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 export function PauseListingButton({ listing }: { listing: Listing }) {
   const [setListingStatus, { isLoading }] = useSetListingStatusMutation();

@@ -1,6 +1,7 @@
 // The collector's words for where an order stands, and the steps of its timeline.
 import dayjs from 'dayjs';
 import type { Order, OrderStatus } from '../../api/generated';
+import type { TimelineStep } from '../../components/Timeline';
 import type { Tone } from '../../constants/theme';
 import { formatDay } from '../../utils/dates';
 
@@ -62,12 +63,6 @@ export function describeOrder(order: Order, now: number): [title: string, messag
   }
 }
 
-export interface OrderStep {
-  label: string;
-  caption: string;
-  state: 'done' | 'upcoming' | 'ended';
-}
-
 function listUpcomingSteps({ status, role, dueAt }: Order, now: number): [label: string, caption: string][] {
   const confirmation = role === 'buyer' ? 'When you confirm' : 'When the buyer confirms';
   const dueDay = dueAt && formatDay(dueAt, now);
@@ -90,13 +85,13 @@ function listUpcomingSteps({ status, role, dueAt }: Order, now: number): [label:
   }
 }
 
-export function listOrderSteps(order: Order, now: number): OrderStep[] {
+export function listOrderSteps(order: Order, now: number): TimelineStep[] {
   function describeEvent(
     label: string,
     time: string | null,
-    state: OrderStep['state'],
+    state: TimelineStep['state'],
     note?: string | null,
-  ): OrderStep[] {
+  ): TimelineStep[] {
     return time
       ? [
           {
@@ -114,7 +109,7 @@ export function listOrderSteps(order: Order, now: number): OrderStep[] {
     ...describeEvent('Completed', order.completedAt, 'done'),
     ...describeEvent('Cancelled', order.cancelledAt, 'ended'),
     ...describeEvent('Refunded', order.refundedAt, 'ended'),
-    ...listUpcomingSteps(order, now).map(([label, caption]): OrderStep => ({
+    ...listUpcomingSteps(order, now).map(([label, caption]): TimelineStep => ({
       label,
       caption,
       state: 'upcoming',

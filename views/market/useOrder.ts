@@ -5,7 +5,7 @@ import { generatedApi, useGetOrderQuery } from '../../api/generated';
 import { ALWAYS_REFETCH, invalidateMarket } from '../../api/marketPages';
 import { useAppDispatch } from '../../store/hooks';
 import { syncCollection } from '../../store/sync/connectCollection';
-import { useSkipForGuest } from './AccountScreen';
+import { useSkipForGuest } from '../../components/AccountScreen';
 
 const POLLING_INTERVAL_MS = 3_000;
 

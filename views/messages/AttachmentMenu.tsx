@@ -1,4 +1,5 @@
-// The composer's plus button: attaches a catalog pin, or a listing of either collector.
+// The composer's plus button: attaches a catalog pin, or a listing of either collector, or starts a trade offer.
+import { useNavigation } from '@react-navigation/native';
 import { usePinPagesInfiniteQuery } from '../../api/catalogPages';
 import type { CollectorSummary } from '../../api/generated';
 import { useListingPagesInfiniteQuery } from '../../api/marketPages';
@@ -74,6 +75,7 @@ export function AttachmentMenu({
   peer: CollectorSummary;
   onSelect: OptionsProps['onSelect'];
 }) {
+  const navigation = useNavigation();
   const accountId = useAppSelector(selectAccountId) ?? undefined;
   const menu = useDisclosure();
   const pickers = [
@@ -87,7 +89,14 @@ export function AttachmentMenu({
       <MenuSheet
         {...menu.sheetProps}
         title="Add to your message"
-        actions={pickers.map(({ title, icon, sheet }) => ({ label: title, icon, onPress: sheet.open }))}
+        actions={[
+          {
+            label: 'A trade offer',
+            icon: 'swap-horizontal',
+            onPress: () => navigation.navigate('TradeOffer', { collectorId: peer.id }),
+          },
+          ...pickers.map(({ title, icon, sheet }) => ({ label: title, icon, onPress: sheet.open })),
+        ]}
       />
       {pickers.map(({ title, sheet: { sheetProps }, sellerId }) => {
         function selectCard(card: Attachment) {

@@ -6,6 +6,7 @@ import { Card, TouchableCard } from '../../components/Card';
 import { PinImage } from '../../components/PinImage';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
+import { TradeOfferCard } from '../../components/trades/TradeOfferCard';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { describeUnavailability, formatListingPrice } from '../../utils/listingLabels';
 import { getCardTitle, type MessageCard } from '../../utils/messageLabels';
@@ -71,6 +72,8 @@ export function MessageCardView({ card }: { card: MessageCard }) {
         />
       );
     }
+    case 'trade':
+      return <TradeOfferCard offer={card.trade} />;
     case 'unavailable':
       return (
         <Card padding="$md">

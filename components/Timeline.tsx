@@ -1,13 +1,18 @@
-// The steps that an order has taken and has still to take.
+// The steps that an order or a trade has taken and has still to take.
 import { View, XStack, YStack } from 'tamagui';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import type { OrderStep } from './orderLabels';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface TimelineStep {
+  label: string;
+  caption: string;
+  state: 'done' | 'upcoming' | 'ended';
+}
 
 const MARKER_SIZE = 26;
 
-function StepMarker({ state }: Pick<OrderStep, 'state'>) {
+function StepMarker({ state }: Pick<TimelineStep, 'state'>) {
   return (
     <View
       width={MARKER_SIZE}
@@ -27,13 +32,13 @@ function StepMarker({ state }: Pick<OrderStep, 'state'>) {
   );
 }
 
-export function OrderTimeline({ steps }: { steps: OrderStep[] }) {
+export function Timeline({ steps }: { steps: TimelineStep[] }) {
   return (
     <Card role="list">
       {steps.map(({ label, caption, state }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <XStack key={label} role="listitem" gap="$md">
+          <XStack key={index} role="listitem" gap="$md">
             <YStack alignItems="center">
               <StepMarker state={state} />
               {!isLast && <View flex={1} width={2} backgroundColor="$border" />}

@@ -1,11 +1,11 @@
-// Refetches the market once the server has the latest collection: wishes decide ISO matches, and stock limits listings.
+// Refetches a tag once the server has the latest collection: wishes decide matches, and stock limits listings and offers.
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { invalidateMarket } from '../../api/marketPages';
-import { selectPendingEditCount } from '../../store/collection/selectors';
-import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { invalidateTags } from '../api/communityPages';
+import { selectPendingEditCount } from '../store/collection/selectors';
+import { useAppDispatch, useAppStore } from '../store/hooks';
 
-export function useMarketRefresh(): void {
+export function useRefetchOnCollectionChange(tag: 'market' | 'social' | 'trades'): void {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const seenEntries = useRef(store.getState().collection.current.entries);
@@ -17,10 +17,10 @@ export function useMarketRefresh(): void {
         const { entries } = state.collection.current;
         if (entries === seenEntries.current || selectPendingEditCount(state) > 0) return;
         seenEntries.current = entries;
-        dispatch(invalidateMarket());
+        dispatch(invalidateTags([tag]));
       }
       refreshIfChanged();
       return store.subscribe(refreshIfChanged);
-    }, [store, dispatch]),
+    }, [store, dispatch, tag]),
   );
 }

@@ -1,0 +1,61 @@
+// A labelled row of pin pictures that shrink to fit. The last slot counts the pins that do not.
+import { View, XStack, YStack } from 'tamagui';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { PinImage, type PinPicture } from '../PinImage';
+import { Text } from '../Text';
+
+interface PinStripProps {
+  label: string;
+  items: { pin: PinPicture; quantity?: number }[];
+  /** Where `items` is a preview of a longer list. */
+  totalCount?: number;
+  slotCount: number;
+}
+
+const SLOT_STYLE = { flex: 1, maxWidth: 64, aspectRatio: 1, borderRadius: '$field' } as const;
+const TEXT_SLOT_STYLE = { ...SLOT_STYLE, alignItems: 'center', justifyContent: 'center' } as const;
+
+export function PinStrip({ label, items, totalCount = items.length, slotCount }: PinStripProps) {
+  const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
+  const hiddenCount = totalCount - shownItems.length;
+  return (
+    <YStack flex={1} gap="$xs">
+      <Text variant="caption" secondary>
+        {label}
+      </Text>
+      <XStack gap="$xs" alignItems="center">
+        {shownItems.map(({ pin, quantity = 1 }, index) => (
+          <PinImage key={index} pin={pin} {...SLOT_STYLE}>
+            {quantity > 1 && (
+              <View position="absolute" right="$xxs" bottom="$xxs">
+                <Badge label={`×${quantity}`} />
+              </View>
+            )}
+          </PinImage>
+        ))}
+        {hiddenCount > 0 && (
+          <View {...TEXT_SLOT_STYLE} backgroundColor="$surfaceMuted">
+            <Text variant="label" weight="semibold" secondary maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              +{hiddenCount}
+            </Text>
+          </View>
+        )}
+        {totalCount === 0 && (
+          <View {...TEXT_SLOT_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border">
+            <Icon name="add" color="$textSecondary" />
+          </View>
+        )}
+      </XStack>
+    </YStack>
+  );
+}
+
+export function SwapMark() {
+  return (
+    <View alignSelf="center" paddingTop="$xl">
+      <Icon name="swap-horizontal" />
+    </View>
+  );
+}
