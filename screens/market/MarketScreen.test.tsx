@@ -38,6 +38,7 @@ const LISTING: ListingDetail = {
   shipping: { domesticCents: 400, internationalCents: null },
   createdAt: TIME,
   shareUrl: 'https://example.com/share',
+  sellerRating: { count: 0, positiveCount: 0 },
   sellerSaleCount: 0,
   cartQuantity: 1,
 };

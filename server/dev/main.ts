@@ -23,6 +23,7 @@ import { createDevRoutes } from './dev-routes.ts';
 import { loadSampleCommunity } from './load-sample-community.ts';
 import { loadSampleData } from './load-sample-data.ts';
 import { loadSampleModeration } from './load-sample-moderation.ts';
+import { loadSampleTrades } from './load-sample-trades.ts';
 import { startLocalIdentityProvider } from './local-identity-provider.ts';
 import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
@@ -76,6 +77,7 @@ await runEntryPoint(async () => {
     console.log('Loading the sample data');
     await loadSampleData(dependencies);
     await loadSampleMarket(dependencies, fakeProcessor);
+    await loadSampleTrades(dependencies);
     await loadSampleCommunity(dependencies);
     await loadSampleModeration(dependencies);
   }
