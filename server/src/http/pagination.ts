@@ -55,12 +55,12 @@ function decodeCursor(cursor: string, keys: SortKey[]): SQL[] {
 export function createKeyset({ limit, cursor }: PageQuery, direction: 'asc' | 'desc', keys: SortKey[]) {
   const expressions = keys.map(([expression]) => sql`${expression}`);
   const columnList = sql.join(expressions, sql`, `);
+  const cursorValues = cursor ? decodeCursor(cursor, keys) : undefined;
   const operator = direction === 'asc' ? sql`>` : sql`<`;
   return {
     sortKey: sql<unknown[]>`json_build_array(${columnList})`,
-    where: cursor
-      ? sql`(${columnList}) ${operator} (${sql.join(decodeCursor(cursor, keys), sql`, `)})`
-      : undefined,
+    cursorValues,
+    where: cursorValues ? sql`(${columnList}) ${operator} (${sql.join(cursorValues, sql`, `)})` : undefined,
     orderBy: expressions.map((expression) => (direction === 'asc' ? asc(expression) : desc(expression))),
     // The extra row tells whether another page follows.
     limit: limit + 1,

@@ -1,6 +1,7 @@
 // Finds the user that a session token belongs to.
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { memoizeByExecutor } from '../../db/queries.ts';
 import { type UserRow, users } from '../users/tables.ts';
 import { hashSecret } from './hash-secret.ts';
 import { sessions } from './tables.ts';
@@ -9,8 +10,8 @@ export interface SessionUser extends Pick<UserRow, 'id' | 'role' | 'handle' | 'c
   sessionId: string;
 }
 
-export async function findSessionUser(executor: Executor, token: string): Promise<SessionUser | null> {
-  const [user] = await executor
+const getSessionUserQuery = memoizeByExecutor((executor) =>
+  executor
     .select({
       id: users.id,
       role: users.role,
@@ -21,6 +22,11 @@ export async function findSessionUser(executor: Executor, token: string): Promis
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, hashSecret(token)), isNull(users.deletedAt)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.deletedAt)))
+    .prepare('find_session_user'),
+);
+
+export async function findSessionUser(executor: Executor, token: string): Promise<SessionUser | null> {
+  const [user] = await getSessionUserQuery(executor).execute({ tokenHash: hashSecret(token) });
   return user ?? null;
 }

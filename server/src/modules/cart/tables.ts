@@ -1,5 +1,5 @@
 // What each collector intends to buy. A cart reserves nothing.
-import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.ts';
 import { listings } from '../listings/tables.ts';
 import { userIdColumn } from '../users/tables.ts';
@@ -16,5 +16,8 @@ export const cartItems = pgTable(
     seenUnitCents: integer().notNull(),
     addedAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.listingId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.listingId] }),
+    index('cart_items_listing').on(table.listingId),
+  ],
 );

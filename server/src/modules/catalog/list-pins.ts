@@ -4,7 +4,8 @@ import type { Executor } from '../../db/database.ts';
 import { createKeyset, type Page, type SortKey } from '../../http/pagination.ts';
 import { loadPins } from './load-pins.ts';
 import type { Pin, PinQuery } from './schemas.ts';
-import { prepareSearch, type Search } from './search.ts';
+import { selectRankedPage } from './rank-pins.ts';
+import { prepareSearch } from './search.ts';
 import { getPinSortKeys, pinCharacters, pins } from './tables.ts';
 
 const SORT_KEYS = getPinSortKeys(pins);
@@ -15,22 +16,6 @@ const ORDERINGS: Record<NonNullable<PinQuery['sort']>, { direction: 'asc' | 'des
   name: { direction: 'asc', key: [pins.sortName, 'text'] },
   value: { direction: 'desc', key: [SORT_KEYS.value, 'integer'] },
 };
-
-function getRelevance(search: Search, text: string): SQL {
-  return sql`case
-    when ${pins.externalId} in (${text}, ${search.normalizedText}) then 5
-    when ${pins.sortName} = ${search.normalizedText} then 4
-    when ${search.matchesWholeWords(pins.nameVector)} then 3
-    when ${search.matches(pins.nameVector)} then 2
-    else 1 end`;
-}
-
-function createPinKeyset(query: PinQuery, search: Search | null) {
-  const { direction, key } = ORDERINGS[query.sort ?? 'newest'];
-  const keys: SortKey[] = [key, [pins.id, 'uuid']];
-  if (search && query.query && !query.sort) keys.unshift([getRelevance(search, query.query), 'integer']);
-  return createKeyset(query, direction, keys);
-}
 
 function createFilter(executor: Executor, query: PinQuery): SQL | undefined {
   const { setId, seriesId, characterId, year, editionType, maxEditionSize } = query;
@@ -49,17 +34,25 @@ function createFilter(executor: Executor, query: PinQuery): SQL | undefined {
   );
 }
 
+function selectSortedPage(executor: Executor, query: PinQuery, filter: SQL | undefined) {
+  const { direction, key } = ORDERINGS[query.sort ?? 'newest'];
+  const keyset = createKeyset(query, direction, [key, [pins.id, 'uuid']]);
+  return executor
+    .select({ id: pins.id, sortKey: keyset.sortKey })
+    .from(pins)
+    .where(and(filter, keyset.where))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .then((rows) => keyset.createPage(rows));
+}
+
 export async function listPins(executor: Executor, query: PinQuery): Promise<Page<Pin>> {
   const search = await prepareSearch(executor, query.query);
-  const keyset = createPinKeyset(query, search);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
-      .select({ id: pins.id, sortKey: keyset.sortKey })
-      .from(pins)
-      .where(and(createFilter(executor, query), search?.matches(pins.searchVector), keyset.where))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
+  const filter = createFilter(executor, query);
+  const { items, nextCursor } =
+    search && !query.sort
+      ? await selectRankedPage(executor, query, search, filter)
+      : await selectSortedPage(executor, query, and(filter, search?.matches(pins.searchVector)));
   return {
     items: await loadPins(
       executor,

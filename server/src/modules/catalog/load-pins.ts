@@ -1,7 +1,7 @@
 // Loads pins in their one API shape, with a single statement for any number of ids.
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { isAnyId } from '../../db/queries.ts';
+import { memoizeByExecutor } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
 import { getMediaUrl } from '../media/media-urls.ts';
 import type { Pin } from './schemas.ts';
@@ -11,31 +11,40 @@ type ImageRow = Pick<
   typeof pinImages.$inferSelect,
   'imageKey' | 'thumbnailKey' | 'greyscaleThumbnailKey' | 'isOpaque'
 >;
+type PinRow = Omit<Pin, keyof ReturnType<typeof describeImages>> & { images: ImageRow[] };
 
-const PIN_SELECTION = {
-  id: pins.id,
-  externalId: pins.externalId,
-  name: pins.name,
-  releaseDate: pins.releaseDate,
-  editionType: pins.editionType,
-  editionSize: pins.editionSize,
-  origin: pins.origin,
-  description: pins.description,
-  marketValue: pins.marketValue,
-  set: { id: pinSets.id, name: pinSets.name, pinCount: pinSets.pinCount },
-  series: { id: series.id, name: series.name },
-  characters: sql<Pin['characters']>`(
-    select coalesce(json_agg(json_build_object('id', ${characters.id}, 'name', ${characters.name})
-      order by ${pinCharacters.position}), '[]')
-    from ${pinCharacters} join ${characters} on ${characters.id} = ${pinCharacters.characterId}
-    where ${pinCharacters.pinId} = ${pins.id})`,
-  images: sql<ImageRow[]>`(
-    select coalesce(json_agg(json_build_object(
-      'imageKey', ${pinImages.imageKey}, 'thumbnailKey', ${pinImages.thumbnailKey},
-      'greyscaleThumbnailKey', ${pinImages.greyscaleThumbnailKey}, 'isOpaque', ${pinImages.isOpaque})
-      order by ${pinImages.position}), '[]')
-    from ${pinImages} where ${pinImages.pinId} = ${pins.id})`,
-};
+const PIN_JSON = sql`json_build_object(
+  'id', pin.id, 'externalId', external_id, 'name', name, 'releaseDate', release_date,
+  'editionType', edition_type, 'editionSize', edition_size, 'origin', origin,
+  'description', description, 'marketValue', market_value,
+  'set', (select json_build_object('id', id, 'name', name, 'pinCount', pin_count) from ${pinSets} where id = pin.set_id),
+  'series', (select json_build_object('id', id, 'name', name) from ${series} where id = pin.series_id),
+  'characters', array(
+    select json_build_object('id', id, 'name', name) from ${pinCharacters} join ${characters} on id = character_id
+    where pin_id = pin.id order by position),
+  'images', array(
+    select json_build_object('imageKey', image_key, 'thumbnailKey', thumbnail_key,
+      'greyscaleThumbnailKey', greyscale_thumbnail_key, 'isOpaque', is_opaque)
+    from ${pinImages} where pin_id = pin.id order by position))`;
+
+const MAX_CACHED_PIN_COUNT = 20_000;
+/** Every read checks the revision, so an entry is never stale. Requests share these objects and must not mutate them. */
+const cachedPinsById = new Map<string, { revision: string; pin: Pin }>();
+
+/** `row` is null where the pin still has the given revision. */
+const getPinQuery = memoizeByExecutor((executor) =>
+  executor
+    .select({
+      id: sql<string>`pin.id`,
+      revision: sql<string>`pin.revision`,
+      row: sql<PinRow | null>`case when pin.revision is distinct from cached.revision then ${PIN_JSON} end`,
+    })
+    .from(
+      sql`unnest(${sql.placeholder('pinIds')}::uuid[], ${sql.placeholder('revisions')}::bigint[]) as cached (id, revision)
+        join ${pins} as pin on pin.id = cached.id`,
+    )
+    .prepare('load_pins'),
+);
 
 function describeImages(images: ImageRow[]) {
   const [mainImage] = images;
@@ -47,16 +56,27 @@ function describeImages(images: ImageRow[]) {
   };
 }
 
+function cachePin({ images, ...fields }: PinRow, revision: string): Pin {
+  const pin = Object.assign(fields, describeImages(images));
+  if (cachedPinsById.size >= MAX_CACHED_PIN_COUNT) cachedPinsById.clear();
+  cachedPinsById.set(pin.id, { revision, pin });
+  return pin;
+}
+
 /** Unknown ids are absent from the result. */
 export async function loadPinsById(executor: Executor, pinIds: readonly string[]): Promise<Map<string, Pin>> {
-  if (pinIds.length === 0) return new Map();
-  const rows = await executor
-    .select(PIN_SELECTION)
-    .from(pins)
-    .leftJoin(pinSets, eq(pinSets.id, pins.setId))
-    .leftJoin(series, eq(series.id, pins.seriesId))
-    .where(isAnyId(pins.id, pinIds));
-  return new Map(rows.map(({ images, ...pin }) => [pin.id, { ...pin, ...describeImages(images) }]));
+  const pinsById = new Map<string, Pin>();
+  if (pinIds.length === 0) return pinsById;
+  const entries = new Map(pinIds.map((pinId) => [pinId, cachedPinsById.get(pinId)]));
+  const rows = await getPinQuery(executor).execute({
+    pinIds: [...entries.keys()],
+    revisions: [...entries.values()].map((entry) => entry?.revision ?? null),
+  });
+  for (const { id, revision, row } of rows) {
+    const pin = row ? cachePin(row, revision) : entries.get(id)?.pin;
+    if (pin) pinsById.set(id, pin);
+  }
+  return pinsById;
 }
 
 /** Returns the pins in the order of `pinIds`, without the unknown ones. */

@@ -117,8 +117,10 @@ export const pins = pgTable(
     index('pins_value').on(getPinSortKeys(table).value, table.id),
     index('pins_sort_name').on(table.sortName, table.id),
     index('pins_set').on(table.setId),
-    index('pins_series').on(table.seriesId),
+    index('pins_series_newest').on(table.seriesId, getPinSortKeys(table).newest, table.id),
+    index('pins_external_id').on(table.externalId),
     index('pins_revision').on(table.revision),
+    index('pins_name_search').using('gin', table.nameVector),
     index('pins_search').using('gin', table.searchVector),
   ],
 );

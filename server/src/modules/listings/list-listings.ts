@@ -3,7 +3,6 @@ import { and, eq, gte, inArray, isNotNull, lte, ne, type SQL, sql } from 'drizzl
 import type { Executor } from '../../db/database.ts';
 import { ApiError, createValidationError } from '../../http/errors.ts';
 import { createKeyset, type Page, type SortKey } from '../../http/pagination.ts';
-import { LIMITS } from '../../limits.ts';
 import type { SessionUser } from '../auth/find-session-user.ts';
 import { prepareSearch } from '../catalog/search.ts';
 import { pins } from '../catalog/tables.ts';
@@ -12,7 +11,7 @@ import { isNotBlocked, isVisibleCollector } from '../social/visibility.ts';
 import { users } from '../users/tables.ts';
 import { loadListings } from './load-listings.ts';
 import type { Listing, ListingQuery, OwnListingQuery } from './schemas.ts';
-import { listings, shippingFees } from './tables.ts';
+import { getPriceSortKeys, listings, shippingFees } from './tables.ts';
 
 const ID_KEY: SortKey = [listings.id, 'uuid'];
 const NEWEST_KEY: SortKey = [listings.createdAt, 'timestamptz'];
@@ -46,21 +45,19 @@ function filterSeller(
   const destinationCountry = destination ?? viewer?.country;
   if (shipping && !destinationCountry)
     throw createValidationError({ destination: 'is required with shipping' });
-  const fee = sql`case when ${users.country} = ${destinationCountry} then domestic_cents else international_cents end`;
-  const conditions = and(
-    country ? eq(users.country, country) : undefined,
-    shipping && (shipping === 'free' ? eq(fee, 0) : isNotNull(fee)),
-  );
+  // The planner can estimate these two branches, and cannot estimate a `case` that selects the fee.
+  const isAccepted = (fee: SQL) => (shipping === 'free' ? eq(fee, 0) : isNotNull(fee));
+  const hasAcceptedFee = sql`(
+    ${users.country} = ${destinationCountry} and ${isAccepted(sql`domestic_cents`)}
+    or ${users.country} <> ${destinationCountry} and ${isAccepted(sql`international_cents`)})`;
+  const conditions = and(country ? eq(users.country, country) : undefined, shipping && hasAcceptedFee);
   return sql`${listings.sellerId} in (
     select id from ${users} left join ${shippingFees} on user_id = id where ${conditions})`;
 }
 
 function createListingKeyset(query: ListingQuery, viewer: SessionUser | null) {
   const direction = query.sort === 'price_low' ? 'asc' : 'desc';
-  // Listings without a price come last in either direction. For sale has none, so it can use the price index.
-  const missingPrice = sql.raw(String(direction === 'asc' ? LIMITS.priceCents + 1 : 0));
-  const price =
-    query.segment === 'sale' ? listings.priceCents : sql`coalesce(${listings.priceCents}, ${missingPrice})`;
+  const price = getPriceSortKeys(listings)[direction];
   const keys: SortKey[] = [!query.sort || query.sort === 'newest' ? NEWEST_KEY : [price, 'integer'], ID_KEY];
   if (query.segment === 'iso' && viewer) {
     const rank = sql`(

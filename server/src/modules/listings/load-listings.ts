@@ -1,7 +1,7 @@
 // Loads listings in their one API shape, with two statements for any number of ids.
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { isAnyId } from '../../db/queries.ts';
+import { memoizeByExecutor } from '../../db/queries.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
 import { attachPins } from '../catalog/load-pins.ts';
 import { ownedPins } from '../collection/tables.ts';
@@ -11,10 +11,10 @@ import { selectCollectorSummary } from '../users/collector-summary.ts';
 import type { Listing } from './schemas.ts';
 import { listings, shippingFees } from './tables.ts';
 
-/** Returns the listings in the order of `listingIds`, whatever their status. */
-export async function loadListings(executor: Executor, listingIds: readonly string[]): Promise<Listing[]> {
-  if (listingIds.length === 0) return [];
-  const rows = await executor
+const LISTING_IDS = sql`${sql.placeholder('listingIds')}::uuid[]`;
+
+const getListingQuery = memoizeByExecutor((executor) =>
+  executor
     .select({
       id: listings.id,
       pinId: listings.pinId,
@@ -38,8 +38,15 @@ export async function loadListings(executor: Executor, listingIds: readonly stri
     .from(listings)
     .innerJoin(ownedPins, eq(ownedPins.id, listings.ownedPinId))
     .leftJoin(shippingFees, eq(shippingFees.userId, listings.sellerId))
-    .where(isAnyId(listings.id, listingIds))
-    .orderBy(sql`array_position(${sql.param(listingIds)}::uuid[], ${listings.id})`);
+    .where(sql`${listings.id} = any(${LISTING_IDS})`)
+    .orderBy(sql`array_position(${LISTING_IDS}, ${listings.id})`)
+    .prepare('load_listings'),
+);
+
+/** Returns the listings in the order of `listingIds`, whatever their status. */
+export async function loadListings(executor: Executor, listingIds: readonly string[]): Promise<Listing[]> {
+  if (listingIds.length === 0) return [];
+  const rows = await getListingQuery(executor).execute({ listingIds });
   return (await attachPins(executor, rows)).map((row) => ({
     ...row,
     thumbnailUrl: getThumbnailUrl(row.photoUrls[0] ?? ''),

@@ -1,5 +1,5 @@
 // Listings, their comments, and each seller's shipping fees.
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { pinIdColumn } from '../catalog/tables.ts';
@@ -8,6 +8,14 @@ import { userIdColumn } from '../users/tables.ts';
 
 export const listingKindEnum = pgEnum('listing_kind', ['sale', 'trade', 'both']);
 export const listingStatusEnum = pgEnum('listing_status', ['active', 'paused', 'sold', 'removed']);
+
+/** Sort keys that put listings without a price last. Queries must use these to match the indexes. */
+export function getPriceSortKeys(table: { priceCents: SQLWrapper }) {
+  return {
+    asc: sql`coalesce(${table.priceCents}, 2147483647)`,
+    desc: sql`coalesce(${table.priceCents}, 0)`,
+  };
+}
 
 export const listings = pgTable(
   'listings',
@@ -38,9 +46,13 @@ export const listings = pgTable(
     index('listings_newest')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'active'`),
-    index('listings_price')
-      .on(table.priceCents, table.id)
+    index('listings_price_low')
+      .on(getPriceSortKeys(table).asc, table.id)
       .where(sql`${table.status} = 'active'`),
+    index('listings_price_high')
+      .on(getPriceSortKeys(table).desc, table.id)
+      .where(sql`${table.status} = 'active'`),
+    index('listings_owned_pin').on(table.ownedPinId),
     index('listings_pin').on(table.pinId),
     index('listings_seller').on(table.sellerId, table.createdAt, table.id),
     check('listings_reserved_quantity', sql`${table.reservedQuantity} between 0 and ${table.quantity}`),

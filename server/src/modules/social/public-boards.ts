@@ -73,20 +73,20 @@ export function listPublicBoards(
   query: PublicBoardQuery,
 ): Promise<Page<PublicBoard>> {
   const { collectorId, setId, seriesId, characterId, country } = query;
-  const pinFilter = and(
-    sql`true`,
-    setId ? sql`item.pin_id in (select id from ${pins} where set_id = ${setId})` : undefined,
-    seriesId ? sql`item.pin_id in (select id from ${pins} where series_id = ${seriesId})` : undefined,
-    characterId
-      ? sql`item.pin_id in (select pin_id from ${pinCharacters} where character_id = ${characterId})`
-      : undefined,
+  const groups = [
+    setId && sql`select id from ${pins} where set_id = ${setId}`,
+    seriesId && sql`select id from ${pins} where series_id = ${seriesId}`,
+    characterId && sql`select pin_id as id from ${pinCharacters} where character_id = ${characterId}`,
+  ].flatMap((group) => group || []);
+  const isInGroups = groups.map(
+    (group) => sql`(select true from (${group}) as member where id = item.pin_id)`,
   );
   const filter = and(
-    sql`${boards.id} in (
-      select item.board_id from ${boardItems} as item
-      join ${ownedPins} as placed on placed.id = item.owned_pin_id
-      join ${ownedPins} as owned on owned.user_id = placed.user_id and owned.pin_id = placed.pin_id
-      where not item.is_removed and owned.quantity > 0 and ${pinFilter})`,
+    // These let the planner start from a small group's pins. `offset 0` keeps the exact check a probe.
+    ...groups.map(
+      (group) => sql`${boards.id} in (select board_id from ${boardItems} where pin_id in (${group}))`,
+    ),
+    sql`exists (select ${sql.join([FROM_SHOWN_ITEMS, ...isInGroups], sql` and `)} offset 0)`,
     collectorId ? eq(boards.userId, collectorId) : undefined,
     country ? sql`${boards.userId} in (select id from ${users} where country = ${country})` : undefined,
   );

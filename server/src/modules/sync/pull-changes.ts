@@ -1,5 +1,5 @@
 // Returns one page of what changed after a device's cursor: collection rows, and the catalog pins they need.
-import { and, eq, gt, lte, max, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn, unionAll } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
@@ -16,15 +16,11 @@ import type { PullResult } from './schemas.ts';
 const PAGE_SIZE = 500;
 
 async function getLatestRevisions(executor: Executor, userId: string) {
-  const collection = await executor
-    .select({ revision: max(collectionRevisions.revision) })
-    .from(collectionRevisions)
-    .where(eq(collectionRevisions.userId, userId));
-  const catalog = await executor.select({ revision: max(pins.revision) }).from(pins);
-  return {
-    revision: getOnlyRow(collection).revision ?? 0,
-    catalogRevision: getOnlyRow(catalog).revision ?? 0,
-  };
+  const { rows } = await executor.execute<{ revision: number | null; catalogRevision: string | null }>(sql`
+    select (select max(revision) from ${collectionRevisions} where user_id = ${userId}) as revision,
+      (select max(revision) from ${pins}) as "catalogRevision"`);
+  const { revision, catalogRevision } = getOnlyRow(rows);
+  return { revision: revision ?? 0, catalogRevision: Number(catalogRevision ?? 0) };
 }
 
 /** Returns the revision that ends the page after `fromRevision`, or undefined if everything fits. */
@@ -83,12 +79,16 @@ export function pullChanges(
           ? await listUpdatedPinIds(transaction, userId, from, PAGE_SIZE)
           : { pinIds: [] };
       const catalogRevision = updated.lastRevision ?? latest.catalogRevision;
+      const isCurrent = knownCursor?.revision === revision && knownCursor.catalogRevision === catalogRevision;
 
       return {
         isReset: knownCursor === null,
         changes,
         pins: await loadPins(transaction, [...new Set([...newPinIds, ...updated.pinIds])]),
-        cursor: await encodeCursor(transaction, userId, { revision, catalogRevision }),
+        cursor:
+          isCurrent && cursorText
+            ? cursorText
+            : await encodeCursor(transaction, userId, { revision, catalogRevision }),
         hasMore: revision < latest.revision || catalogRevision < latest.catalogRevision,
         serverTime: clock.now().getTime(),
       };
