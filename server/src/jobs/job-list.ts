@@ -17,11 +17,13 @@ import { indexApprovedImagesJob } from '../modules/pin-suggestions/review-sugges
 import { deleteExpiredScanImagesJob } from '../modules/scans/scan-images.ts';
 import { deleteOldFeedEventsJob } from '../modules/social/feed-events.ts';
 import { advanceOverdueTradesJob } from '../modules/trades/trade-sweeps.ts';
+import { deleteUnusedUploadsJob } from '../modules/media/delete-unused-uploads.ts';
 import type { Job } from './define-job.ts';
 
 export const JOBS: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredScanImagesJob,
+  deleteUnusedUploadsJob,
   deleteExpiredEmailCodesJob,
   deleteExpiredSignInAttemptsJob,
   revokeGrantJob,

@@ -3,7 +3,7 @@ import { and, eq, notExists, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineQueuedJob } from '../../jobs/define-job.ts';
-import { getUploadKeys } from '../media/media-urls.ts';
+import { deleteUpload } from '../media/delete-unused-uploads.ts';
 import { uploads } from '../media/tables.ts';
 import { orderItems, orders } from '../orders/tables.ts';
 import { deleteScanImages } from '../scans/scan-images.ts';
@@ -11,7 +11,7 @@ import { scans } from '../scans/tables.ts';
 
 /** Files go before their rows, so that a run which is interrupted can be repeated. */
 export async function deleteAccountFiles(dependencies: Dependencies, userId: string): Promise<void> {
-  const { database, mediaStore } = dependencies;
+  const { database } = dependencies;
   await deleteScanImages(dependencies, eq(scans.userId, userId));
   await database.delete(scans).where(eq(scans.userId, userId));
 
@@ -24,10 +24,7 @@ export async function deleteAccountFiles(dependencies: Dependencies, userId: str
     .select()
     .from(uploads)
     .where(and(eq(uploads.userId, userId), notExists(selectOrderPhoto)));
-  for (const { id } of unusedUploads) {
-    for (const key of Object.values(getUploadKeys(id))) await mediaStore.delete(key);
-    await database.delete(uploads).where(eq(uploads.id, id));
-  }
+  for (const { id } of unusedUploads) await deleteUpload(dependencies, id);
 }
 
 export const deleteAccountFilesJob = defineQueuedJob({
