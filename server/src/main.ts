@@ -17,7 +17,7 @@ import { loadCuratedLocations } from './modules/locations/load-curated-locations
 import { startSocketServer } from './modules/messages/socket-server.ts';
 import { startMatcher } from './modules/scans/start-matcher.ts';
 import { registerShutdown } from './shutdown.ts';
-import { runEntryPoint } from './startup-error.ts';
+import { runEntryPoint, StartupError } from './startup-error.ts';
 
 await runEntryPoint(async () => {
   const environment = readEnvironment();
@@ -25,6 +25,10 @@ await runEntryPoint(async () => {
   const identityProviders = createConfiguredIdentityProviders(environment);
   const pushSenders = createConfiguredPushSenders(environment);
   const logger = createLogger(config.LOG_LEVEL);
+  const mediaStore = createDiskMediaStore(config.MEDIA_DIRECTORY);
+  await mediaStore.put('write-check', new Uint8Array()).catch(() => {
+    throw new StartupError(`Cannot write to MEDIA_DIRECTORY ${config.MEDIA_DIRECTORY}.`);
+  });
   await migrateDatabase(config.DATABASE_URL, logger);
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
 
@@ -33,7 +37,7 @@ await runEntryPoint(async () => {
     logger,
     database,
     clock: systemClock,
-    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    mediaStore,
     matcher: startMatcher(database, config.SCAN_THREAD_COUNT, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     paymentProcessor: createStripeProcessor({

@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { type Environment, parseConfig } from '../config.ts';
+import { StartupError } from '../startup-error.ts';
 import { createApnsSender } from './apns-sender.ts';
 import { createFcmSender, serviceAccountSchema } from './fcm-sender.ts';
 import type { PushSender, PushSenders } from './push-sender.ts';
@@ -30,14 +31,20 @@ function createConfiguredApnsSender(environment: Environment): PushSender {
   });
 }
 
+function createConfiguredFcmSender(filePath: string): PushSender {
+  try {
+    return createFcmSender(serviceAccountSchema.parse(JSON.parse(readFileSync(filePath, 'utf8'))));
+  } catch {
+    throw new StartupError(
+      `FCM_SERVICE_ACCOUNT_FILE ${filePath} is not a readable service account key file.`,
+    );
+  }
+}
+
 export function createConfiguredPushSenders(environment: Environment): PushSenders {
   const { APNS_KEY_ID, FCM_SERVICE_ACCOUNT_FILE } = environment;
   return {
     ios: APNS_KEY_ID ? createConfiguredApnsSender(environment) : undefined,
-    android: FCM_SERVICE_ACCOUNT_FILE
-      ? createFcmSender(
-          serviceAccountSchema.parse(JSON.parse(readFileSync(FCM_SERVICE_ACCOUNT_FILE, 'utf8'))),
-        )
-      : undefined,
+    android: FCM_SERVICE_ACCOUNT_FILE ? createConfiguredFcmSender(FCM_SERVICE_ACCOUNT_FILE) : undefined,
   };
 }

@@ -3,7 +3,8 @@ import Stripe from 'stripe';
 import { type PaymentProcessor, type PaymentState, WebhookSignatureError } from './payment-processor.ts';
 import { STRIPE_RULES } from './stripe-rules.ts';
 
-const TIMEOUT_MS = 10_000;
+/** For each of two attempts, so that a call fails before the app stops waiting. */
+const TIMEOUT_MS = 6_000;
 
 async function findCharge(stripe: Stripe, paymentRef: string) {
   const session = await stripe.checkout.sessions.retrieve(paymentRef, {
@@ -48,17 +49,21 @@ async function findEventOrderId(stripe: Stripe, event: Stripe.Event): Promise<st
   }
 }
 
-export function createStripeProcessor(settings: {
-  apiUrl: string;
-  secretKey: string;
-  webhookSecret: string;
-}): PaymentProcessor {
+export function createStripeProcessor(
+  settings: {
+    apiUrl: string;
+    secretKey: string;
+    webhookSecret: string;
+  },
+  timeoutMs = TIMEOUT_MS,
+): PaymentProcessor {
   const { hostname, port, protocol } = new URL(settings.apiUrl);
   const stripe = new Stripe(settings.secretKey, {
     host: hostname,
     port: port || undefined,
     protocol: protocol === 'http:' ? 'http' : 'https',
-    timeout: TIMEOUT_MS,
+    timeout: timeoutMs,
+    maxNetworkRetries: 1,
     telemetry: false,
   });
 

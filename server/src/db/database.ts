@@ -17,20 +17,43 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MIGRATION_LOCK_ID = 1;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A connection is worth keeping for its prepared statements. */
+const IDLE_TIMEOUT_MS = 300_000;
+
+/** Drizzle's own `transaction` never returns a connection to the pool if `begin` fails on it. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (run, config) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      databasesByClient.set(client, database);
+      return await database.transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling a plan takes longer than running any of this server's queries.
-    options: '-c jit=off',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // Compiling a plan or starting parallel workers takes longer than this server's queries do,
+    // and the default page cost is that of a spinning disk.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
   });
   // Without these listeners, a connection that PostgreSQL closes would end the process.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'Database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
 export function createConnectionError(databaseUrl: string, cause: unknown): StartupError {

@@ -54,13 +54,26 @@ export const spreadsheetFormSchema = createFileFormSchema();
 const MULTIPART_OVERHEAD_BYTES = 16_384;
 const WRITE_RATE_LIMIT: RateLimit = { name: 'writes', maxCount: 600, windowSeconds: 60 };
 
-function limitFileSize(maxBytes: number, code: ErrorCode): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes + MULTIPART_OVERHEAD_BYTES,
+function limitBody(maxBytes: number, createError: () => ApiError): MiddlewareHandler {
+  const limitStream = bodyLimit({
+    maxSize: maxBytes,
     onError() {
-      throw new ApiError(code, `file exceeds the limit of ${maxBytes} bytes`);
+      throw createError();
     },
   });
+  return (context, next) => {
+    // bodyLimit opens the body as a stream, which is slow and, after a refusal, breaks the connection's next request.
+    if (context.req.header('Transfer-Encoding')) return limitStream(context, next);
+    if (Number(context.req.header('Content-Length')) > maxBytes) throw createError();
+    return next();
+  };
+}
+
+function limitFileSize(maxBytes: number, code: ErrorCode): MiddlewareHandler {
+  return limitBody(
+    maxBytes + MULTIPART_OVERHEAD_BYTES,
+    () => new ApiError(code, `file exceeds the limit of ${maxBytes} bytes`),
+  );
 }
 
 const UPLOAD_LIMITS = new Map<unknown, MiddlewareHandler>([
@@ -68,12 +81,10 @@ const UPLOAD_LIMITS = new Map<unknown, MiddlewareHandler>([
   [spreadsheetFormSchema, limitFileSize(LIMITS.collectionFileBytes, 'payload_too_large')],
 ]);
 
-const limitJsonBody = bodyLimit({
-  maxSize: LIMITS.jsonBodyBytes,
-  onError() {
-    throw new ApiError('payload_too_large', `The body exceeds the limit of ${LIMITS.jsonBodyBytes} bytes`);
-  },
-});
+const limitJsonBody = limitBody(
+  LIMITS.jsonBodyBytes,
+  () => new ApiError('payload_too_large', `The body exceeds the limit of ${LIMITS.jsonBodyBytes} bytes`),
+);
 
 function limitRate(rateLimit: RateLimit): MiddlewareHandler<AppEnvironment> {
   return async (context, next) => {
