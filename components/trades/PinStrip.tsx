@@ -1,4 +1,4 @@
-// A labelled row of pin pictures that shrink to fit. The last slot counts the pins that do not.
+// A labelled row of pin pictures that shrink to fit. The last slot counts the pins that do not; a single pin is named.
 import { View, XStack, YStack } from 'tamagui';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
 import { Badge } from '../Badge';
@@ -14,11 +14,11 @@ interface PinStripProps {
   slotCount: number;
 }
 
-const SLOT_STYLE = { flex: 1, maxWidth: 64, aspectRatio: 1, borderRadius: '$field' } as const;
-const TEXT_SLOT_STYLE = { ...SLOT_STYLE, alignItems: 'center', justifyContent: 'center' } as const;
+const SLOT_STYLE = { flex: 1, maxWidth: 72, aspectRatio: 1, borderRadius: '$field' } as const;
 
 export function PinStrip({ label, items, totalCount = items.length, slotCount }: PinStripProps) {
   const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
+  const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
   const hiddenCount = totalCount - shownItems.length;
   return (
     <YStack flex={1} gap="$xs">
@@ -36,15 +36,27 @@ export function PinStrip({ label, items, totalCount = items.length, slotCount }:
           </PinImage>
         ))}
         {hiddenCount > 0 && (
-          <View {...TEXT_SLOT_STYLE} backgroundColor="$surfaceMuted">
+          <View {...SLOT_STYLE} alignItems="center" justifyContent="center" backgroundColor="$surfaceMuted">
             <Text variant="label" weight="semibold" secondary maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               +{hiddenCount}
             </Text>
           </View>
         )}
         {totalCount === 0 && (
-          <View {...TEXT_SLOT_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border">
-            <Icon name="add" color="$textSecondary" />
+          <View {...SLOT_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border" />
+        )}
+        {caption && (
+          <View flex={1}>
+            <Text
+              variant="small"
+              weight="medium"
+              secondary={totalCount === 0}
+              numberOfLines={3}
+              paddingLeft="$xs"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {caption}
+            </Text>
           </View>
         )}
       </XStack>

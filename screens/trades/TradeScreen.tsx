@@ -15,7 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { TradePartnerCard, TradePinsCard } from '../../views/trades/TradeDetails';
 import { CancelTradeButton, TradeFooter } from '../../views/trades/TradeFooter';
-import { describeTrade, listTradeSteps } from '../../views/trades/tradeProgress';
+import { describeTrade, listTradeSteps, listTradeTasks } from '../../views/trades/tradeProgress';
 import { TradesFrame } from '../../views/trades/TradesFrame';
 
 const REPORTABLE_STATUSES: Trade['status'][] = ['in_progress', 'in_review', 'completed'];
@@ -23,6 +23,8 @@ const REPORTABLE_STATUSES: Trade['status'][] = ['in_progress', 'in_review', 'com
 function TradeContent({ trade, refetch }: { trade: Trade; refetch: () => unknown }) {
   const { now } = useServices();
   const [title, subtitle] = describeTrade(trade, now());
+  // The address to mail to comes first while it is what the collector needs.
+  const isReadyToSend = listTradeTasks(trade)[0] === 'markSent';
   return (
     <>
       <ScrollBody onRefresh={refetch}>
@@ -32,9 +34,10 @@ function TradeContent({ trade, refetch }: { trade: Trade; refetch: () => unknown
         {trade.status === 'completed' && (
           <RatingCard subjectType="trade" subjectId={trade.id} partner={trade.partnerSide.collector} />
         )}
+        {isReadyToSend && <TradePartnerCard trade={trade} />}
         <TradePinsCard trade={trade} />
         <Timeline steps={listTradeSteps(trade, now())} />
-        <TradePartnerCard trade={trade} />
+        {!isReadyToSend && <TradePartnerCard trade={trade} />}
         {trade.status === 'accepted' && <CancelTradeButton trade={trade} />}
         {REPORTABLE_STATUSES.includes(trade.status) && (
           <ReportButton variant="link" targetType="trade" targetId={trade.id} onReported={refetch} />

@@ -1,11 +1,12 @@
 // Gives the sample collectors trades and ratings, through the server's own operations.
-import { eq } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { DAY_MS, MINUTE_MS } from '../src/clock.ts';
 import { getOnlyRow } from '../src/db/queries.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { pins } from '../src/modules/catalog/tables.ts';
 import { adjustOwnedPin } from '../src/modules/collection/adjust-owned-pin.ts';
 import { getConversation, markConversationRead } from '../src/modules/messages/conversations.ts';
+import { notifications } from '../src/modules/notifications/tables.ts';
 import { orders } from '../src/modules/orders/tables.ts';
 import { ratePartner } from '../src/modules/ratings/rate-partner.ts';
 import { createOffer } from '../src/modules/trades/create-offer.ts';
@@ -28,6 +29,8 @@ interface SampleTrade {
   status: 'offered' | 'in_progress' | 'completed';
   ageDays: number;
 }
+
+const UNREAD_AGE_MS = 4.5 * DAY_MS;
 
 /** Oldest first, and older than the sample conversations, which continue them. */
 const SAMPLE_TRADES: SampleTrade[] = [
@@ -127,6 +130,11 @@ export async function loadSampleTrades(dependencies: Dependencies): Promise<void
   const { database } = dependencies;
   if ((await database.$count(trades)) > 0) return;
   for (const sample of SAMPLE_TRADES) await loadTrade(dependencies, sample);
+  const readAt = shiftClock(dependencies, UNREAD_AGE_MS).clock.now();
+  await database
+    .update(notifications)
+    .set({ readAt })
+    .where(and(eq(notifications.category, 'trade'), lt(notifications.createdAt, readAt)));
   // Only buyers have rated, which leaves each seller a rating to give.
   for (const { id, buyerId } of await database.select().from(orders).where(eq(orders.status, 'completed'))) {
     await ratePartner(dependencies, buyerId, { subjectType: 'order', subjectId: id }, true);

@@ -18,7 +18,7 @@ function explainUnavailability({ status, availableQuantity }: ListingDetail): st
   if (status === 'sold') return 'This one has been sold.';
   if (status === 'paused') return 'The seller has paused this listing.';
   return availableQuantity === 0
-    ? 'In someone’s checkout. It comes back if they don’t go through with it.'
+    ? 'In someone’s checkout, or held for a trade. It comes back if that falls through.'
     : null;
 }
 

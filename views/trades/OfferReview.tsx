@@ -51,11 +51,7 @@ export function OfferReview({
   }
 
   return (
-    <SheetContent
-      title="Your offer"
-      subtitle={`${partnerName} has 7 days to answer. No pins are held until then.`}
-      footer={footer}
-    >
+    <SheetContent title="Your offer" subtitle={`${partnerName} has 7 days to answer.`} footer={footer}>
       {SIDE_NAMES.map(([side, name]) => (
         <YStack key={side} gap="$sm">
           <Text weight="semibold">{formatSideLabel(name, draft[side])}</Text>

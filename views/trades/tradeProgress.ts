@@ -26,7 +26,7 @@ function describeAgreedTrade(trade: Trade): Headline {
   const { method, ownSide, partnerSide } = trade;
   const name = partnerSide.collector.displayName;
   const [task] = listTradeTasks(trade);
-  if (task === 'addAddress') return ['It’s a deal', `Add your address, so that ${name} can send your pins.`];
+  if (task === 'addAddress') return ['It’s a deal', `Add your address, so that ${name} can mail the pins.`];
   if (task === 'markSent') return ['Ready to send', `Mail your pins to ${name}, then mark them sent.`];
   if (ownSide.receivedAt)
     return ['Almost there', `The pins move to your collection once ${name} confirms too.`];
@@ -35,7 +35,7 @@ function describeAgreedTrade(trade: Trade): Headline {
       ? ['Your turn', `${name} has confirmed the swap. Confirm it too, to finish the trade.`]
       : ['It’s a deal', `Agree with ${name} where to meet, and confirm once you’ve swapped.`];
   }
-  if (partnerSide.sentAt) return ['On its way', `${name} has sent your pins. Confirm when they arrive.`];
+  if (partnerSide.sentAt) return ['On its way', `${name} has sent their pins. Confirm when they arrive.`];
   return partnerSide.address
     ? ['Your pins are sent', `Next, ${name} sends theirs.`]
     : ['It’s a deal', `You can send your pins once ${name} adds their address.`];
@@ -102,7 +102,7 @@ function listExchangeEvents({ method, ownSide, partnerSide }: Trade): TradeEvent
       note: ownSide.trackingNote,
       upcoming: partnerSide.receivedAt
         ? undefined
-        : ['You send your pins', partnerSide.address ? 'To the address below' : 'Needs their address'],
+        : ['You send your pins', partnerSide.address ? 'To their address' : 'Needs their address'],
     },
     {
       label: `${name} sent their pins`,
