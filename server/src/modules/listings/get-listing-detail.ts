@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { cartItems } from '../cart/tables.ts';
 import { orders, SOLD_STATUSES } from '../orders/tables.ts';
-import { getRatingSummary } from '../ratings/rating-summary.ts';
+import { loadRatingSummaries } from '../ratings/rating-summary.ts';
 import { requireVisibleListing } from './load-listings.ts';
 import type { ListingDetail } from './schemas.ts';
 
@@ -13,8 +13,8 @@ export async function getListingDetail(
   listingId: string,
 ): Promise<ListingDetail> {
   const listing = await requireVisibleListing(database, viewerId, listingId);
-  const [sellerRating, sellerSaleCount, [cartItem]] = await Promise.all([
-    getRatingSummary(database, listing.seller.id),
+  const [getRating, sellerSaleCount, [cartItem]] = await Promise.all([
+    loadRatingSummaries(database, [listing.seller.id]),
     database.$count(
       orders,
       and(eq(orders.sellerId, listing.seller.id), inArray(orders.status, SOLD_STATUSES)),
@@ -29,7 +29,7 @@ export async function getListingDetail(
   return {
     ...listing,
     sellerSaleCount,
-    sellerRating,
+    sellerRating: getRating(listing.seller.id),
     cartQuantity: cartItem?.quantity ?? 0,
     shareUrl: `${config.PUBLIC_URL}/share/listings/${listingId}`,
   };

@@ -1,7 +1,7 @@
 // Counts the ratings that a collector has received.
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { getOnlyRow, isAnyId } from '../../db/queries.ts';
 import { users } from '../users/tables.ts';
 import type { RatingSummary } from './schemas.ts';
 import { ratings } from './tables.ts';
@@ -13,10 +13,14 @@ export function selectRatingSummary(userId: SQLWrapper): SQL<RatingSummary> {
     from ${ratings} as rating where rating.ratee_id = ${sql`${userId}`})`;
 }
 
-export async function getRatingSummary(executor: Executor, userId: string): Promise<RatingSummary> {
+/** Returns a function that gives the summary of any of `userIds`. */
+export async function loadRatingSummaries(
+  executor: Executor,
+  userIds: string[],
+): Promise<(userId: string) => RatingSummary> {
   const rows = await executor
-    .select({ summary: selectRatingSummary(users.id) })
+    .select({ id: users.id, summary: selectRatingSummary(users.id) })
     .from(users)
-    .where(eq(users.id, userId));
-  return getOnlyRow(rows).summary;
+    .where(isAnyId(users.id, userIds));
+  return (userId) => getOnlyRow(rows.filter(({ id }) => id === userId)).summary;
 }

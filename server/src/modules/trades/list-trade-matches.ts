@@ -1,10 +1,10 @@
-// Ranks the collectors who have for trade what the viewer wishes for, in two statements.
+// Ranks the collectors who have for trade what the viewer wishes for, in three statements.
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
 import { loadPinsById } from '../catalog/load-pins.ts';
 import { wishItems } from '../collection/tables.ts';
-import { selectRatingSummary } from '../ratings/rating-summary.ts';
+import { loadRatingSummaries } from '../ratings/rating-summary.ts';
 import { isWishlistShared } from '../social/privacy.ts';
 import { isVisibleUser } from '../social/visibility.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
@@ -66,7 +66,6 @@ export async function listTradeMatches(
       .select({
         id: partnerId,
         collector: selectCollectorSummary(partnerId),
-        rating: selectRatingSummary(partnerId),
         grailCount,
         partnerPinCount,
         ownPinCount,
@@ -95,10 +94,16 @@ export async function listTradeMatches(
     executor,
     items.flatMap((item) => [...item.partnerPinIds, ...item.ownPinIds]),
   );
+  // In the ranking query, PostgreSQL would count the ratings of every match and not only of this page.
+  const getRating = await loadRatingSummaries(
+    executor,
+    items.map(({ id }) => id),
+  );
   const getPins = (pinIds: string[]) => pinIds.flatMap((pinId) => pinsById.get(pinId) ?? []);
   return {
     items: items.map((item) => ({
       ...item,
+      rating: getRating(item.id),
       partnerPins: { count: item.partnerPinCount, previewPins: getPins(item.partnerPinIds) },
       ownPins: { count: item.ownPinCount, previewPins: getPins(item.ownPinIds) },
     })),
