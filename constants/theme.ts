@@ -78,7 +78,7 @@ export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } a
 export const RADIUS = { small: 8, field: 14, tile: 16, card: 20, sheet: 28, pill: 999 } as const;
 export const SIZE = { chip: 36, touch: 44, control: 52, thumbnail: 56, preview: 112 } as const;
 export const ICON_SIZE = { tiny: 12, small: 16, medium: 20, large: 24, huge: 40 } as const;
-export const DURATION_MS = { imageFade: 120, sheetClose: 160, sheetOpen: 220 } as const;
+export const DURATION_MS = { imageFade: 120, headerFade: 120, sheetClose: 160, sheetOpen: 220 } as const;
 
 /** One family per weight, because Android cannot select a weight within a font loaded at run time. */
 export const FONT_FAMILIES = {

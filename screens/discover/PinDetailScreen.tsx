@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { ShareLinkButton } from '../../components/ShareLinkButton';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
+import { useHeroScroll } from '../../hooks/useHeroScroll';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCachedPin } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -30,17 +31,20 @@ export function PinDetailScreen({ route }: ScreenProps<'PinDetail'>) {
   const query = useGetPinQuery({ pinId });
   const cachedPin = useAppSelector((state) => selectCachedPin(state, pinId));
   const currentData = query.currentData ?? cachedPin;
+  const { isHeroHidden, onHeroLayout, onScroll } = useHeroScroll();
   const hasHero = currentData !== undefined;
   return (
     <Screen isFullBleed={hasHero}>
-      <StackHeader isFloating={hasHero}>
+      <StackHeader isFloating={hasHero} scrolledTitle={isHeroHidden ? currentData?.name : undefined}>
         {currentData && <ShareLinkButton directory="pins" id={pinId} title={currentData.name} />}
       </StackHeader>
       <QueryView query={{ ...query, currentData }} subject="pin" skeleton={<PinSkeleton />}>
         {(pin) => (
           <>
-            <ScrollBody isFullBleed onRefresh={query.refetch}>
-              <PinHero pin={pin} />
+            <ScrollBody isFullBleed onRefresh={query.refetch} onScroll={onScroll}>
+              <View onLayout={onHeroLayout}>
+                <PinHero pin={pin} />
+              </View>
               <YStack gap="$md" paddingHorizontal="$lg">
                 <PinSummary pin={pin} />
                 <MarketValueCard value={pin.marketValue} />

@@ -16,6 +16,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { SIZE } from '../../constants/theme';
+import { useHeroScroll } from '../../hooks/useHeroScroll';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
@@ -33,6 +34,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const photoHeight = useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
   const accountId = useAppSelector(selectAccountId);
   const topInset = useSafeAreaInsets().top;
+  const { isHeroHidden, onHeroLayout, onScroll } = useHeroScroll();
   const hasPhotos = query.currentData !== undefined;
 
   if (getErrorCode(query.error) === 'listing_removed') {
@@ -66,7 +68,10 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   );
   return (
     <Screen isFullBleed={hasPhotos}>
-      <StackHeader isFloating={hasPhotos}>
+      <StackHeader
+        isFloating={hasPhotos}
+        scrolledTitle={isHeroHidden ? query.currentData?.pin.name : undefined}
+      >
         {query.currentData && <ShareListingButton listing={query.currentData} />}
         {query.currentData && query.currentData.seller.id !== accountId && (
           <ReportButton targetType="listing" targetId={query.currentData.id} />
@@ -76,8 +81,8 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
       <QueryView query={query} subject="listing" skeleton={skeleton}>
         {(listing) => (
           <>
-            <ScrollBody isFullBleed onRefresh={query.refetch}>
-              <YStack backgroundColor="$surfaceMuted">
+            <ScrollBody isFullBleed onRefresh={query.refetch} onScroll={onScroll}>
+              <YStack backgroundColor="$surfaceMuted" onLayout={onHeroLayout}>
                 <PhotoPager
                   title={listing.pin.name}
                   urls={listing.photoUrls}

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PinImage } from '../../components/PinImage';
 import { describePinStatus, PinStatusBadge } from '../../components/PinStatusBadge';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { usePinStatus } from '../../hooks/usePinStatus';
 import { joinDetails } from '../../utils/format';
@@ -14,6 +15,7 @@ import { formatEdition } from '../../utils/pinLabels';
 export function LinkedPinCard({ pin }: { pin: Pin }) {
   const openPin = useOpenPin();
   const status = usePinStatus(pin.id);
+  const hasBadge = !useIsNarrowWindow();
   return (
     <Card paddingVertical="$xs" paddingHorizontal="$md">
       <ListRow
@@ -23,7 +25,7 @@ export function LinkedPinCard({ pin }: { pin: Pin }) {
         accessibilityHint={describePinStatus(status)}
         trailing={
           <View flexDirection="row" alignItems="center" gap="$xs">
-            <PinStatusBadge status={status} />
+            {hasBadge && <PinStatusBadge status={status} />}
             <Icon name="chevron-forward" size="small" color="$textSecondary" />
           </View>
         }
