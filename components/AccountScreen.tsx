@@ -1,15 +1,15 @@
 // The frame of a screen that needs an account. A guest who arrives by link is asked to sign in.
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { useAppSelector } from '../store/hooks';
+import { selectProfile } from '../store/session';
 import { GuestState } from './GuestState';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
-import { useAppSelector } from '../store/hooks';
-import { selectProfile } from '../store/session';
 
 export interface AccountScreenProps {
   title: string;
   headerButtons?: ReactNode;
-  guestState?: { title: string; message: string };
+  guestState?: ComponentProps<typeof GuestState>;
   children: ReactNode;
 }
 

@@ -4,23 +4,25 @@ import { useCallback } from 'react';
 import { View } from 'tamagui';
 import { useActivityPagesInfiniteQuery } from '../../api/activityPages';
 import { useMarkActivityReadMutation } from '../../api/generated';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GuestState } from '../../components/GuestState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { PushPrompt } from '../../components/PushPrompt';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppSelector } from '../../store/hooks';
-import { selectAccountId } from '../../store/session';
 import { ActivityRow } from '../../views/community/ActivityRow';
 
+const GUEST_STATE = {
+  pin: 'owl',
+  material: 'green',
+  title: 'Never miss a grail',
+  message: 'Sign in to hear when a pin you want is listed.',
+} as const;
+
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
-  const hasAccount = useAppSelector(selectAccountId) !== null;
   const query = useActivityPagesInfiniteQuery(undefined, {
-    skip: !hasAccount,
+    ...useSkipForGuest(),
     refetchOnMountOrArgChange: true,
   });
   const [markActivityRead] = useMarkActivityReadMutation();
@@ -30,49 +32,41 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
   );
 
   return (
-    <Screen>
-      <StackHeader title="Activity">
-        {hasAccount && (
-          <IconButton
-            icon="options-outline"
-            label="Notification settings"
-            onPress={() => navigation.navigate('NotificationSettings')}
-          />
-        )}
-      </StackHeader>
-      {hasAccount ? (
-        <PagedList
-          query={query}
-          header={
-            <View paddingHorizontal="$lg" paddingBottom="$xs">
-              <PushPrompt message="Know the moment a pin you want is listed." />
-            </View>
-          }
-          empty={
-            <EmptyState
-              icon="notifications-outline"
-              pin="owl"
-              material="green"
-              title="All quiet"
-              message="Wishlist matches, messages, followers and orders show up here."
-            >
-              <Button
-                label="Find pins to wish for"
-                variant="secondary"
-                onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
-              />
-            </EmptyState>
-          }
-          renderItem={(activity) => <ActivityRow activity={activity} />}
+    <AccountScreen
+      title="Activity"
+      guestState={GUEST_STATE}
+      headerButtons={
+        <IconButton
+          icon="options-outline"
+          label="Notification settings"
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
-      ) : (
-        <GuestState
-          pin="owl"
-          material="green"
-          title="Never miss a grail"
-          message="Sign in to hear when a pin you want is listed."
-        />
-      )}
-    </Screen>
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <View paddingHorizontal="$lg" paddingBottom="$xs">
+            <PushPrompt message="Know the moment a pin you want is listed." />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            pin="owl"
+            material="green"
+            title="All quiet"
+            message="Wishlist matches, messages, followers and orders show up here."
+          >
+            <Button
+              label="Find pins to wish for"
+              variant="secondary"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
+            />
+          </EmptyState>
+        }
+        renderItem={(activity) => <ActivityRow activity={activity} />}
+      />
+    </AccountScreen>
   );
 }

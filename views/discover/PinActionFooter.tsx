@@ -3,6 +3,7 @@ import { XStack } from 'tamagui';
 import type { Pin } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
 
@@ -10,6 +11,8 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
   const { ownedQuantity, tradeQuantity, wishPriority } = usePinStatus(pin.id);
   const { openAddToCollection, openAddToWishlist, openMarkForTrade } = usePinActions();
   const wishedLabel = wishPriority === 'grail' ? 'Your grail' : 'On wishlist';
+  const wishIcon = wishPriority ? 'star' : 'star-outline';
+  const hasIcons = !useIsNarrowWindow();
   return (
     <Footer>
       <XStack gap="$sm">
@@ -17,7 +20,7 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
           compact
           flex={1}
           variant="secondary"
-          icon={wishPriority ? 'star' : 'star-outline'}
+          icon={hasIcons ? wishIcon : undefined}
           label={wishPriority ? wishedLabel : 'Add to wishlist'}
           onPress={() => openAddToWishlist(pin)}
         />
@@ -25,7 +28,7 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
           compact
           flex={1}
           variant="secondary"
-          icon="swap-horizontal"
+          icon={hasIcons ? 'swap-horizontal' : undefined}
           label={tradeQuantity > 0 ? `${tradeQuantity} for trade` : 'Mark for trade'}
           onPress={() => openMarkForTrade(pin)}
         />

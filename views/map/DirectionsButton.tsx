@@ -1,22 +1,33 @@
 // Hands a location to the phone's maps app.
 import { Platform } from 'react-native';
 import type { TradingLocation } from '../../api/generated';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createDirectionsUrl } from '../../utils/geography';
 
 export function DirectionsButton({
   location,
-  ...buttonProps
-}: { location: TradingLocation } & Partial<ButtonProps>) {
+  isInRow = false,
+}: {
+  location: TradingLocation;
+  isInRow?: boolean;
+}) {
   const openUrl = useOpenUrl();
+  const isIconOnly = useIsNarrowWindow() && isInRow;
+  const label = `Directions to ${location.name}`;
+  const openDirections = () => openUrl(createDirectionsUrl(location, Platform.OS));
+  if (isIconOnly)
+    return <IconButton icon="navigate" variant="selected" label={label} onPress={openDirections} />;
   return (
     <Button
       label="Directions"
-      accessibilityLabel={`Directions to ${location.name}`}
+      accessibilityLabel={label}
       icon="navigate"
-      onPress={() => openUrl(createDirectionsUrl(location, Platform.OS))}
-      {...buttonProps}
+      variant={isInRow ? 'secondary' : 'primary'}
+      compact={isInRow}
+      onPress={openDirections}
     />
   );
 }

@@ -36,7 +36,7 @@ export function LocationRow({ location, origin, onPress }: LocationRowProps) {
         trailing={null}
         onPress={onPress}
       />
-      <DirectionsButton location={location} variant="secondary" compact />
+      <DirectionsButton location={location} isInRow />
     </XStack>
   );
 }
