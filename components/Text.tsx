@@ -1,5 +1,5 @@
 // All text in the app: a size from the type scale and, optionally, another weight.
-import { styled, Text as TamaguiText, type GetProps } from 'tamagui';
+import { styled, Text as TamaguiText } from 'tamagui';
 import { MAX_FONT_SCALE } from '../constants/theme';
 
 export const Text = styled(TamaguiText, {
@@ -28,5 +28,3 @@ export const Text = styled(TamaguiText, {
   } as const,
   defaultVariants: { variant: 'body' },
 });
-
-export type TextProps = GetProps<typeof Text>;

@@ -32,6 +32,7 @@ const OTHER_PARAMS: Record<string, object> = {
   PhotoViewer: { title: 'Sample', urls: ['/media/a.jpg', '/media/b.jpg'], initialIndex: 0 },
   BoardPinPicker: { mode: 'add' },
   Import: { uri: 'file:///pins.csv', name: 'pins.csv' },
+  PinTraders: { pin: createSample('Pin') },
   LocationForm: { location: createSample('TradingLocation') },
   ReviewSuggestion: { suggestion: createSample('PinSuggestion') },
 };

@@ -23,7 +23,6 @@ export interface SetOverview {
   missingPinCount: number;
 }
 
-const NO_PINS: Pin[] = [];
 const COUNT_KEY_LENGTH = 6;
 
 const pinIdsBySetId = new Map<string, Set<string>>();
@@ -110,10 +109,6 @@ export const selectSetOverview = createIncrementalSelector((changedPinIds, after
 export function selectSetProgress(state: CollectionRoot, setId: string): SetProgress | undefined {
   selectSetOverview(state);
   return progressBySetId.get(setId);
-}
-
-export function selectCachedSetPins(state: CollectionRoot, setId: string): Pin[] {
-  return selectSetProgress(state, setId)?.pins ?? NO_PINS;
 }
 
 export function selectAlmostCompleteSetIds(state: CollectionRoot): readonly string[] {

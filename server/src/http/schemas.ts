@@ -27,8 +27,6 @@ export const countrySchema = z
   .toUpperCase()
   .refine((code) => Object.hasOwn(countries, code), 'must be an ISO 3166-1 alpha-2 country code');
 
-export const queryBooleanSchema = z.stringbool().openapi({ type: 'boolean' });
-
 /** An integer in a query string. */
 export function createQueryIntegerSchema(minimum: number, maximum: number) {
   return z.coerce.number().int().min(minimum).max(maximum).openapi({ type: 'integer', minimum, maximum });

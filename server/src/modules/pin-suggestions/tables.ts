@@ -25,5 +25,3 @@ export const pinSuggestions = pgTable(
     index('pin_suggestions_status').on(table.status, table.createdAt, table.id),
   ],
 );
-
-export type PinSuggestionRow = typeof pinSuggestions.$inferSelect;
