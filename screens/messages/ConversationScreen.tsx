@@ -1,15 +1,12 @@
 // One conversation: its thread, and the composer above the keyboard.
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 import { useGetConversationQuery } from '../../api/generated';
 import { CollectorMenu } from '../../components/CollectorMenu';
+import { FooterBar, useFooterInset } from '../../components/FooterBar';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { SPACE } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
-import { useToastOffset } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
@@ -25,8 +22,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
     { skip: !hasAccount },
   );
   const openProfile = useOpenProfile();
-  const reserveToastOffset = useToastOffset();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
+  const footerInset = useFooterInset();
   const loaded = query.currentData;
   return (
     <Screen>
@@ -49,22 +45,13 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
           <KeyboardAvoidingView
             key={conversation.id}
             behavior="padding"
-            keyboardVerticalOffset={SPACE.md - paddingBottom}
+            keyboardVerticalOffset={-footerInset}
             style={{ flex: 1 }}
           >
             <Thread conversation={conversation} />
-            <YStack
-              onLayout={reserveToastOffset}
-              gap="$sm"
-              paddingTop="$md"
-              paddingHorizontal="$lg"
-              paddingBottom={paddingBottom}
-              borderTopWidth={1}
-              borderColor="$border"
-              backgroundColor="$surface"
-            >
+            <FooterBar>
               <Composer conversation={conversation} />
-            </YStack>
+            </FooterBar>
           </KeyboardAvoidingView>
         )}
       </QueryView>
