@@ -26,6 +26,8 @@ export function SheetBackground({ children }: { children: ReactNode }) {
   const isCovered = openSheetCount > 0;
   return (
     <View
+      // Otherwise it is flattened while uncovered, and each sheet detaches and reattaches the native screens.
+      collapsable={false}
       style={{ flex: 1 }}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}

@@ -2,7 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View as NativeView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Theme, XStack, YStack } from 'tamagui';
 import { IconButton } from '../../components/IconButton';
@@ -75,61 +75,63 @@ export function Viewfinder({
 
   return (
     <Theme name="dark">
-      <YStack
-        flex={1}
-        position="relative"
-        justifyContent="space-between"
-        backgroundColor="$background"
-        aria-hidden={isCovered}
-        onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
-      >
-        {isFocused && (
-          <CameraView
-            ref={cameraRef}
-            style={StyleSheet.absoluteFill}
-            enableTorch={isTorchOn && !isCovered}
-            onCameraReady={() => setCameraState('ready')}
-            onMountError={() => setCameraState('unavailable')}
-          />
-        )}
-        <FramingGuide size={getGuideSize(viewSize)} {...(isOnline ? onlineHint : HINTS.offline)} />
-        <XStack
+      {/* In a collapsable view, a change of aria-hidden reparents the camera, which ends its preview on iOS. */}
+      <NativeView collapsable={false} aria-hidden={isCovered} style={{ flex: 1 }}>
+        <YStack
+          flex={1}
           position="relative"
-          alignItems="center"
           justifyContent="space-between"
-          paddingHorizontal="$lg"
-          paddingTop={insets.top + SPACE.sm}
+          backgroundColor="$background"
+          onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
         >
-          <Text
-            role="heading"
-            variant="title"
-            color="$onScrim"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            Scan
-          </Text>
-          <IconButton
-            role="switch"
-            label="Torch"
-            icon={isTorchOn ? 'flash' : 'flash-outline'}
-            variant={isTorchOn ? 'primary' : 'overlay'}
-            isSelected={isTorchOn}
-            disabled={cameraState === 'unavailable'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        </XStack>
-        <YStack position="relative" onLayout={onControlsLayout}>
-          {!isCovered && (
-            <CameraControls
-              isOnline={isOnline}
-              canCapture={cameraState === 'ready' || cameraState === 'unavailable'}
-              onCapture={() => void capturePhoto()}
-              onPickFromGallery={() => onPickPhoto('gallery')}
-              onOpenRecentScans={onOpenRecentScans}
+          {isFocused && (
+            <CameraView
+              ref={cameraRef}
+              style={StyleSheet.absoluteFill}
+              enableTorch={isTorchOn && !isCovered}
+              onCameraReady={() => setCameraState('ready')}
+              onMountError={() => setCameraState('unavailable')}
             />
           )}
+          <FramingGuide size={getGuideSize(viewSize)} {...(isOnline ? onlineHint : HINTS.offline)} />
+          <XStack
+            position="relative"
+            alignItems="center"
+            justifyContent="space-between"
+            paddingHorizontal="$lg"
+            paddingTop={insets.top + SPACE.sm}
+          >
+            <Text
+              role="heading"
+              variant="title"
+              color="$onScrim"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              Scan
+            </Text>
+            <IconButton
+              role="switch"
+              label="Torch"
+              icon={isTorchOn ? 'flash' : 'flash-outline'}
+              variant={isTorchOn ? 'primary' : 'overlay'}
+              isSelected={isTorchOn}
+              disabled={cameraState === 'unavailable'}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </XStack>
+          <YStack position="relative" onLayout={onControlsLayout}>
+            {!isCovered && (
+              <CameraControls
+                isOnline={isOnline}
+                canCapture={cameraState === 'ready' || cameraState === 'unavailable'}
+                onCapture={() => void capturePhoto()}
+                onPickFromGallery={() => onPickPhoto('gallery')}
+                onOpenRecentScans={onOpenRecentScans}
+              />
+            )}
+          </YStack>
         </YStack>
-      </YStack>
+      </NativeView>
     </Theme>
   );
 }
