@@ -1,3 +1,5 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { TamaguiProvider } from 'tamagui';
@@ -40,4 +42,21 @@ test('the back button closes the sheet on Android, the only platform that has on
   await screen.findByText('Content');
   for (const [, listener] of addListener.mock.calls) listener({ type: 'hardwareBackPress', timeStamp: 0 });
   expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('opening another screen closes the sheet', async () => {
+  const Stack = createStackNavigator();
+  const navigationRef = createNavigationContainerRef();
+  const onClose = jest.fn();
+  render(
+    <NavigationContainer ref={navigationRef}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs">{() => createSheet(true, onClose)}</Stack.Screen>
+        <Stack.Screen name="About">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await screen.findByText('Content');
+  act(() => navigationRef.navigate('About'));
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -38,6 +38,12 @@ export function Sheet({ isOpen, onClose, isTall = false, children }: SheetProps)
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
   if (!isMounted) return null;
   return (
     <Portal stackZIndex>
