@@ -11,12 +11,13 @@ interface PinStripProps {
   items: { pin: PinPicture; quantity?: number }[];
   /** Where `items` is a preview of a longer list. */
   totalCount?: number;
-  slotCount: number;
+  /** The default suits half of a card's width. */
+  slotCount?: number;
 }
 
 const SLOT_STYLE = { flex: 1, maxWidth: 72, aspectRatio: 1, borderRadius: '$field' } as const;
 
-export function PinStrip({ label, items, totalCount = items.length, slotCount }: PinStripProps) {
+export function PinStrip({ label, items, totalCount = items.length, slotCount = 3 }: PinStripProps) {
   const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
   const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
   const hiddenCount = totalCount - shownItems.length;

@@ -45,7 +45,6 @@ export function TradeMatchCard({ match }: { match: TradeMatch }) {
                 <PinStrip
                   label={`Wants ${formatNumber(ownPins.count)} of yours`}
                   {...toStripProps(ownPins)}
-                  slotCount={2}
                 />
                 <SwapMark />
               </>
@@ -53,7 +52,7 @@ export function TradeMatchCard({ match }: { match: TradeMatch }) {
             <PinStrip
               label={`Has ${formatNumber(partnerPins.count)} you want`}
               {...toStripProps(partnerPins)}
-              slotCount={isMutual ? 2 : 4}
+              slotCount={isMutual ? undefined : 4}
             />
           </XStack>
         </YStack>

@@ -4,8 +4,6 @@ import { joinDetails } from '../../utils/format';
 import { formatTradeValue, listPinNames, type TradeSides, type TradeUnits } from '../../utils/tradeLabels';
 import { PinStrip, SwapMark } from './PinStrip';
 
-const SLOT_COUNT = 2;
-
 export const formatSideLabel = (name: string, items: TradeUnits[]) =>
   joinDetails(name, formatTradeValue(items));
 
@@ -17,13 +15,9 @@ export function describeTerms({ givenItems, receivedItems }: TradeSides): string
 export function TradeTerms({ givenItems, receivedItems }: TradeSides) {
   return (
     <XStack gap="$sm">
-      <PinStrip label={formatSideLabel('You give', givenItems)} items={givenItems} slotCount={SLOT_COUNT} />
+      <PinStrip label={formatSideLabel('You give', givenItems)} items={givenItems} />
       <SwapMark />
-      <PinStrip
-        label={formatSideLabel('You get', receivedItems)}
-        items={receivedItems}
-        slotCount={SLOT_COUNT}
-      />
+      <PinStrip label={formatSideLabel('You get', receivedItems)} items={receivedItems} />
     </XStack>
   );
 }

@@ -1,7 +1,7 @@
 // Picks pins from both sides' lists, and sends the offer to the conversation.
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { View } from 'tamagui';
 import { useCreateOfferMutation, type CollectorSummary, type TradeOffer } from '../../api/generated';
@@ -41,12 +41,16 @@ interface OfferComposerProps {
   counteredOffer?: TradeOffer;
 }
 
+/** On a shorter screen, the footer's pictures would leave too little room for the grid. */
+const MIN_HEIGHT_FOR_TERMS = 640;
+
 export function OfferComposer({ partner, counteredOffer }: OfferComposerProps) {
   const navigation = useNavigation();
   const { createId } = useServices();
   const { showToast } = useToast();
   const accountId = useAppSelector(selectAccountId);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRoomForTerms = useWindowDimensions().height >= MIN_HEIGHT_FOR_TERMS && !isKeyboardVisible;
   const review = useDisclosure();
   const [draft, setDraft] = useState(() => createDraft(accountId, counteredOffer));
   // Null until the first edit. Each edit makes a new one, so only a retry of the same terms repeats it.
@@ -133,7 +137,7 @@ export function OfferComposer({ partner, counteredOffer }: OfferComposerProps) {
         onToggle={togglePin}
       />
       <Footer>
-        {!isKeyboardVisible && (
+        {hasRoomForTerms && (
           <View accessible aria-label={describeTerms(draft)} paddingBottom="$xs">
             <TradeTerms {...draft} />
           </View>
