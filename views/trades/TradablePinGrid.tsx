@@ -62,7 +62,7 @@ export function TradablePinGrid({
         caption={joinDetails(CONDITION_LABELS[condition], value)}
         statusLabel={priority ? wishLabel : undefined}
         isSelected={isSelected}
-        topLeft={priority && <Badge tone="warning" icon="star" label={wishLabel} />}
+        topLeft={priority && <Badge tone="warning" icon="star" label={isSelected ? undefined : wishLabel} />}
         topRight={isSelected && <Badge tone="selected" icon="checkmark" />}
         onPress={() => onToggle(item)}
       />
