@@ -6,8 +6,9 @@ cd "$(dirname "$0")/.."
 cp -R dist migrations data package.json package-lock.json .npmrc "$output_directory"
 
 cd "$output_directory"
+start_command=$(node --print "require('./package.json').scripts.start")
 npm pkg delete scripts
-npm pkg set scripts.start='node dist/main.js' \
+npm pkg set scripts.start="$start_command" \
   scripts.catalog:import='node dist/cli/import-catalog.js' \
   scripts.role:set='node dist/cli/set-role.js'
 npm ci --omit=dev --prefer-offline --no-audit --no-fund

@@ -6,11 +6,11 @@ import type { ProcessStatistics } from './serve-with-stand-ins.ts';
 
 const DEFAULT_ENTRY_URL = new URL('server-main.ts', import.meta.url);
 
-/** The process's log is discarded. */
+/** The process has the memory settings of `npm start`. Its log is discarded. */
 export async function startServerProcess(environment: Environment, entryUrl = DEFAULT_ENTRY_URL) {
   const child = fork(entryUrl, {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, ...environment },
+    execArgv: ['--import', 'tsx', '--max-old-space-size=1024'],
+    env: { ...process.env, MALLOC_ARENA_MAX: '2', ...environment },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exit = once(child, 'exit');

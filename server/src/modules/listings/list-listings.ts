@@ -45,12 +45,12 @@ function filterSeller(
   const destinationCountry = destination ?? viewer?.country;
   if (shipping && !destinationCountry)
     throw createValidationError({ destination: 'is required with shipping' });
-  // The planner can estimate these two branches, and cannot estimate a `case` that selects the fee.
+  // The planner can estimate these conditions, and cannot estimate a `case` that selects the fee.
   const isAccepted = (fee: SQL) => (shipping === 'free' ? eq(fee, 0) : isNotNull(fee));
-  const hasAcceptedFee = sql`(
-    ${users.country} = ${destinationCountry} and ${isAccepted(sql`domestic_cents`)}
-    or ${users.country} <> ${destinationCountry} and ${isAccepted(sql`international_cents`)})`;
-  const conditions = and(country ? eq(users.country, country) : undefined, shipping && hasAcceptedFee);
+  const [atHome, abroad] = [isAccepted(sql`domestic_cents`), isAccepted(sql`international_cents`)];
+  const conditions = country
+    ? and(eq(users.country, country), shipping && (country === destinationCountry ? atHome : abroad))
+    : sql`country = ${destinationCountry} and ${atHome} or country <> ${destinationCountry} and ${abroad}`;
   return sql`${listings.sellerId} in (
     select id from ${users} left join ${shippingFees} on user_id = id where ${conditions})`;
 }

@@ -3,6 +3,9 @@ import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
 
+// Each image is decoded once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 const SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
 
 /**

@@ -46,7 +46,7 @@ export async function postMessage(
   now: Date,
 ): Promise<MessageRow> {
   // The row stays locked until commit, so sequence numbers become visible in order.
-  const { lastSequence } = getOnlyRow(
+  const { lastSequence, firstUserId, secondUserId } = getOnlyRow(
     await transaction
       .update(conversations)
       .set({ lastSequence: sql`${conversations.lastSequence} + 1`, lastMessageAt: now })
@@ -59,7 +59,11 @@ export async function postMessage(
       .values({ ...message, sequence: lastSequence, createdAt: now })
       .returning(),
   );
-  await announceMessages(transaction, eq(messages.id, row.id));
+  await publishEvent(transaction, {
+    type: 'message',
+    messageId: row.id,
+    userIds: [firstUserId, secondUserId],
+  });
   return row;
 }
 

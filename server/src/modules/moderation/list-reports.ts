@@ -37,7 +37,7 @@ export async function listOpenReports(executor: Executor, query: PageQuery): Pro
     const targetIds = items
       .filter(({ report }) => report.targetType === type)
       .map(({ report }) => report.targetId);
-    targets.push(...(await TARGET_HANDLERS[type].loadTargets(executor, targetIds)));
+    if (targetIds.length > 0) targets.push(...(await TARGET_HANDLERS[type].loadTargets(executor, targetIds)));
   }
   const owners = await executor
     .select({ owner: selectCollectorSummary(users.id) })

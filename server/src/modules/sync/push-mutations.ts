@@ -1,6 +1,6 @@
 // Applies a device's queued mutations in one transaction and returns the rows that they affected.
-import { and, eq } from 'drizzle-orm';
-import { isAnyId } from '../../db/queries.ts';
+import { sql } from 'drizzle-orm';
+import { getOnlyRow, isAnyId } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { pins } from '../catalog/tables.ts';
 import { applyEdit } from '../collection/apply-edit.ts';
@@ -14,19 +14,20 @@ import type { RejectionCode } from '../collection/schemas.ts';
 import type { CollectionMutation, PushResult } from './schemas.ts';
 import { syncMutations } from './tables.ts';
 
-async function findCatalogPinIds({ transaction }: CollectionWriter, mutations: CollectionMutation[]) {
+/** Finds which of the named pins exist, and the outcomes of the mutations that were received before. */
+async function findKnownRows({ transaction, userId }: CollectionWriter, mutations: CollectionMutation[]) {
   const pinIds = mutations.flatMap(({ edit }) => ('pinId' in edit ? edit.pinId : []));
-  const rows = await transaction.select({ id: pins.id }).from(pins).where(isAnyId(pins.id, pinIds));
-  return new Set(rows.map((row) => row.id));
-}
-
-async function findOutcomes({ transaction, userId }: CollectionWriter, mutations: CollectionMutation[]) {
   const mutationIds = mutations.map((mutation) => mutation.id);
-  const rows = await transaction
-    .select()
-    .from(syncMutations)
-    .where(and(eq(syncMutations.userId, userId), isAnyId(syncMutations.mutationId, mutationIds)));
-  return new Map(rows.map((row) => [row.mutationId, row.rejectionCode]));
+  const { rows } = await transaction.execute<{
+    pinIds: string[];
+    outcomes: [string, RejectionCode | null][];
+  }>(sql`
+    select array(select id from ${pins} where ${isAnyId(pins.id, pinIds)}) as "pinIds",
+      array(
+        select json_build_array(mutation_id, rejection_code) from ${syncMutations}
+        where user_id = ${userId} and ${isAnyId(syncMutations.mutationId, mutationIds)}) as outcomes`);
+  const known = getOnlyRow(rows);
+  return { catalogPinIds: new Set(known.pinIds), outcomes: new Map(known.outcomes) };
 }
 
 async function tryMutation(
@@ -52,8 +53,7 @@ export function pushMutations(
   return database.transaction((transaction) =>
     writeCollection(transaction, userId, async (writer) => {
       const now = clock.now();
-      const catalogPinIds = await findCatalogPinIds(writer, mutations);
-      const outcomes = await findOutcomes(writer, mutations);
+      const { catalogPinIds, outcomes } = await findKnownRows(writer, mutations);
 
       for (const mutation of mutations) {
         if (outcomes.has(mutation.id)) continue;
