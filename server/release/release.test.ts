@@ -9,7 +9,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { DEFAULT_DATABASE_URL, dropDatabase, replaceDatabaseName } from '../dev/databases.ts';
 import { readEnvironment, type Environment } from '../src/config.ts';
 import { openDatabase } from '../src/db/database.ts';
@@ -147,14 +147,12 @@ test('catalog:import adds a pin whose image both instances serve', async () => {
 
 test('role:set makes a collector a moderator', async () => {
   const database = openDatabase(ownerUrl.href, 1, createLogger('error'));
+  onTestFinished(() => database.$client.end());
   await database
     .insert(users)
     .values({ handle: 'tester', displayName: 'Tester', country: 'US', createdAt: new Date() });
   await runInRelease('npm', ['run', 'role:set', '--', 'tester', 'moderator']);
-  const rows = await database
-    .select({ role: users.role })
-    .from(users)
-    .finally(() => database.$client.end());
+  const rows = await database.select({ role: users.role }).from(users);
   expect(rows).toEqual([{ role: 'moderator' }]);
 });
 
