@@ -82,7 +82,7 @@ test('a seller connects payouts and ships, and the buyer confirms and adds the p
   await tapButton(sellerPage, 'Set up payouts');
   const onboardingPage = await openProcessorPage(sellerPage, 'Connect a payout account');
   await tapButton(onboardingPage, 'Connect this account');
-  await onboardingPage.waitForURL(/\/return\/payouts/, { waitUntil: 'commit' });
+  await getHeading(onboardingPage, 'Back to the app').waitFor();
   await onboardingPage.close();
   await getVisibleText(sellerPage, 'Your payout account is connected.').waitFor();
   await tapButton(sellerPage, 'Back');

@@ -85,6 +85,8 @@ export async function fillAddress(page: Page): Promise<void> {
 /** Taps the button and returns the processor's page that it opens. */
 export async function openProcessorPage(page: Page, buttonName: string | RegExp): Promise<Page> {
   const [popup] = await Promise.all([page.waitForEvent('popup'), tapButton(page, buttonName)]);
+  // Chromium can lose a request to close a page that is still navigating.
+  await popup.waitForLoadState();
   return popup;
 }
 
