@@ -1,8 +1,8 @@
 // A board's background inside its frame.
 import type { ViewProps } from 'tamagui';
 import type { BoardBackground } from '../api/generated';
-import { BoardSurface } from './BoardSurface';
 import { BOARD_COLORS } from '../constants/theme';
+import { BoardSurface } from './BoardSurface';
 
 const FRAME_WIDTH = 5;
 

@@ -1,7 +1,7 @@
 // A button whose action needs the server, so it is disabled while the device is offline.
-import { Button, type ButtonProps } from './Button';
 import { selectIsOnline } from '../store/connectivity';
 import { useAppSelector } from '../store/hooks';
+import { Button, type ButtonProps } from './Button';
 
 export function SubmitButton({ disabled, ...buttonProps }: ButtonProps) {
   const isOnline = useAppSelector(selectIsOnline);

@@ -1,6 +1,7 @@
 // My cart, grouped by seller.
 import { useGetCartQuery } from '../../api/generated';
 import { ALWAYS_REFETCH } from '../../api/marketPages';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineNotice } from '../../components/Notice';
@@ -8,7 +9,6 @@ import { QueryView } from '../../components/QueryView';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { CartGroupCard } from '../../views/market/CartGroupCard';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>) {

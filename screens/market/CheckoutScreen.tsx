@@ -1,9 +1,9 @@
 // Takes the shipping address for one seller's items, and opens the payment page over Order status.
 import { useGetCartQuery } from '../../api/generated';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { CheckoutForm } from '../../views/market/CheckoutForm';
 
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {

@@ -1,6 +1,7 @@
 // The first step of a listing: choosing one of my pins.
 import { useDeferredValue, useState } from 'react';
 import { View } from 'tamagui';
+import { AccountScreen } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -12,7 +13,6 @@ import { usePinStatus } from '../../hooks/usePinStatus';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCachedPin, selectIsCollectionLoaded } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { AccountScreen } from '../../components/AccountScreen';
 
 const NO_FILTERS = {};
 

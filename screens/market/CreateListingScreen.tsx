@@ -1,5 +1,6 @@
 // Lists a pin that I own.
 import { useGetSellerSettingsQuery } from '../../api/generated';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
@@ -7,7 +8,6 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCachedPin, selectOwnedRows } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { createEmptyDraft } from '../../views/market/listingDraft';
 import { ListingForm } from '../../views/market/ListingForm';
 

@@ -1,10 +1,10 @@
 // Edits, pauses or deletes my listing.
 import { XStack } from 'tamagui';
 import { useGetListingQuery, useGetSellerSettingsQuery } from '../../api/generated';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { createDraftFromListing } from '../../views/market/listingDraft';
 import { ListingForm } from '../../views/market/ListingForm';
 import { DeleteListingButton, PauseListingButton } from '../../views/market/listingStatusButtons';

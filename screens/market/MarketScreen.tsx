@@ -10,6 +10,7 @@ import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
 import { TabHeader } from '../../components/TabHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useRefetchOnCollectionChange } from '../../hooks/useRefetchOnCollectionChange';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPreferences, updatePreferences } from '../../store/preferences';
@@ -17,7 +18,6 @@ import { selectProfile } from '../../store/session';
 import { CartButton } from '../../views/market/CartButton';
 import { ListingGrid } from '../../views/market/ListingGrid';
 import { MarketEmptyState } from '../../views/market/MarketEmptyState';
-import { useRefetchOnCollectionChange } from '../../hooks/useRefetchOnCollectionChange';
 
 export function MarketScreen() {
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { YStack } from 'tamagui';
 import { useGetSellerSettingsQuery } from '../../api/generated';
 import { ALWAYS_REFETCH, useOwnListingPagesInfiniteQuery } from '../../api/marketPages';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -13,7 +14,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Segments } from '../../components/Segments';
 import type { ScreenProps } from '../../navigation/types';
 import { listChoices } from '../../utils/collectionLabels';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { ShippingRow } from '../../views/market/ShippingRow';
 
 const STATUS_LABELS = { active: 'Active', paused: 'Paused', sold: 'Sold' };

@@ -1,5 +1,6 @@
 // Order status: where one purchase or sale stands, and what can be done with it.
 import { YStack } from 'tamagui';
+import { AccountScreen } from '../../components/AccountScreen';
 import { MessageButton } from '../../components/MessageButton';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -11,7 +12,6 @@ import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { AccountScreen } from '../../components/AccountScreen';
 import { OrderDetails } from '../../views/market/OrderDetails';
 import { OrderFooter } from '../../views/market/OrderFooter';
 import { describeOrder, listOrderSteps } from '../../views/market/orderLabels';

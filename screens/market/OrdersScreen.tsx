@@ -1,13 +1,13 @@
 // My purchases and my sales.
 import { View } from 'tamagui';
 import { ALWAYS_REFETCH, useOrderPagesInfiniteQuery } from '../../api/marketPages';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Segments } from '../../components/Segments';
 import type { ScreenProps } from '../../navigation/types';
 import { listChoices } from '../../utils/collectionLabels';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { OrderRow } from '../../views/market/OrderRow';
 
 const ROLE_LABELS = { buyer: 'Purchases', seller: 'Sales' };

@@ -2,6 +2,7 @@
 import { XStack } from 'tamagui';
 import { useGetPayoutsQuery, useStartPayoutOnboardingMutation, type Payouts } from '../../api/generated';
 import { ALWAYS_REFETCH } from '../../api/marketPages';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
 import { ListRow } from '../../components/ListRow';
@@ -10,11 +11,10 @@ import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPrice } from '../../utils/format';
-import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from '../../views/market/useProcessorPage';
 
 const ACCOUNT_NOTICES = {

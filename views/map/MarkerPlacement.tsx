@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useThemeName, View } from 'tamagui';
 import type { LocationType } from '../../api/generated';
+import { Badge } from '../../components/Badge';
 import { useServices } from '../../hooks/useServices';
 import type { Coordinate, Region } from '../../utils/geography';
-import { Badge } from '../../components/Badge';
 import { LocationMarker } from './LocationMarker';
 
 interface MarkerPlacementProps {

@@ -4,10 +4,10 @@ import type { CartGroup } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { CollectorLine } from '../../components/CollectorLine';
 import { Notice } from '../../components/Notice';
+import { SubmitButton } from '../../components/SubmitButton';
 import { getCountryName } from '../../utils/countries';
 import { CartItemRow } from './CartItemRow';
 import { Totals } from './lineItems';
-import { SubmitButton } from '../../components/SubmitButton';
 
 export function CartGroupCard({ group }: { group: CartGroup }) {
   const navigation = useNavigation();

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { SheetContent } from '../../components/SheetContent';
 import { Stepper } from '../../components/Stepper';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
@@ -17,7 +18,6 @@ import { useRequestToast } from '../../hooks/useRequestToast';
 import { formatPrice, joinDetails } from '../../utils/format';
 import { explainChanges, toLineItem } from './cartItems';
 import { LineItem } from './lineItems';
-import { SubmitButton } from '../../components/SubmitButton';
 
 interface CartItemFormProps {
   item: CartItem;

@@ -14,12 +14,12 @@ import { Footer } from '../../components/Footer';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { getCountryName } from '../../utils/countries';
 import { formatPrice } from '../../utils/format';
 import { explainChanges, toLineItem } from './cartItems';
 import { LineItem, Totals } from './lineItems';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from './useProcessorPage';
 
 function CheckoutSummary({ group }: { group: CartGroup }) {

@@ -19,6 +19,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { ReportButton } from '../../components/ReportButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { RowsSkeleton } from '../../components/Skeleton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
@@ -31,7 +32,6 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { formatTimeAgo } from '../../utils/dates';
-import { SubmitButton } from '../../components/SubmitButton';
 
 function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string }) {
   const { now } = useServices();

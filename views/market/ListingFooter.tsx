@@ -5,6 +5,7 @@ import { useSetCartQuantityMutation, type ListingDetail } from '../../api/genera
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useRequestToast } from '../../hooks/useRequestToast';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useStartConversation } from '../../hooks/useStartConversation';
@@ -12,7 +13,6 @@ import { playImpactHaptic } from '../../services/haptics';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { DeleteListingButton, PauseListingButton } from './listingStatusButtons';
-import { SubmitButton } from '../../components/SubmitButton';
 
 function explainUnavailability({ status, availableQuantity }: ListingDetail): string | null {
   if (status === 'sold') return 'This one has been sold.';

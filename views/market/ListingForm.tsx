@@ -17,6 +17,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useToast } from '../../hooks/useToast';
 import { selectOwnedRows } from '../../store/collection/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -28,7 +29,6 @@ import { createListingInput, validateQuantity, type ListingDraft } from './listi
 import { ListingPhotosField } from './ListingPhotosField';
 import { PriceField } from './PriceField';
 import { ShippingRow } from './ShippingRow';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useListingDraft } from './useListingDraft';
 
 const KIND_LABELS = { sale: 'For sale', trade: 'For trade', both: 'Sale or trade' };

@@ -12,10 +12,10 @@ import {
 import { ConfirmedAction } from '../../components/ConfirmedAction';
 import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TrackingNoteSheet } from '../../components/TrackingNoteSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatPrice } from '../../utils/format';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useProcessorPage } from './useProcessorPage';
 
 function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency } }: { order: Order }) {

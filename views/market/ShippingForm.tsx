@@ -9,13 +9,13 @@ import { Footer } from '../../components/Footer';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SubmitButton } from '../../components/SubmitButton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useDestination } from '../../hooks/useDestination';
 import { getCountryName } from '../../utils/countries';
 import { formatPriceInput, parsePriceInput } from '../../utils/priceInput';
 import { PriceField } from './PriceField';
-import { SubmitButton } from '../../components/SubmitButton';
 
 export function ShippingForm({ settings: { shipping, currency, canSell } }: { settings: SellerSettings }) {
   const navigation = useNavigation();

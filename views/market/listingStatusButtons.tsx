@@ -1,9 +1,9 @@
 // The seller's Pause or Resume and Delete buttons, on a listing and in its form.
 import { useDeleteListingMutation, useSetListingStatusMutation, type Listing } from '../../api/generated';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRequestToast } from '../../hooks/useRequestToast';
-import { SubmitButton } from '../../components/SubmitButton';
 
 export function PauseListingButton({ listing }: { listing: Listing }) {
   const [setListingStatus, { isLoading }] = useSetListingStatusMutation();

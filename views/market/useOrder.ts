@@ -3,9 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { generatedApi, useGetOrderQuery } from '../../api/generated';
 import { ALWAYS_REFETCH, invalidateMarket } from '../../api/marketPages';
+import { useSkipForGuest } from '../../components/AccountScreen';
 import { useAppDispatch } from '../../store/hooks';
 import { syncCollection } from '../../store/sync/connectCollection';
-import { useSkipForGuest } from '../../components/AccountScreen';
 
 const POLLING_INTERVAL_MS = 3_000;
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Theme, View, YStack } from 'tamagui';
-import { RADIUS, SPACE } from '../../constants/theme';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { RADIUS, SPACE } from '../../constants/theme';
 import { ScanImage } from './ScanImage';
 
 interface ScanPanelProps {
