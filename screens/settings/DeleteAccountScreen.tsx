@@ -33,7 +33,6 @@ const SECTIONS: { title: string; icon: IconName; items: string[] }[] = [
     items: [
       'Unpaid orders are cancelled and unshipped ones refunded',
       'Shipped orders run to completion',
-      'Trades are cancelled, or go to a moderator if pins have been sent',
       'Trades are cancelled, or go to a moderator once pins are sent',
     ],
   },

@@ -39,7 +39,11 @@ export function renderEmailPage(problem?: string) {
         <b>Open orders:</b> unpaid ones are cancelled, unshipped ones are refunded, and shipped ones run to
         completion.
       </p>
-      <p><b>What stays:</b> orders, for 7 years, and pins and photos that you added to the catalog.</p>
+      <p><b>Open trades:</b> they are cancelled, or go to a moderator once pins are sent.</p>
+      <p>
+        <b>What stays:</b> orders, for 7 years; past trades and ratings, without your name; and pins and
+        photos that you added to the catalog.
+      </p>
     </div>
     ${problem && html`<p class="error" role="alert">${problem}</p>`}
     <form method="post" action="${DELETION_PATH}/code">
