@@ -1,6 +1,7 @@
 // A labelled row of pin pictures that shrink to fit. The last slot counts the pins that do not; a single pin is named.
 import { View, XStack, YStack } from 'tamagui';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { PinImage, type PinPicture } from '../PinImage';
@@ -20,9 +21,10 @@ const SLOT_STYLE = { flex: 1, maxWidth: 72, aspectRatio: 1, borderRadius: '$fiel
 export function PinStrip({ label, items, totalCount = items.length, slotCount = 3 }: PinStripProps) {
   const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
   const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
+  const isNarrowWindow = useIsNarrowWindow();
   const hiddenCount = totalCount - shownItems.length;
   return (
-    <YStack flex={1} gap="$xs">
+    <YStack flex={1} gap="$xs" justifyContent="space-between">
       <Text variant="caption" secondary>
         {label}
       </Text>
@@ -49,11 +51,11 @@ export function PinStrip({ label, items, totalCount = items.length, slotCount = 
         {caption && (
           <View flex={1}>
             <Text
-              variant="small"
+              variant={isNarrowWindow ? 'badge' : 'small'}
               weight="medium"
               secondary={totalCount === 0}
               numberOfLines={3}
-              paddingLeft="$xs"
+              paddingLeft={isNarrowWindow ? 0 : '$xs'}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {caption}

@@ -11,7 +11,7 @@ test('settings', async ({ openApp }) => {
   await tapButton(page, 'Back');
   await tapButton(page, /^Appearance/);
   await captureScreen(page, 'settings/appearance', getHeading(page, 'Appearance'));
-  await page.getByRole('radio', { name: 'Match my phone' }).click();
+  await page.getByRole('radio', { name: 'Automatic' }).click();
   await tapButton(page, 'Sign out');
   await captureScreen(page, 'settings/sign-out', getHeading(page, 'Sign out?'));
 });

@@ -7,9 +7,9 @@ import { selectCollectionTotals } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
 import { formatEstimate, formatNumber } from '../../utils/format';
 
-function Total({ value, label }: { value: string; label: string }) {
+function Total({ value, label, flexShrink = 1 }: { value: string; label: string; flexShrink?: number }) {
   return (
-    <YStack flexShrink={1} accessible aria-label={`${value} ${label}`}>
+    <YStack flexShrink={flexShrink} accessible aria-label={`${value} ${label}`}>
       <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
@@ -41,7 +41,11 @@ export function TotalsCard() {
         value={formatNumber(completeSetCount)}
         label={completeSetCount === 1 ? 'set complete' : 'sets complete'}
       />
-      <Total value={currency ? formatEstimate(valueCents, currency) : '0'} label="est. value" />
+      <Total
+        value={currency ? formatEstimate(valueCents, currency) : '0'}
+        label="est. value"
+        flexShrink={0}
+      />
     </Card>
   );
 }

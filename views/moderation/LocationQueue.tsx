@@ -31,7 +31,7 @@ function PendingLocationCard({ location }: { location: TradingLocation }) {
         icon={`${LOCATION_TYPES[type].icon}-outline`}
         label={name}
         caption={joinDetails(LOCATION_TYPES[type].label, `${lat.toFixed(4)}, ${lng.toFixed(4)}`)}
-        value="View and edit"
+        value="Edit"
         onPress={() => navigation.navigate('LocationForm', { location })}
       />
       {hoursNote !== '' && (

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPreferences, updatePreferences, type Appearance } from '../../store/preferences';
 
 const CHOICES: Choice<Appearance>[] = [
-  { value: 'system', label: 'Match my phone', icon: 'phone-portrait-outline' },
+  { value: 'system', label: 'Automatic', icon: 'phone-portrait-outline' },
   { value: 'light', label: 'Light', icon: 'sunny-outline' },
   { value: 'dark', label: 'Dark', icon: 'moon-outline' },
 ];
