@@ -17,6 +17,8 @@ import { startDevServer, type DevServer } from '../../dev/startDevServer';
 import { ApiClient } from './apiClient';
 import { CAMERA_FILE, createLaunchOptions } from './chromium';
 import { copyDatabase, createServerEnvironment, dropDatabase } from './databases';
+import { DISPLAY } from './display';
+import { simulateTextScale } from './textScale';
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** A collector's handle, or a client that is signed in. Without it, the app opens on Sign-in. */
@@ -44,11 +46,8 @@ interface WorkerFixtures {
 }
 
 const PHONE: BrowserContextOptions = {
-  viewport: {
-    width: Number(process.env.SCREEN_WIDTH ?? 390),
-    height: Number(process.env.SCREEN_HEIGHT ?? 844),
-  },
-  deviceScaleFactor: Number(process.env.SCREEN_SCALE ?? 1),
+  viewport: { width: DISPLAY.width, height: DISPLAY.height },
+  deviceScaleFactor: DISPLAY.pixelRatio,
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',
@@ -114,6 +113,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         ...contextOptions,
       });
       contexts.push(context);
+      if (DISPLAY.textScale !== 1) await simulateTextScale(context, DISPLAY.textScale);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await prepare?.(page);

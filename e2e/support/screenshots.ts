@@ -1,8 +1,11 @@
-// Writes the current screen to screenshots/, light and dark.
-import type { Locator, Page } from '@playwright/test';
+// Writes the current screen to screenshots/, light and dark, and checks its accessibility in both themes.
+import { expect, type Locator, type Page } from '@playwright/test';
+import { listAccessibilityViolations } from './accessibility';
+import { DISPLAY } from './display';
 
 /** Longer than any sheet, fade or spring in the app. */
 const SETTLE_MS = 500;
+const OUTPUT_DIRECTORY = `screenshots/${DISPLAY.width}x${DISPLAY.height}-text-${DISPLAY.textScale}`;
 
 /** Waits for `content`, the element that shows that the state has been reached. */
 export async function captureScreen(page: Page, name: string, content: Locator): Promise<void> {
@@ -13,7 +16,8 @@ export async function captureScreen(page: Page, name: string, content: Locator):
     await page.waitForFunction(() =>
       Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
     );
-    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png` });
+    expect.soft(await listAccessibilityViolations(page), `${name}-${colorScheme}`).toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }
