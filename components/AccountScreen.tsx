@@ -4,6 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectProfile } from '../store/session';
 import { GuestState } from './GuestState';
 import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 import { StackHeader } from './StackHeader';
 
 export interface AccountScreenProps {
@@ -33,7 +34,13 @@ export function AccountScreen({
   return (
     <Screen>
       <StackHeader title={title}>{!isGuest && headerButtons}</StackHeader>
-      {isGuest ? <GuestState {...guestState} /> : children}
+      {isGuest ? (
+        <ScrollBody isFullBleed>
+          <GuestState {...guestState} />
+        </ScrollBody>
+      ) : (
+        children
+      )}
     </Screen>
   );
 }

@@ -39,3 +39,10 @@ test('account deletion', async ({ openApp, server }) => {
   await page.goto(`${server.url}/delete-account`);
   await captureScreen(page, 'settings/delete-account-web', getButton(page, 'Send me a code'));
 });
+
+test('guest', async ({ openApp }) => {
+  const page = await openApp({ path: '/settings' });
+  await captureScreen(page, 'settings/guest', getButton(page, /^Appearance/));
+  await page.goto('/suggestions');
+  await captureScreen(page, 'settings/suggestions-guest', getButton(page, 'Sign in'));
+});

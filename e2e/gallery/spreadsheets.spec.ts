@@ -25,3 +25,8 @@ test('import', async ({ openApp }) => {
   await tapButton(page, 'Retry');
   await captureScreen(page, 'spreadsheets/finished', getHeading(page, 'Added 4 pins'));
 });
+
+test('guest', async ({ openApp }) => {
+  const page = await openApp({ path: '/spreadsheets' });
+  await captureScreen(page, 'spreadsheets/guest', getButton(page, 'Sign in'));
+});

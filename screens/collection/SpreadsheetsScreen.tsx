@@ -1,13 +1,18 @@
 // The way into and out of Lanyard for a collection: import a CSV file, or export one.
+import { AccountScreen } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { StackHeader } from '../../components/StackHeader';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { ExportRow } from '../../views/collection/ExportRow';
+
+const GUEST_STATE = {
+  pin: 'castle',
+  title: 'Bring your spreadsheet',
+  message: 'Sign in to import a collection from a CSV file, or to export yours.',
+} as const;
 
 export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) {
   const { files } = useServices();
@@ -16,8 +21,7 @@ export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) 
       .pickSpreadsheet()
       .then((file) => file && navigation.navigate('Import', { uri: file.uri, name: file.name }));
   return (
-    <Screen>
-      <StackHeader title="Import and export" />
+    <AccountScreen title="Import and export" guestState={GUEST_STATE}>
       <ScrollBody>
         <EmptyState
           icon="document-text-outline"
@@ -38,6 +42,6 @@ export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) 
           <ExportRow kind="boards" icon="albums-outline" label="Boards" caption="With their pins in order" />
         </RowGroup>
       </ScrollBody>
-    </Screen>
+    </AccountScreen>
   );
 }

@@ -1,25 +1,34 @@
 // The pins and photos that the collector has suggested, and what became of them.
 import { useMySuggestionPagesInfiniteQuery } from '../../api/moderationPages';
+import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
 import type { ScreenProps } from '../../navigation/types';
 import { MySuggestionRow } from '../../views/moderation/MySuggestionRow';
 
+const GUEST_STATE = {
+  pin: 'rocket',
+  material: 'navy',
+  title: 'Help the catalog grow',
+  message: 'Sign in to suggest a pin and see what became of it.',
+} as const;
+
 export function MySuggestionsScreen({ navigation }: ScreenProps<'MySuggestions'>) {
-  const requireAccount = useRequireAccount();
-  const suggestPin = () => requireAccount(() => navigation.navigate('SuggestPin', {}));
+  const query = useMySuggestionPagesInfiniteQuery(undefined, {
+    ...useSkipForGuest(),
+    refetchOnMountOrArgChange: true,
+  });
+  const suggestPin = () => navigation.navigate('SuggestPin', {});
   return (
-    <Screen>
-      <StackHeader title="My suggestions">
-        <IconButton icon="add" label="Suggest a new pin" onPress={suggestPin} />
-      </StackHeader>
+    <AccountScreen
+      title="My suggestions"
+      guestState={GUEST_STATE}
+      headerButtons={<IconButton icon="add" label="Suggest a new pin" onPress={suggestPin} />}
+    >
       <PagedList
-        query={useMySuggestionPagesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
+        query={query}
         empty={
           <EmptyState
             pin="rocket"
@@ -32,6 +41,6 @@ export function MySuggestionsScreen({ navigation }: ScreenProps<'MySuggestions'>
         }
         renderItem={(suggestion) => <MySuggestionRow suggestion={suggestion} />}
       />
-    </Screen>
+    </AccountScreen>
   );
 }
