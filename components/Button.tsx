@@ -1,6 +1,6 @@
 // A pill button. `label` is both its text and its accessibility label.
 import { ActivityIndicator } from 'react-native';
-import type { ColorToken } from '../constants/theme';
+import { MAX_CONTROL_FONT_SCALE, type ColorToken } from '../constants/theme';
 import { useColor } from '../hooks/useColor';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -48,7 +48,7 @@ export function Button({
       minWidth="$touch"
       paddingVertical="$xs"
       paddingHorizontal={variant === 'link' ? 0 : compact ? '$md' : '$lg'}
-      borderRadius="$pill"
+      borderRadius="$sheet"
       borderWidth={1}
       borderColor={border}
       backgroundColor={background}
@@ -56,7 +56,14 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size="small" color={spinnerColor} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} color={color} size={isSmall ? 'small' : 'medium'} />}
-      <Text variant={isSmall ? 'label' : 'large'} weight="semibold" color={color} centered flexShrink={1}>
+      <Text
+        variant={isSmall ? 'label' : 'large'}
+        weight="semibold"
+        color={color}
+        centered
+        flexShrink={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 // A pill for a filter or one choice among a few. It is 36 high inside a 44-point touch target.
 import { XStack } from 'tamagui';
+import { MAX_CONTROL_FONT_SCALE } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,7 +14,7 @@ interface ChipProps extends Pick<
   opensSheet?: boolean;
 }
 
-const MAX_CHIP_WIDTH = 240;
+const MAX_CHIP_WIDTH = 260;
 
 export function Chip({ icon, opensSheet = false, ...touchableProps }: ChipProps) {
   const { label, isSelected } = touchableProps;
@@ -32,7 +33,13 @@ export function Chip({ icon, opensSheet = false, ...touchableProps }: ChipProps)
         backgroundColor={isSelected ? '$selected' : '$surface'}
       >
         {icon && <Icon name={icon} size="small" color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          flexShrink={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {label}
         </Text>
         {opensSheet && <Icon name="chevron-down" size="tiny" color={color} />}

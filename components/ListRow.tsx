@@ -1,6 +1,7 @@
 // A pressable row in a menu, a card or a list: icon or picture, title, caption, value and chevron.
 import type { ReactNode } from 'react';
 import { YStack } from 'tamagui';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -25,6 +26,7 @@ export function ListRow({
   isDestructive = false,
   ...touchableProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const color = isDestructive ? '$danger' : '$text';
   return (
     <Touchable
@@ -39,16 +41,21 @@ export function ListRow({
       {icon && <Icon name={icon} color={color} />}
       {leading}
       <YStack flex={1}>
-        <Text weight="semibold" color={color} numberOfLines={2}>
+        <Text weight="semibold" color={color} numberOfLines={isLargeText ? 4 : 2}>
           {label}
         </Text>
         {caption && (
-          <Text variant="caption" secondary numberOfLines={3}>
+          <Text variant="caption" secondary numberOfLines={isLargeText ? undefined : 3}>
             {caption}
           </Text>
         )}
+        {value && isLargeText && (
+          <Text variant="caption" secondary>
+            {value}
+          </Text>
+        )}
       </YStack>
-      {value && (
+      {value && !isLargeText && (
         <Text variant="caption" secondary numberOfLines={1} maxWidth="50%">
           {value}
         </Text>

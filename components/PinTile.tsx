@@ -1,6 +1,7 @@
-// A pin in a three-column grid: picture, corner badges, name and caption. CatalogPinTile adds the usual behaviour.
+// A pin in a grid: picture, corner badges, name and caption. CatalogPinTile adds the usual behaviour.
 import type { ReactNode } from 'react';
 import { View } from 'tamagui';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { PinImage, type PinPicture } from './PinImage';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -26,6 +27,7 @@ export function PinTile({
   isMissing,
   ...touchableProps
 }: PinTileProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={[pin.name, caption, statusLabel].filter(Boolean).join(', ')}
@@ -47,7 +49,7 @@ export function PinTile({
           </View>
         )}
       </PinImage>
-      <Text variant="caption" weight="semibold" numberOfLines={1} marginTop={6}>
+      <Text variant="caption" weight="semibold" numberOfLines={isLargeText ? 2 : 1} marginTop={6}>
         {pin.name}
       </Text>
       <Text variant="small" secondary numberOfLines={1}>

@@ -1,5 +1,6 @@
 // A search input with a clear button.
 import { XStack } from 'tamagui';
+import { MAX_CONTROL_FONT_SCALE } from '../constants/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -34,6 +35,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (

@@ -2,7 +2,8 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
-import { SPACE } from '../constants/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { formatNumber } from '../utils/format';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +24,6 @@ interface SegmentsProps<Value> {
 
 /** How much of the preceding segments stays visible beside the selected one. */
 const LEADING_WIDTH = 120;
-const STACKED_ROW_STYLE = { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs };
 
 export function Segments<Value extends string>({
   segments,
@@ -31,6 +31,8 @@ export function Segments<Value extends string>({
   onChange,
   isStacked = false,
 }: SegmentsProps<Value>) {
+  const isNarrowWindow = useIsNarrowWindow();
+  const isTight = isStacked && isNarrowWindow;
   const scrollRef = useRef<ScrollView>(null);
   const offsetByValue = useRef(new Map<Value, number>());
 
@@ -45,7 +47,11 @@ export function Segments<Value extends string>({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={isStacked ? STACKED_ROW_STYLE : { paddingHorizontal: SPACE.md }}
+      contentContainerStyle={
+        isStacked
+          ? { flexGrow: 1, paddingHorizontal: isTight ? SPACE.md : SPACE.lg, paddingVertical: SPACE.xs }
+          : { paddingHorizontal: SPACE.md }
+      }
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -71,15 +77,20 @@ export function Segments<Value extends string>({
                 minHeight={isStacked ? '$touch' : '$chip'}
                 alignItems="center"
                 justifyContent="center"
-                paddingHorizontal={isStacked ? 6 : 11}
+                paddingHorizontal={isStacked ? 5 : 11}
                 borderRadius={isStacked ? '$tile' : '$pill'}
                 backgroundColor={isSelected ? '$selected' : 'transparent'}
               >
-                <Text variant="label" weight={isSelected ? 'semibold' : 'medium'} color={color}>
+                <Text
+                  variant={isTight ? 'caption' : 'label'}
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={color}
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                >
                   {isStacked ? segment.label : label}
                 </Text>
                 {isStacked && segment.count !== undefined && (
-                  <Text variant="badge" color={color}>
+                  <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {formatNumber(segment.count)}
                   </Text>
                 )}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack } from 'tamagui';
-import { DURATION_MS } from '../constants/theme';
+import { DURATION_MS, MAX_HEADING_FONT_SCALE } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,7 +19,13 @@ interface StackHeaderProps {
   children?: ReactNode;
 }
 
-const TITLE_STYLE = { variant: 'large', weight: 'semibold', numberOfLines: 1, marginLeft: '$xs' } as const;
+const TITLE_STYLE = {
+  variant: 'large',
+  weight: 'semibold',
+  numberOfLines: 1,
+  marginLeft: '$xs',
+  maxFontSizeMultiplier: MAX_HEADING_FONT_SCALE,
+} as const;
 
 function FloatingBackground({ isVisible, topInset }: { isVisible: boolean; topInset: number }) {
   const opacityStyle = useAnimatedStyle(() => ({

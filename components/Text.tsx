@@ -1,10 +1,9 @@
 // All text in the app: a size from the type scale and, optionally, another weight.
-import { styled, Text as TamaguiText } from 'tamagui';
-import { MAX_FONT_SCALE } from '../constants/theme';
+import { styled, Text as TamaguiText, type GetProps } from 'tamagui';
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE } from '../constants/theme';
 
-export const Text = styled(TamaguiText, {
+const StyledText = styled(TamaguiText, {
   color: '$text',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
   variants: {
     variant: {
       title: { fontFamily: '$bold', fontSize: 30, lineHeight: 36, letterSpacing: -0.7 },
@@ -28,3 +27,10 @@ export const Text = styled(TamaguiText, {
   } as const,
   defaultVariants: { variant: 'body' },
 });
+
+export function Text(props: GetProps<typeof StyledText>) {
+  const isHeading = props.variant === 'title' || props.variant === 'subtitle' || props.variant === 'heading';
+  return (
+    <StyledText maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE} {...props} />
+  );
+}

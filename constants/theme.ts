@@ -89,5 +89,9 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For headings, which start large: at twice the size, a long word no longer fits a line. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+/** For buttons, chips and search fields, which sit in bars that must leave room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 /** For text in a box that cannot grow with it, such as a tab label or a badge on a tile. */
 export const MAX_COMPACT_FONT_SCALE = 1.2;

@@ -11,9 +11,9 @@ export const EDITION_LABELS: Record<Pin['editionType'], string> = {
   unknown: 'Unknown edition',
 };
 
-/** "LE 1,500" or the edition's name; null where it is unknown. */
+/** "LE 1,500", with a no-break space, or the edition's name; null where it is unknown. */
 export function formatEdition({ editionType, editionSize }: Edition): string | null {
-  if (editionType === 'limited' && editionSize !== null) return `LE ${formatNumber(editionSize)}`;
+  if (editionType === 'limited' && editionSize !== null) return `LE\u00a0${formatNumber(editionSize)}`;
   return editionType === 'unknown' ? null : EDITION_LABELS[editionType];
 }
 

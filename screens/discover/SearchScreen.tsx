@@ -17,7 +17,6 @@ import { CatalogFilterBar } from '../../views/discover/CatalogFilterBar';
 import { createFilterArgs, hasFilters, type CatalogFilters } from '../../views/discover/catalogFilters';
 import { CatalogGrid } from '../../views/discover/CatalogGrid';
 import { MatchingGroups } from '../../views/discover/MatchingGroups';
-import { SEARCH_PLACEHOLDER } from '../../views/discover/SearchLauncher';
 import { SearchSuggestions } from '../../views/discover/SearchSuggestions';
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
@@ -57,7 +56,6 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
         title={
           <SearchField
             label="Search the catalog"
-            placeholder={SEARCH_PLACEHOLDER}
             autoFocus
             value={text}
             onChangeText={setText}

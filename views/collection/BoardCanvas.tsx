@@ -11,7 +11,8 @@ import { selectBoardPinIds } from '../../store/collection/selectors';
 import type { Board } from '../../store/collection/types';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { BoardPin, type MoveDirection } from './BoardPin';
-import { GRID_COLUMN_COUNT } from './PinGrid';
+
+export const BOARD_COLUMN_COUNT = 3;
 
 /** A sortable grid cannot recycle its cells, so a large board mounts them in steps as it scrolls. */
 const MOUNT_STEP = 60;
@@ -75,7 +76,7 @@ export function BoardCanvas({ board, pinIds }: { board: Board; pinIds: readonly 
         <Sortable.Grid
           data={mountedIds}
           renderItem={renderPin}
-          columns={GRID_COLUMN_COUNT}
+          columns={BOARD_COLUMN_COUNT}
           columnGap={SPACE.md}
           rowGap={SPACE.lg}
           scrollableRef={scrollRef}

@@ -9,13 +9,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScrollRow } from '../../components/ScrollRow';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { usePinList } from '../../hooks/usePinList';
 import { selectBoards, selectCachedPin, selectPinStatus } from '../../store/collection/selectors';
 import { selectOwnedCount } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
 import { createTextMatcher, normalizeSearchText } from '../../utils/searchText';
 import { CollectionTile } from './CollectionTile';
-import { GRID_COLUMN_COUNT } from './PinGrid';
 import { SectionedPinList, type PinSection } from './SectionedPinList';
 
 function useResultSections(query: string): PinSection[] {
@@ -43,6 +43,7 @@ function useResultSections(query: string): PinSection[] {
 
 function SearchResults({ query }: { query: string }) {
   const navigation = useNavigation();
+  const columnCount = usePinColumnCount();
   const matchesQuery = createTextMatcher(query);
   const boards = useAppSelector(selectBoards).filter((board) =>
     matchesQuery(normalizeSearchText(board.name)),
@@ -50,7 +51,7 @@ function SearchResults({ query }: { query: string }) {
   return (
     <SectionedPinList
       sections={useResultSections(query)}
-      columnCount={GRID_COLUMN_COUNT}
+      columnCount={columnCount}
       renderPin={(pinId) => <CollectionTile pinId={pinId} captionKind="status" />}
       header={
         <ScrollRow>

@@ -9,12 +9,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
 import { usePinActions } from '../../hooks/usePinActions';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { selectPinStatus } from '../../store/collection/selectors';
 import { selectSetProgress } from '../../store/collection/setProgress';
 import { useAppSelector } from '../../store/hooks';
 import { formatCount, formatNumber } from '../../utils/format';
 import { CollectionTile } from './CollectionTile';
-import { GRID_COLUMN_COUNT } from './PinGrid';
 
 /** A set is one cell of the list, so a very large one shows its first pins and leads to its own screen. */
 const MAX_TILE_COUNT = 12;
@@ -22,6 +22,7 @@ const MAX_TILE_COUNT = 12;
 export const MissingSet = memo(function MissingSet({ setId }: { setId: string }) {
   const navigation = useNavigation();
   const { addPinsToWishlist } = usePinActions();
+  const columnCount = usePinColumnCount();
   const progress = useAppSelector((state) => selectSetProgress(state, setId));
   const isEveryWished = useAppSelector((state) =>
     progress?.missingPins.every((pin) => selectPinStatus(state, pin.id).wishPriority),
@@ -54,7 +55,7 @@ export const MissingSet = memo(function MissingSet({ setId }: { setId: string })
       </Touchable>
       <XStack flexWrap="wrap" marginHorizontal={-SPACE.xs} marginBottom={-SPACE.sm}>
         {missingPins.slice(0, MAX_TILE_COUNT).map((pin) => (
-          <View key={pin.id} width={`${100 / GRID_COLUMN_COUNT}%`} paddingHorizontal="$xs">
+          <View key={pin.id} width={`${100 / columnCount}%`} paddingHorizontal="$xs">
             <CollectionTile pinId={pin.id} captionKind="status" isMissing />
           </View>
         ))}

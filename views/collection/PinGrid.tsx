@@ -1,10 +1,9 @@
-// A three-column grid of cached pins, which can be in selection mode.
+// A grid of cached pins, which can be in selection mode.
 import { useCallback, type ComponentProps } from 'react';
 import { List, type ListProps } from '../../components/List';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { CollectionTile } from './CollectionTile';
 import type { PinSelection } from './useSelection';
-
-export const GRID_COLUMN_COUNT = 3;
 
 interface PinGridProps extends Pick<ListProps<string>, 'header' | 'empty' | 'onRefresh'> {
   pinIds: readonly string[];
@@ -18,6 +17,7 @@ export function PinGrid({
   captionKind,
   ...listProps
 }: PinGridProps) {
+  const columnCount = usePinColumnCount();
   const renderTile = useCallback(
     (pinId: string) => (
       <CollectionTile
@@ -32,7 +32,7 @@ export function PinGrid({
   return (
     <List
       data={pinIds}
-      numColumns={GRID_COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={(pinId) => pinId}
       renderItem={renderTile}
       {...listProps}

@@ -18,7 +18,7 @@ import type { Board } from '../../store/collection/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/session';
 import { formatCount, joinDetails } from '../../utils/format';
-import { GRID_COLUMN_COUNT } from './PinGrid';
+import { BOARD_COLUMN_COUNT } from './BoardCanvas';
 
 /** Beyond a grid of ten by ten, the pins are too small to recognise. */
 const MAX_PICTURE_PIN_COUNT = 100;
@@ -30,7 +30,7 @@ function BoardPicture({ board }: { board: Board }) {
     (state) => selectBoardPins(state, board.id, MAX_PICTURE_PIN_COUNT),
     shallowEqual,
   );
-  const columnCount = Math.max(GRID_COLUMN_COUNT, Math.ceil(Math.sqrt(pins.length)));
+  const columnCount = Math.max(BOARD_COLUMN_COUNT, Math.ceil(Math.sqrt(pins.length)));
   const color = BOARD_COLORS[board.background].text;
   const countText = `${pinCount > pins.length ? `${pins.length} of ` : ''}${formatCount(pinCount, 'pin')}`;
   return (

@@ -1,34 +1,57 @@
 // How many pins the collector owns, how many sets are complete, and what the pins are worth.
-import { YStack } from 'tamagui';
+import { View } from 'tamagui';
+import { useGetSellerSettingsQuery } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectSetOverview } from '../../store/collection/setProgress';
 import { selectCollectionTotals } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
 import { formatEstimate, formatNumber } from '../../utils/format';
 
 function Total({ value, label, flexShrink = 1 }: { value: string; label: string; flexShrink?: number }) {
+  const isLargeText = useIsLargeText();
   return (
-    <YStack flexShrink={flexShrink} accessible aria-label={`${value} ${label}`}>
+    <View
+      flexShrink={flexShrink}
+      {...(isLargeText && {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: '$sm',
+      })}
+      accessible
+      aria-label={`${value} ${label}`}
+    >
       <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="caption" secondary>
         {label}
       </Text>
-    </YStack>
+    </View>
   );
 }
 
+/** Until an owned pin has a value, only the server knows the market's currency. */
+function useValueLabel(): string {
+  const { valueCents, currency } = useAppSelector(selectCollectionTotals);
+  const { data: sellerSettings } = useGetSellerSettingsQuery(undefined, { skip: currency !== null });
+  const marketCurrency = currency ?? sellerSettings?.currency;
+  return marketCurrency ? formatEstimate(valueCents, marketCurrency) : '0';
+}
+
 export function TotalsCard() {
-  const { pinCount, unitCount, valueCents, currency } = useAppSelector(selectCollectionTotals);
+  const { pinCount, unitCount } = useAppSelector(selectCollectionTotals);
   const completeSetCount = useAppSelector((state) => selectSetOverview(state).completeSetCount);
+  const valueLabel = useValueLabel();
+  const isLargeText = useIsLargeText();
   const unitLabel = unitCount === 1 ? 'pin' : 'pins';
   return (
     <Card
-      flexDirection="row"
+      flexDirection={isLargeText ? 'column' : 'row'}
       justifyContent="space-between"
-      gap="$sm"
+      columnGap="$sm"
       marginHorizontal="$lg"
       marginVertical="$xs"
       paddingVertical="$md"
@@ -41,11 +64,7 @@ export function TotalsCard() {
         value={formatNumber(completeSetCount)}
         label={completeSetCount === 1 ? 'set complete' : 'sets complete'}
       />
-      <Total
-        value={currency ? formatEstimate(valueCents, currency) : '0'}
-        label="est. value"
-        flexShrink={0}
-      />
+      <Total value={valueLabel} label="est. value" flexShrink={0} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { useAppDispatch } from '../../store/hooks';
 import { SORT_CHOICES } from './catalogFilters';
 
@@ -29,6 +30,7 @@ export function CatalogGrid({
   renderPin = (pin) => <CatalogPinTile pin={pin} />,
 }: CatalogGridProps) {
   const dispatch = useAppDispatch();
+  const columnCount = usePinColumnCount();
   const sortSheet = useDisclosure();
   const [chosenSort, setChosenSort] = useState<PinSort>();
   const sort = chosenSort ?? (args.query ? undefined : 'newest');
@@ -48,7 +50,7 @@ export function CatalogGrid({
     <>
       <PagedList
         query={{ ...query, refetch: refreshCatalog }}
-        numColumns={3}
+        numColumns={columnCount}
         header={
           <>
             {header}

@@ -4,11 +4,12 @@ import { Icon } from '../../components/Icon';
 import { SEARCH_BOX_STYLE } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-
-export const SEARCH_PLACEHOLDER = 'Pins, sets, series, characters';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function SearchLauncher() {
   const navigation = useNavigation();
+  const placeholder = useIsLargeText() ? 'Search the catalog' : 'Pins, sets, series, characters';
   return (
     <Touchable
       label="Search the catalog"
@@ -18,8 +19,14 @@ export function SearchLauncher() {
       marginVertical="$sm"
     >
       <Icon name="search" color="$textSecondary" />
-      <Text variant="large" secondary numberOfLines={1} flex={1}>
-        {SEARCH_PLACEHOLDER}
+      <Text
+        variant="large"
+        secondary
+        numberOfLines={1}
+        flex={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {placeholder}
       </Text>
     </Touchable>
   );

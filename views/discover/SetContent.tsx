@@ -8,6 +8,7 @@ import { Footer } from '../../components/Footer';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { usePinActions } from '../../hooks/usePinActions';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { selectPinStatus } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { formatCount, joinDetails } from '../../utils/format';
@@ -48,6 +49,7 @@ function WishForMissingFooter({ pins }: { pins: Pin[] }) {
 
 export function SetContent({ set, pins, onRefresh }: SetContentProps) {
   const navigation = useNavigation();
+  const columnCount = usePinColumnCount();
   const series = pins.find((pin) => pin.series)?.series;
   const [firstYear] = pins.flatMap((pin) => pin.releaseDate?.slice(0, 4) ?? []).sort();
   const uncataloguedCount = set.pinCount - pins.length;
@@ -55,7 +57,7 @@ export function SetContent({ set, pins, onRefresh }: SetContentProps) {
     <>
       <List
         data={pins}
-        numColumns={3}
+        numColumns={columnCount}
         keyExtractor={(pin) => pin.id}
         onRefresh={onRefresh}
         header={
