@@ -60,3 +60,24 @@ test('an offline change of condition does not bring back a sold unit', async () 
   );
   expect((await client.getEntry(pinId))?.rows).toMatchObject([{ quantity: 0 }, { quantity: 2 }]);
 });
+
+test('a change of condition that races with a sale does not bring back the sold unit', async () => {
+  await adjust({ reservedDelta: 1 });
+  await Promise.all([
+    client.push(
+      [{ type: 'changeCondition', pinId, condition: 'new', targetCondition: 'used', quantity: 2 }],
+      30_000,
+    ),
+    adjust({ quantityDelta: -1, reservedDelta: -1 }),
+  ]);
+  expect((await client.getEntry(pinId))?.rows).toMatchObject([{ quantity: 0 }, { quantity: 2 }]);
+});
+
+test('unlike a sale, a removal leaves the units that an earlier change of condition moved', async () => {
+  await client.push([changeQuantity(pinId, -3)]);
+  await client.push(
+    [{ type: 'changeCondition', pinId, condition: 'new', targetCondition: 'used', quantity: 1 }],
+    30_000,
+  );
+  expect((await client.getEntry(pinId))?.rows).toMatchObject([{ quantity: 0 }, { quantity: 1 }]);
+});

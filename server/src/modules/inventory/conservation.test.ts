@@ -1,4 +1,5 @@
 // A seeded mix of sales, trades, cancellations and offline edits, several at once, over a few scarce units.
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { getFakePaymentRef } from '../../../dev/payments/fake-processor.ts';
 import { createSeededRandom } from '../../../dev/seeded-random.ts';
@@ -7,13 +8,16 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { createPin } from '../../testing/fixtures.ts';
 import type { TestResponse } from '../../testing/test-client.ts';
 import { startTestServer } from '../../testing/test-server.ts';
+import type { CollectionEdit } from '../collection/schemas.ts';
 import { ADDRESS, createMarketFixtures } from '../orders/testing/market-fixtures.ts';
 import { changeQuantity } from '../sync/testing/sync-client.ts';
 import { createOfferInput, markForTrade } from '../trades/testing/trade-fixtures.ts';
+import { EditHistory, type UnitEdit } from './testing/edit-history.ts';
 import { loadLedger } from './testing/ledger.ts';
 
 const ROUND_COUNT = 100;
 const CONCURRENT_STEP_COUNT = 3;
+const UNIT_EDIT_COUNT = 5;
 const INITIAL_QUANTITY = 2;
 const MAX_EDIT_AGE_MS = 60 * MINUTE_MS;
 const TEST_TIMEOUT_MS = 180_000;
@@ -39,6 +43,8 @@ async function createScenario(seed: number) {
       await seller.push([markForTrade(pinId, INITIAL_QUANTITY)]);
     }
   }
+  // Every late edit is dated after these first units were added.
+  server.clock.advance(MAX_EDIT_AGE_MS);
   const pickPinId = () => pickItem(pinIds) ?? '';
   function pickPair() {
     const first = getOnlyRow(collectors.slice(random(0, collectors.length)));
@@ -55,6 +61,7 @@ async function createScenario(seed: number) {
     pickPair,
     getCollector,
     pinIds,
+    histories: new Map<string, EditHistory>(),
     userIds: collectors.map(({ id }) => id),
   };
 }
@@ -103,15 +110,9 @@ const advanceTrade: Step = async ({ random, pickItem, getCollector }, ledger) =>
   return isEnding ? proposer.post(`${path}/actions`, { action: 'cancel' }) : proposer.post(`${path}/receipt`);
 };
 
-/** Edits made up to an hour ago that add no unit and remove none. */
-const pushOfflineEdit: Step = async ({ random, pickPair, pickPinId }) => {
-  const pinId = pickPinId();
-  const [condition, targetCondition] =
-    random() < 0.4 ? (['new', 'used'] as const) : (['used', 'new'] as const);
-  const edit =
-    random() < 0.5
-      ? markForTrade(pinId, Math.floor(random(0, 4)))
-      : ({ type: 'changeCondition', pinId, condition, targetCondition, quantity: 1 } as const);
+/** A late edit replays the pin's history, which must not undo a concurrent sale. */
+const pushLateTradeQuantity: Step = async ({ random, pickPair, pickPinId }) => {
+  const edit = markForTrade(pickPinId(), Math.floor(random(0, 4)));
   await pickPair()[0].push([edit], Math.floor(random(0, MAX_EDIT_AGE_MS)));
 };
 
@@ -124,24 +125,49 @@ const STEPS = [
   advanceTrade,
   advanceTrade,
   advanceTrade,
-  pushOfflineEdit,
+  pushLateTradeQuantity,
 ];
 
-/** Adds or removes one unit, and returns the change that should result. It runs alone, so that this is known. */
-async function pushQuantityEdit({ random, pickPair, pickPinId }: Scenario, ledger: Ledger) {
+const UNIT_EDITS: Omit<UnitEdit, 'editedAt'>[] = [
+  { target: 'new' },
+  { target: 'new' },
+  { source: 'new' },
+  { source: 'new' },
+  { source: 'used' },
+  { source: 'new', target: 'used' },
+  { source: 'used', target: 'new' },
+];
+
+function toCollectionEdit(pinId: string, { source, target }: UnitEdit): CollectionEdit {
+  return source && target
+    ? { type: 'changeCondition', pinId, condition: source, targetCondition: target, quantity: 1 }
+    : changeQuantity(pinId, source ? -1 : 1, source ?? target);
+}
+
+/**
+ * Adds, removes and moves units of one pin at random times in the last hour, and returns the change that should
+ * result. It runs alone, so that the history which the edits join is known.
+ */
+async function pushUnitEdits({ random, pickItem, pickPair, pickPinId, histories }: Scenario, ledger: Ledger) {
   const [collector] = pickPair();
   const pinId = pickPinId();
-  const row = ledger.rows.find(
-    (owned) => owned.userId === collector.id && owned.pinId === pinId && owned.condition === 'new',
-  );
-  const delta = row && row.quantity > 0 && random() < 0.6 ? -1 : 1;
-  const [rejectionCode] = await collector.push(
-    [changeQuantity(pinId, delta)],
-    delta > 0 ? MAX_EDIT_AGE_MS : 0,
-  );
-  // Edits apply in edit-time order, so a change of condition dated before a removal could leave it no unit to remove.
-  if (delta < 0) server.clock.advance(MAX_EDIT_AGE_MS);
-  return { userId: collector.id, pinId, delta: rejectionCode ? 0 : delta };
+  // Each reservation or transfer changes the key, and so starts a new history.
+  const key = [collector.id, pinId, ledger.countAdjustments(collector.id, pinId)].join();
+  const history = histories.get(key) ?? new EditHistory(ledger.listOwnedRows(collector.id, pinId));
+  histories.set(key, history);
+
+  let delta = 0;
+  for (let index = 0; index < UNIT_EDIT_COUNT; index++) {
+    const editedAt = server.clock.now().getTime() - Math.floor(random(0, MAX_EDIT_AGE_MS));
+    const edit = { ...pickItem(UNIT_EDITS), editedAt };
+    const expected = history.addEdit(edit);
+    const { results } = await collector.pushMutations([
+      { id: randomUUID(), editedAt, edit: toCollectionEdit(pinId, edit) },
+    ]);
+    expect(results).toMatchObject([{ rejectionCode: expected.rejectionCode }]);
+    delta += expected.delta;
+  }
+  return { userId: collector.id, pinId, delta };
 }
 
 test.each([1, 2, 3])(
@@ -156,7 +182,7 @@ test.each([1, 2, 3])(
 
     for (let round = 0; round < ROUND_COUNT; round++) {
       server.clock.advance(2_000);
-      if (round % 4 === 3) edits.push(await pushQuantityEdit(scenario, ledger));
+      if (round % 4 === 3) edits.push(await pushUnitEdits(scenario, ledger));
       const responses = await Promise.all(
         Array.from({ length: CONCURRENT_STEP_COUNT }, async () =>
           scenario.pickItem(STEPS)?.(scenario, ledger),

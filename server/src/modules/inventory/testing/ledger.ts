@@ -28,19 +28,27 @@ export async function loadLedger(executor: Executor, userIds: string[]) {
       userId: order.sellerId,
       // A buyer adds a purchase to their collection themselves.
       receiverId: null,
+      wasReserved: true,
+      isReturned: order.status === 'refunded',
       isPromised: order.status === 'pending_payment',
       isDone: SOLD_STATUSES.includes(order.status),
     })),
     ...tradeLines.map(({ trade, item }) => ({
       ...item,
       receiverId: item.userId === trade.proposerId ? trade.recipientId : trade.proposerId,
+      wasReserved: trade.acceptedAt !== null,
+      isReturned: false,
       isPromised: ['accepted', 'in_progress', 'in_review'].includes(trade.status),
       isDone: trade.status === 'completed',
     })),
   ];
 
+  const listOwnedRows = (userId: string, pinId: string) =>
+    rows.filter((row) => row.userId === userId && row.pinId === pinId);
+
   return {
     rows,
+    listOwnedRows,
     listings: await executor
       .select()
       .from(listings)
@@ -48,8 +56,7 @@ export async function loadLedger(executor: Executor, userIds: string[]) {
       .orderBy(listings.id),
     orders: await executor.select().from(orders).where(isOrder).orderBy(orders.number),
     trades: await executor.select().from(trades).where(isTrade).orderBy(trades.number),
-    countOwnedUnits: (userId: string, pinId: string) =>
-      sumQuantities(rows.filter((row) => row.userId === userId && row.pinId === pinId)),
+    countOwnedUnits: (userId: string, pinId: string) => sumQuantities(listOwnedRows(userId, pinId)),
     countPromisedUnits: (source: OwnedPinRow | { listingId: string }) =>
       sumQuantities(
         movements.filter(
@@ -60,6 +67,17 @@ export async function loadLedger(executor: Executor, userIds: string[]) {
               : userId === source.userId && pinId === source.pinId && condition === source.condition),
         ),
       ),
+    /** How often orders and trades have reserved, released, taken, returned or delivered units of the pin. */
+    countAdjustments(userId: string, pinId: string): number {
+      const reserved = movements.filter((movement) => movement.wasReserved && movement.pinId === pinId);
+      const outgoing = reserved.filter((movement) => movement.userId === userId);
+      return (
+        outgoing.length +
+        outgoing.filter(({ isPromised }) => !isPromised).length +
+        outgoing.filter(({ isReturned }) => isReturned).length +
+        reserved.filter(({ isDone, receiverId }) => isDone && receiverId === userId).length
+      );
+    },
     /** Units received, less units sold and given. */
     countTransferredUnits(userId: string, pinId: string): number {
       const done = movements.filter((movement) => movement.isDone && movement.pinId === pinId);
