@@ -9,10 +9,7 @@ test('any sequence of small and large updates equals a full sort', () => {
       const keyById = new Map<string, string | null>();
       for (const changes of updates) {
         changes.forEach(([id, key]) => keyById.set(id, key));
-        index.update(
-          changes.map(([id]) => id),
-          (id) => keyById.get(id) ?? null,
-        );
+        index.update(changes.map(([id, sortKey]) => ({ id, sortKey })));
       }
       const expectedKeys = [...keyById.values()].filter((key) => key !== null).sort();
       expect(index.ids.map((id) => keyById.get(id))).toEqual(expectedKeys);

@@ -4,8 +4,11 @@ const KEY_SEPARATOR = '\u0000';
 const MAX_INCREMENTAL_CHANGE_COUNT = 64;
 const DESCENDING_KEY_BASE = 9e15;
 
-/** A key of null leaves the id out of the index. */
-export type SortKey = string | null;
+interface KeyChange {
+  id: string;
+  /** Null leaves the id out of the index. */
+  sortKey: string | null;
+}
 
 /** Encodes a non-negative integer so that a larger `value` sorts first. */
 export function toDescendingKey(value: number): string {
@@ -29,13 +32,12 @@ export class SortedIndex {
   private sortedKeys: string[] = [];
   private readonly keyById = new Map<string, string>();
 
-  update(changedIds: readonly string[], getSortKey: (id: string) => SortKey): void {
-    const isIncremental = changedIds.length <= MAX_INCREMENTAL_CHANGE_COUNT;
+  update(changes: readonly KeyChange[]): void {
+    const isIncremental = changes.length <= MAX_INCREMENTAL_CHANGE_COUNT;
     let hasChanged = false;
     let nextIds: string[] | undefined;
 
-    for (const id of changedIds) {
-      const sortKey = getSortKey(id);
+    for (const { id, sortKey } of changes) {
       const key = sortKey === null ? undefined : sortKey + KEY_SEPARATOR + id;
       const previousKey = this.keyById.get(id);
       if (key === previousKey) continue;

@@ -147,3 +147,15 @@ describe('lists', () => {
     expect(selectPinIds(store.getState())).toBe(expectedIds);
   });
 });
+
+test('a selector that missed an edit catches up, although another has already seen it', () => {
+  const pins = createSetPins(3);
+  const store = createOwningStore(pins, 1);
+  const selectOwnedIds = createPinListSelector({ scope: 'owned', sort: 'name' });
+  selectOwnedIds(store.getState());
+  for (const pin of pins.slice(1)) {
+    changeQuantity(store, [pin]);
+    selectCollectionTotals(store.getState());
+  }
+  expect(selectOwnedIds(store.getState())).toHaveLength(3);
+});

@@ -1,8 +1,8 @@
 // Sorted and filtered lists of pin ids for the Collection tab, kept up to date one pin at a time.
 import { createTextMatcher, normalizeSearchText } from '../../utils/searchText';
-import { getValue, listValues } from '../../utils/shardedMap';
+import { listValues } from '../../utils/shardedMap';
 import { SortedIndex, toDescendingKey } from '../../utils/sortedIndex';
-import { getLatestAddedAt, getOwnedQuantity, getTradeQuantity, isUnlisted, listOwnedRows } from './entries';
+import { getLatestAddedAt, getTradeQuantity, isUnlisted, listOwnedRows } from './entries';
 import {
   createIncrementalSelector,
   getPinRecord,
@@ -51,10 +51,10 @@ function getSearchText(pin: Pin): string {
   return text;
 }
 
-function isInScope({ entry }: PinRecord, scope: PinScope): boolean {
+function isInScope({ entry, ownedQuantity }: PinRecord, scope: PinScope): boolean {
   switch (scope) {
     case 'owned':
-      return getOwnedQuantity(entry) > 0;
+      return ownedQuantity > 0;
     case 'forTrade':
       return getTradeQuantity(entry) > 0;
     case 'wished':
@@ -66,7 +66,7 @@ function isInScope({ entry }: PinRecord, scope: PinScope): boolean {
   }
 }
 
-function matchesFilters({ pin, entry }: PinRecord, filters: PinFilters): boolean {
+function matchesFilters({ pin, entry, ownedQuantity }: PinRecord, filters: PinFilters): boolean {
   const { set, series, character, condition, editionType, hasDuplicates } = filters;
   return (
     (!set || pin.set?.id === set.id) &&
@@ -74,7 +74,7 @@ function matchesFilters({ pin, entry }: PinRecord, filters: PinFilters): boolean
     (!character || pin.characters.some(({ id }) => id === character.id)) &&
     (!condition || listOwnedRows(entry).some((row) => row.condition === condition)) &&
     (!editionType || pin.editionType === editionType) &&
-    (!hasDuplicates || getOwnedQuantity(entry) > 1)
+    (!hasDuplicates || ownedQuantity > 1)
   );
 }
 
@@ -106,11 +106,13 @@ export function createPinListSelector(options: PinListOptions): (state: Collecti
     (!filters || matchesFilters(record, filters)) &&
     (!matchesQuery || matchesQuery(getSearchText(record.pin)));
 
-  return createIncrementalSelector((changedPinIds, source) => {
-    index.update(changedPinIds, (pinId) => {
-      const record = getPinRecord(source, pinId);
-      return record && isListed(record) ? getSortKey(record, options) : null;
-    });
+  return createIncrementalSelector((changes) => {
+    index.update(
+      changes.map(({ pinId, after }) => ({
+        id: pinId,
+        sortKey: after && isListed(after) ? getSortKey(after, options) : null,
+      })),
+    );
     return index.ids;
   });
 }
@@ -118,10 +120,11 @@ export function createPinListSelector(options: PinListOptions): (state: Collecti
 /** Lists, by name, the sets, series or characters of the pins in `scope`, with the number of those pins in each. */
 export function listPinGroups({ collection }: CollectionRoot, scope: PinScope, kind: GroupKind): PinGroup[] {
   const groupsById = new Map<string, PinGroup>();
-  for (const entry of listValues(collection.current.entries)) {
-    const pin = getValue(collection.pins, entry.pinId);
-    if (!pin || !isInScope({ pin, entry }, scope)) continue;
-    for (const group of kind === 'character' ? pin.characters : [pin[kind]]) {
+  const { pins, current } = collection;
+  for (const { pinId } of listValues(current.entries)) {
+    const record = getPinRecord(pins, current.entries, pinId);
+    if (!record || !isInScope(record, scope)) continue;
+    for (const group of kind === 'character' ? record.pin.characters : [record.pin[kind]]) {
       if (group)
         groupsById.set(group.id, { ...group, pinCount: (groupsById.get(group.id)?.pinCount ?? 0) + 1 });
     }

@@ -1,8 +1,6 @@
 // Progress in each cached set: which pins it has, which are missing, and which sets are nearly complete.
-import { getValue } from '../../utils/shardedMap';
 import { SortedIndex } from '../../utils/sortedIndex';
-import { getOwnedQuantity } from './entries';
-import { createIncrementalSelector, type CollectionRoot, type PinSource } from './incrementalSelector';
+import { createIncrementalSelector, type CollectionRoot, type PinRecord } from './incrementalSelector';
 import type { Pin, PinSetReference } from './types';
 
 export interface SetProgress {
@@ -25,7 +23,7 @@ export interface SetOverview {
 
 const COUNT_KEY_LENGTH = 6;
 
-const pinIdsBySetId = new Map<string, Set<string>>();
+const recordsBySetId = new Map<string, Map<string, PinRecord>>();
 const progressBySetId = new Map<string, SetProgress>();
 const startedSets = new SortedIndex();
 const almostCompleteSets = new SortedIndex();
@@ -45,17 +43,17 @@ export function compareCatalogNumbers(first: Pin, second: Pin): number {
   return firstKey.length - secondKey.length || (firstKey < secondKey ? -1 : 1);
 }
 
-function computeProgress(setId: string, source: PinSource): SetProgress | undefined {
-  const pins = Array.from(pinIdsBySetId.get(setId) ?? [], (pinId) => getValue(source.pins, pinId))
-    .filter((pin) => pin !== undefined)
-    .sort(compareCatalogNumbers);
-  const set = pins[0]?.set;
+function computeProgress(setId: string): SetProgress | undefined {
+  const records = Array.from(recordsBySetId.get(setId)?.values() ?? []).sort((first, second) =>
+    compareCatalogNumbers(first.pin, second.pin),
+  );
+  const set = records[0]?.pin.set;
   if (!set) return undefined;
 
-  const progress: SetProgress = { set, pins, ownedPins: [], missingPins: [] };
-  for (const pin of pins) {
-    const isOwned = getOwnedQuantity(getValue(source.entries, pin.id)) > 0;
-    (isOwned ? progress.ownedPins : progress.missingPins).push(pin);
+  const progress: SetProgress = { set, pins: [], ownedPins: [], missingPins: [] };
+  for (const { pin, ownedQuantity } of records) {
+    progress.pins.push(pin);
+    (ownedQuantity > 0 ? progress.ownedPins : progress.missingPins).push(pin);
   }
   return progress;
 }
@@ -77,31 +75,33 @@ function getAlmostCompleteKey(setId: string): string | null {
   return String(missingCount).padStart(COUNT_KEY_LENGTH, '0') + progress.set.name;
 }
 
-export const selectSetOverview = createIncrementalSelector((changedPinIds, after, before): SetOverview => {
+export const selectSetOverview = createIncrementalSelector((changes): SetOverview => {
   const changedSetIds = new Set<string>();
-  for (const pinId of changedPinIds) {
-    const previousSetId = getValue(before.pins, pinId)?.set?.id;
-    const setId = getValue(after.pins, pinId)?.set?.id;
-    if (previousSetId) {
-      pinIdsBySetId.get(previousSetId)?.delete(pinId);
-      changedSetIds.add(previousSetId);
+  for (const { pinId, before, after } of changes) {
+    if (before?.pin.set) {
+      recordsBySetId.get(before.pin.set.id)?.delete(pinId);
+      changedSetIds.add(before.pin.set.id);
     }
-    if (setId) {
-      pinIdsBySetId.set(setId, (pinIdsBySetId.get(setId) ?? new Set<string>()).add(pinId));
+    if (after?.pin.set) {
+      const setId = after.pin.set.id;
+      recordsBySetId.set(
+        setId,
+        (recordsBySetId.get(setId) ?? new Map<string, PinRecord>()).set(pinId, after),
+      );
       changedSetIds.add(setId);
     }
   }
 
   for (const setId of changedSetIds) {
-    const progress = computeProgress(setId, after);
+    const progress = computeProgress(setId);
     addToCounts(progressBySetId.get(setId), -1);
     addToCounts(progress, 1);
     if (progress) progressBySetId.set(setId, progress);
     else progressBySetId.delete(setId);
   }
 
-  startedSets.update([...changedSetIds], getStartedKey);
-  almostCompleteSets.update([...changedSetIds], getAlmostCompleteKey);
+  startedSets.update(Array.from(changedSetIds, (id) => ({ id, sortKey: getStartedKey(id) })));
+  almostCompleteSets.update(Array.from(changedSetIds, (id) => ({ id, sortKey: getAlmostCompleteKey(id) })));
   return { ...counts, startedSetIds: startedSets.ids, almostCompleteSetIds: almostCompleteSets.ids };
 });
 

@@ -1,11 +1,6 @@
 // The collection's totals, and the number of distinct owned pins in each set, series and character.
-import { getOwnedQuantity, getTradeQuantity } from './entries';
-import {
-  createIncrementalSelector,
-  getPinRecord,
-  type CollectionRoot,
-  type PinRecord,
-} from './incrementalSelector';
+import { getTradeQuantity } from './entries';
+import { createIncrementalSelector, type CollectionRoot, type PinRecord } from './incrementalSelector';
 
 export interface CollectionTotals {
   /** Distinct owned pins. */
@@ -34,16 +29,15 @@ function addToGroup(group: { id: string } | null, amount: number): void {
 
 function addToTotals(record: PinRecord | undefined, sign: 1 | -1): void {
   if (!record?.entry) return;
-  const { pin, entry } = record;
+  const { pin, entry, ownedQuantity } = record;
   if (entry.wish) totals.wishCount += sign;
-  const quantity = getOwnedQuantity(entry);
-  if (quantity === 0) return;
+  if (ownedQuantity === 0) return;
 
   totals.pinCount += sign;
-  totals.unitCount += sign * quantity;
+  totals.unitCount += sign * ownedQuantity;
   if (getTradeQuantity(entry) > 0) totals.tradePinCount += sign;
   if (pin.marketValue) {
-    totals.valueCents += sign * quantity * pin.marketValue.medianCents;
+    totals.valueCents += sign * ownedQuantity * pin.marketValue.medianCents;
     totals.currency = pin.marketValue.currency;
   }
   addToGroup(pin.set, sign);
@@ -51,15 +45,13 @@ function addToTotals(record: PinRecord | undefined, sign: 1 | -1): void {
   for (const character of pin.characters) addToGroup(character, sign);
 }
 
-export const selectCollectionTotals = createIncrementalSelector(
-  (changedPinIds, after, before): CollectionTotals => {
-    for (const pinId of changedPinIds) {
-      addToTotals(getPinRecord(before, pinId), -1);
-      addToTotals(getPinRecord(after, pinId), 1);
-    }
-    return { ...totals };
-  },
-);
+export const selectCollectionTotals = createIncrementalSelector((changes): CollectionTotals => {
+  for (const { before, after } of changes) {
+    addToTotals(before, -1);
+    addToTotals(after, 1);
+  }
+  return { ...totals };
+});
 
 /** Returns the number of distinct owned pins in the set, series or character with the id `groupId`. */
 export function selectOwnedCount(state: CollectionRoot, groupId: string): number {
