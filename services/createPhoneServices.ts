@@ -23,7 +23,8 @@ export function createPhoneServices(
     now: Date.now,
     createId: randomUUID,
     tokenStorage,
-    connectivity: createConnectivity(apiUrl),
+    revocationQueue,
+    connectivity: createConnectivity(apiUrl, appActivity),
     appActivity,
     openSocket,
     // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
