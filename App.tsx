@@ -25,6 +25,7 @@ import type { Services } from './services/types';
 import { createStore } from './store/createStore';
 import { useAppSelector } from './store/hooks';
 import { connectSocket } from './store/messages/connectSocket';
+import { scheduleRevocation } from './store/scheduleRevocation';
 import { selectAccountId } from './store/session';
 import { tamaguiConfig } from './tamagui.config';
 
@@ -63,6 +64,7 @@ function ThemedApp() {
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));
   useEffect(() => connectSocket(store, services), [store, services]);
+  useEffect(() => scheduleRevocation(store, services), [store, services]);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) return null;
   return (

@@ -16,6 +16,7 @@ export function createMemoryStorage(): KeyValueStorage {
 
 export function createMemoryServices(overrides: Partial<Services> = {}): Services {
   let token: string | null = null;
+  let queuedTokens: string[] = [];
   return {
     ...DEV_BUILD_SERVICES,
     apiUrl: 'http://127.0.0.1',
@@ -26,6 +27,12 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       readToken: () => token,
       writeToken: async (nextToken) => {
         token = nextToken;
+      },
+    },
+    revocationQueue: {
+      readTokens: () => queuedTokens,
+      writeTokens(tokens) {
+        queuedTokens = tokens;
       },
     },
     connectivity: { subscribe: () => () => {} },

@@ -10,6 +10,7 @@ import { imageCache } from './imageCache';
 import { NativeMap } from './NativeMap';
 import { photos } from './photos';
 import { pickSpreadsheet } from './pickSpreadsheet';
+import { revocationQueue } from './revocationQueue';
 import { sharing } from './sharing';
 import { openSocket } from './socket';
 import { tokenStorage } from './tokenStorage';

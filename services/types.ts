@@ -19,6 +19,12 @@ export interface TokenStorage {
   writeToken(token: string | null): Promise<void>;
 }
 
+/** The tokens of signed-out sessions that the server has not revoked yet. Synchronous, like `KeyValueStorage`. */
+export interface RevocationQueue {
+  readTokens(): string[];
+  writeTokens(tokens: string[]): void;
+}
+
 export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
@@ -109,6 +115,7 @@ export interface Services {
   createId: () => string;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  revocationQueue: RevocationQueue;
   connectivity: Connectivity;
   appActivity: AppActivity;
   openSocket: OpenSocket;

@@ -9,8 +9,15 @@ import { watchState } from './watchState';
 const storedSession = defineStoredValue<Pick<SessionState, 'user' | 'isGuest'>>('session', 1);
 const storedPreferences = defineStoredValue<Partial<PreferencesState>>('preferences', 1);
 
-export function readDeviceState({ storage, tokenStorage }: Services) {
+/** Deleting the token is asynchronous, so an app that closed just after a sign-out may still have it. */
+function readSessionToken({ tokenStorage, revocationQueue }: Services): string | null {
   const token = tokenStorage.readToken();
+  return token !== null && revocationQueue.readTokens().includes(token) ? null : token;
+}
+
+export function readDeviceState(services: Services) {
+  const { storage } = services;
+  const token = readSessionToken(services);
   const { user, isGuest } = storedSession.read(storage) ?? signedOutSession;
   return {
     // With a token the app is never a guest's, so an interrupted profile setup resumes.

@@ -76,6 +76,12 @@ export function createPreviewServices(apiUrl: string): Services {
       readToken: () => localStorage.getItem(PREVIEW_STORAGE_KEYS.token) || null,
       writeToken: async (token) => localStorage.setItem(PREVIEW_STORAGE_KEYS.token, token ?? ''),
     },
+    revocationQueue: {
+      readTokens: () =>
+        JSON.parse(localStorage.getItem(PREVIEW_STORAGE_KEYS.revocationQueue) ?? '[]') as string[],
+      writeTokens: (tokens) =>
+        localStorage.setItem(PREVIEW_STORAGE_KEYS.revocationQueue, JSON.stringify(tokens)),
+    },
     connectivity,
     appActivity,
     openSocket,

@@ -2,6 +2,7 @@
 
 export const PREVIEW_STORAGE_KEYS = {
   token: 'preview.token',
+  revocationQueue: 'preview.revocationQueue',
   apiUrl: 'preview.apiUrl',
   hidesTestLogins: 'preview.hidesTestLogins',
 } as const;

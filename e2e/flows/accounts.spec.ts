@@ -147,6 +147,18 @@ test('signing out revokes the token', async ({ openApp, api }) => {
   await expect(() => expect(collector.get('/me')).rejects.toThrow('answered 401')).toPass();
 });
 
+test('signing out offline revokes the token when the network returns', async ({ openApp, api }) => {
+  const collector = await api.signIn(createUniqueHandle());
+  const page = await openApp({ as: collector, path: '/settings' });
+  await tapButton(page, 'Sign out');
+  await page.context().setOffline(true);
+  await tapButton(page.getByRole('dialog'), 'Sign out');
+  await expect(getButton(page, 'Continue with email')).toBeVisible();
+  await expect(collector.get('/me')).resolves.toBeDefined();
+  await page.context().setOffline(false);
+  await expect(() => expect(collector.get('/me')).rejects.toThrow('answered 401')).toPass();
+});
+
 test('leaving Edit profile with changes asks first', async ({ openApp }) => {
   const page = await openApp({ as: createUniqueHandle(), path: '/settings' });
   await tapButton(page, /Edit profile$/);
