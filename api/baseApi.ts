@@ -7,7 +7,7 @@ import {
   type FetchBaseQueryError,
   type FetchBaseQueryMeta,
 } from '@reduxjs/toolkit/query/react';
-import type { Services } from '../services/types';
+import type { Files, LocalFile, Services } from '../services/types';
 
 /** The thunks' `extra` argument. */
 export interface ThunkExtra {
@@ -18,23 +18,43 @@ export interface ThunkExtra {
 }
 
 /** A connection that stalls for this long is treated as offline. */
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Cached data older than this is shown at once and refetched behind it. */
 const STALE_AFTER_SECONDS = 30;
 
+interface RequestArgs extends FetchArgs {
+  /** Uploaded as the request's body. */
+  file?: LocalFile;
+}
+
+/** Gives an upload the shape of `fetch`, so that it shares the other requests' token, timeout and errors. */
+function createUploadFetch(files: Files, file: LocalFile) {
+  return async (input: RequestInfo): Promise<Response> => {
+    const { url, headers, signal } = new Request(input);
+    const { status, body } = await files.uploadFile({
+      ...file,
+      url,
+      headers: Object.fromEntries(headers),
+      signal,
+    });
+    return new Response(body, { status });
+  };
+}
+
 const sendRequest: BaseQueryFn<
-  string | FetchArgs,
+  RequestArgs,
   unknown,
   FetchBaseQueryError,
   object,
   FetchBaseQueryMeta
-> = async (request, api, options) => {
+> = async ({ file, ...request }, api, options) => {
   const { services, getToken, onUnauthorized } = api.extra as ThunkExtra;
   const token = getToken();
   const result = await fetchBaseQuery({
     baseUrl: services.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    fetchFn: file && createUploadFetch(services.files, file),
     prepareHeaders: (headers) => {
       if (token) headers.set('Authorization', `Bearer ${token}`);
     },

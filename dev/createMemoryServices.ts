@@ -38,7 +38,13 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     connectivity: { subscribe: () => () => {} },
     appActivity: { subscribe: () => () => {} },
     openSocket: () => ({ send: () => {}, close: () => {} }),
-    files: { pickSpreadsheet: async () => null, readUploadPart: async (uri) => new Blob([uri]) },
+    files: {
+      pickSpreadsheet: async () => null,
+      async uploadFile({ url, headers, signal }) {
+        const response = await fetch(new Request(url, { method: 'POST', headers, signal }));
+        return { status: response.status, body: await response.text() };
+      },
+    },
     photos: {
       pickFromGallery: async () => ['file:///gallery.jpg'],
       takeWithSystemCamera: async () => ['file:///camera.jpg'],

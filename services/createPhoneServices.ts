@@ -1,6 +1,5 @@
 // The services that need no custom native module, so they run in a release build and in Expo Go alike.
 import { randomUUID } from 'expo-crypto';
-import { File } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { appActivity } from './appActivity';
 import { browser } from './browser';
@@ -15,6 +14,7 @@ import { sharing } from './sharing';
 import { openSocket } from './socket';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
+import { uploadFile } from './uploadFile';
 
 export function createPhoneServices(
   apiUrl: string,
@@ -28,8 +28,7 @@ export function createPhoneServices(
     connectivity: createConnectivity(apiUrl, appActivity),
     appActivity,
     openSocket,
-    // Expo's fetch rejects React Native's `{uri, name, type}` parts and accepts a File.
-    files: { pickSpreadsheet, readUploadPart: async (uri) => new File(uri) },
+    files: { pickSpreadsheet, uploadFile },
     photos,
     imageCache,
     sharing,

@@ -33,9 +33,21 @@ export interface AppActivity {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface LocalFile {
+  uri: string;
+  /** Receives the fraction that has been uploaded, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface UploadRequest extends LocalFile {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+}
+
 export interface Files {
-  /** Returns the local file at `uri` as a part that `FormData` accepts. */
-  readUploadPart(uri: string): Promise<Blob>;
+  /** Posts the file as the multipart field `file`. Rejects only where no response arrives. */
+  uploadFile: (request: UploadRequest) => Promise<{ status: number; body: string }>;
   /** Resolves to null where the collector cancels. */
   pickSpreadsheet: () => Promise<{ uri: string; name: string } | null>;
 }

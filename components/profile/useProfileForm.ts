@@ -4,21 +4,19 @@ import { useForm } from 'react-hook-form';
 import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
 import { useSaveProfileMutation, type Profile } from '../../api/generated';
-import { useUploadMediaMutation } from '../../api/uploads';
-import { useServices } from '../../hooks/useServices';
+import { useUploadPhotoMutation } from '../../api/uploads';
 import { normalizeHandle } from '../../utils/handles';
 
 /** `avatarUrl` is a local URI from the time a photo is chosen until it is uploaded. */
 export function useProfileForm(defaultValues: Profile, onSaved?: () => void) {
-  const { files } = useServices();
   const form = useForm<Profile>({ defaultValues, mode: 'onTouched' });
-  const [uploadMedia] = useUploadMediaMutation();
+  const [uploadPhoto] = useUploadPhotoMutation();
   const [saveProfile] = useSaveProfileMutation();
   const [saveError, setSaveError] = useState<unknown>();
 
   async function uploadAvatar(avatarUrl: string | null): Promise<string | null> {
     if (avatarUrl === null || avatarUrl.startsWith('/')) return avatarUrl;
-    const { url } = await uploadMedia({ body: { file: await files.readUploadPart(avatarUrl) } }).unwrap();
+    const { url } = await uploadPhoto({ uri: avatarUrl }).unwrap();
     form.setValue('avatarUrl', url);
     return url;
   }

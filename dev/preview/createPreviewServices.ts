@@ -12,6 +12,7 @@ import { createPushStandIn } from '../createPushStandIn';
 import { DEV_BUILD_SERVICES } from '../devBuild';
 import { PreviewMap } from './PreviewMap';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
+import { uploadFile } from './uploadFile';
 
 const storage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(key) ?? undefined,
@@ -85,7 +86,7 @@ export function createPreviewServices(apiUrl: string): Services {
     connectivity,
     appActivity,
     openSocket,
-    files: { pickSpreadsheet, readUploadPart: async (uri) => (await fetch(uri)).blob() },
+    files: { pickSpreadsheet, uploadFile },
     photos,
     imageCache,
     sharing,

@@ -99,3 +99,19 @@ test('a filter is remembered after a restart', async ({ openApp }) => {
   await expect(getButton(page, /^Vanilla Swirl/)).toBeVisible();
   await expect(getButton(page, /^Night Watch Owl/)).toHaveCount(0);
 });
+
+test('a listing photo shows how much of it has been uploaded', async ({ api, openApp }) => {
+  const { seller } = await createSeller(api, 'Royal Crest');
+  const page = await openApp({ as: seller, path: '/market' });
+  await startListing(page, 'Royal Crest');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 10_000,
+  });
+  await addListingPhoto(page, 'royal-crest');
+  await expect(getButton(page, /^Photo 1, Uploading [1-9]\d?%$/)).toBeVisible();
+});

@@ -118,7 +118,7 @@ test('selling', async ({ openApp }) => {
   await addListingPhoto(page, 'berry-cupcake');
   await fillField(page, 'Quantity', '5');
   await tapButton(page, 'Save listing');
-  await captureScreen(page, 'market/new-listing-invalid', getButton(page, 'Photo 2, Uploading…'));
+  await captureScreen(page, 'market/new-listing-invalid', getButton(page, /^Photo 2, Uploading/));
   await page.goto('/shipping');
   await captureScreen(page, 'market/shipping', getButton(page, 'Save fees'));
   await page.goto('/payouts');

@@ -5,7 +5,7 @@ import type { ErrorCode } from '../../api/generated';
 function matchApiPath(page: Page, pattern: RegExp, handle: (route: Route) => unknown) {
   return page.route(
     (url) => pattern.test(url.pathname),
-    (route) => (route.request().resourceType() === 'fetch' ? handle(route) : route.fallback()),
+    (route) => (['fetch', 'xhr'].includes(route.request().resourceType()) ? handle(route) : route.fallback()),
   );
 }
 

@@ -2,14 +2,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { getErrorCode, getErrorMessage } from '../../api/errors';
 import type { ListKind } from '../../api/generated';
-import { usePreviewImportMutation } from '../../api/uploads';
+import { useUploadSpreadsheetMutation } from '../../api/uploads';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { ImportProgress } from '../../views/collection/ImportProgress';
 import { ImportReview } from '../../views/collection/ImportReview';
@@ -17,16 +16,12 @@ import { useImportRun } from '../../views/collection/useImportRun';
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
   const { uri, name } = route.params;
-  const { files } = useServices();
-  const [previewImport, { data: preview, error: previewError }] = usePreviewImportMutation();
+  const [uploadSpreadsheet, { data: preview, error: previewError }] = useUploadSpreadsheetMutation();
   const { run, error, startRun, resumeRun } = useImportRun();
   const [chosenKind, setChosenKind] = useState<ListKind>();
   const kind = chosenKind ?? preview?.suggestedKind ?? 'owned';
 
-  const uploadFile = useCallback(
-    () => void files.readUploadPart(uri).then((file) => previewImport({ body: { file } })),
-    [files, uri, previewImport],
-  );
+  const uploadFile = useCallback(() => void uploadSpreadsheet({ uri }), [uri, uploadSpreadsheet]);
   useEffect(uploadFile, [uploadFile]);
 
   function renderContent() {

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSuggestPinMutation } from '../../api/generated';
-import { useUploadMediaMutation } from '../../api/uploads';
+import { useUploadPhotoMutation } from '../../api/uploads';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Footer } from '../../components/Footer';
@@ -11,7 +11,6 @@ import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
-import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { PinDetailsFields } from '../../views/moderation/PinDetailsFields';
@@ -20,16 +19,15 @@ import { SuggestionPhotoField } from '../../views/moderation/SuggestionPhotoFiel
 
 export function SuggestPinScreen({ navigation, route: { params } }: ScreenProps<'SuggestPin'>) {
   const { name, pinId } = params;
-  const { files } = useServices();
   const { showToast } = useToast();
   const [photoUri, setPhotoUri] = useState(params.photoUri ?? null);
   const { control, handleSubmit, formState } = useForm({ defaultValues: toPinDetailsText({ name }) });
-  const [uploadMedia, upload] = useUploadMediaMutation();
+  const [uploadPhoto, upload] = useUploadPhotoMutation();
   const [suggestPin, suggestion] = useSuggestPinMutation();
 
   const sendSuggestion = handleSubmit(async (text) => {
     if (photoUri === null) return;
-    const { data: photo } = await uploadMedia({ body: { file: await files.readUploadPart(photoUri) } });
+    const { data: photo } = await uploadPhoto({ uri: photoUri });
     if (!photo) return;
     const subject = pinId ? { pinId } : { details: toPinDetails(text) };
     const { error } = await suggestPin({ pinSuggestionInput: { photoUrl: photo.url, ...subject } });

@@ -1,7 +1,6 @@
 // The photos of a listing draft. Each shows its upload state, and opens a menu that reorders, retries or removes it.
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { ActivityIndicator } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 import { LIMITS } from '../../api/generatedLimits';
 import { Badge } from '../../components/Badge';
@@ -9,10 +8,10 @@ import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
 import { MenuSheet } from '../../components/MenuSheet';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
-import { useColor } from '../../hooks/useColor';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { DraftPhoto, ListingDraft } from './listingDraft';
 import { useDraftPhotos } from './useDraftPhotos';
@@ -30,13 +29,14 @@ const ADD_LABELS = ['Add the front', 'Add the back'];
 interface PhotoTileProps {
   photo: DraftPhoto;
   index: number;
-  isUploading: boolean;
+  /** The uploaded fraction, while an upload is running. */
+  progress: number | undefined;
   onPress: () => void;
 }
 
-function PhotoTile({ photo, index, isUploading, onPress }: PhotoTileProps) {
-  const spinnerColor = useColor('$onScrim');
-  const status = isUploading ? 'Uploading…' : 'Not uploaded';
+function PhotoTile({ photo, index, progress, onPress }: PhotoTileProps) {
+  const percent = progress === undefined ? undefined : Math.floor(progress * 100);
+  const status = percent === undefined ? 'Not uploaded' : `Uploading ${percent}%`;
   return (
     <Touchable
       {...TILE_STYLE}
@@ -53,10 +53,12 @@ function PhotoTile({ photo, index, isUploading, onPress }: PhotoTileProps) {
           gap="$xs"
           backgroundColor="$scrim"
         >
-          {isUploading ? (
-            <ActivityIndicator color={spinnerColor} />
-          ) : (
+          {percent === undefined ? (
             <Icon name="refresh" color="$onScrim" />
+          ) : (
+            <View alignSelf="stretch" paddingHorizontal="$md" paddingVertical="$xs">
+              <ProgressBar label="Upload" value={percent} max={100} />
+            </View>
           )}
           <Text variant="badge" color="$onScrim">
             {status}
@@ -73,12 +75,12 @@ function PhotoTile({ photo, index, isUploading, onPress }: PhotoTileProps) {
 }
 
 export function ListingPhotosField({ form }: { form: UseFormReturn<ListingDraft> }) {
-  const { photos, error, uploadingUris, addPhotos, uploadPhoto, movePhoto, removePhoto } =
+  const { photos, error, progressByUri, addPhotos, uploadPhoto, movePhoto, removePhoto } =
     useDraftPhotos(form);
   const sourceSheet = useDisclosure();
   const [selectedUri, setSelectedUri] = useState('');
   const selectedIndex = photos.findIndex((photo) => photo.uri === selectedUri);
-  const canRetry = !photos[selectedIndex]?.url && !uploadingUris.includes(selectedUri);
+  const canRetry = !photos[selectedIndex]?.url && progressByUri[selectedUri] === undefined;
   const addLabel = ADD_LABELS[photos.length] ?? 'Add a photo';
 
   return (
@@ -93,7 +95,7 @@ export function ListingPhotosField({ form }: { form: UseFormReturn<ListingDraft>
             <PhotoTile
               photo={photo}
               index={index}
-              isUploading={uploadingUris.includes(photo.uri)}
+              progress={progressByUri[photo.uri]}
               onPress={() => setSelectedUri(photo.uri)}
             />
           </View>

@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errors';
 import { LIMITS } from '../../api/generatedLimits';
-import { useUploadMediaMutation } from '../../api/uploads';
+import { useUploadPhotoMutation } from '../../api/uploads';
 import { usePhotoPicker, type PhotoSource } from '../../hooks/usePhotoPicker';
-import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { validatePhotos, type DraftPhoto, type ListingDraft } from './listingDraft';
 
 export function useDraftPhotos({ control, getValues }: UseFormReturn<ListingDraft>) {
-  const { files } = useServices();
   const { showToast } = useToast();
   const pickPhotos = usePhotoPicker();
-  const [uploadMedia] = useUploadMediaMutation();
-  const [uploadingUris, setUploadingUris] = useState<string[]>([]);
+  const [requestUpload] = useUploadPhotoMutation();
+  // The uploaded fraction of each photo whose upload is running.
+  const [progressByUri, setProgressByUri] = useState<Record<string, number | undefined>>({});
   const { field, fieldState } = useController({
     control,
     name: 'photos',
@@ -26,14 +25,15 @@ export function useDraftPhotos({ control, getValues }: UseFormReturn<ListingDraf
     field.onChange(change(getValues('photos')));
 
   async function uploadPhoto(uri: string) {
-    setUploadingUris((uris) => [...uris, uri]);
+    const setProgress = (fraction?: number) => setProgressByUri((others) => ({ ...others, [uri]: fraction }));
+    setProgress(0);
     try {
-      const { url } = await uploadMedia({ body: { file: await files.readUploadPart(uri) } }).unwrap();
+      const { url } = await requestUpload({ uri, onProgress: setProgress }).unwrap();
       changePhotos((photos) => photos.map((photo) => (photo.uri === uri ? { uri, url } : photo)));
     } catch (error) {
       showToast({ message: getErrorMessage(error), isError: true });
     } finally {
-      setUploadingUris((uris) => uris.filter((other) => other !== uri));
+      setProgress(undefined);
     }
   }
 
@@ -58,7 +58,7 @@ export function useDraftPhotos({ control, getValues }: UseFormReturn<ListingDraf
   return {
     photos: field.value,
     error: fieldState.error?.message,
-    uploadingUris,
+    progressByUri,
     addPhotos,
     uploadPhoto,
     movePhoto,
