@@ -17,6 +17,7 @@ import type { Clock } from '../src/clock.ts';
 import { renderPage } from '../src/html/render-page.ts';
 import { listenForHttp } from '../src/http/http-server.ts';
 
+const HOSTNAME = '127.0.0.1';
 const CLIENT_ID = 'app.lanyard.dev';
 const TEAM_ID = 'DEVTEAM';
 const TOKEN_LIFETIME_SECONDS = 3_600;
@@ -24,10 +25,10 @@ const TOKEN_LIFETIME_SECONDS = 3_600;
 /** A Workspace domain, so that Google vouches for these addresses and they link to the sample collectors. */
 const SAMPLE_DOMAIN = 'example.com';
 
-/** `hostname` is the name under which browsers reach this computer. */
-export async function startLocalIdentityProvider(clock: Clock, hostname: string) {
-  const httpServer = await listenForHttp(0, hostname);
-  const origin = `http://${hostname}:${httpServer.port}`;
+/** Listens on loopback only. The dev server also serves `authorizationPages`, for a phone. */
+export async function startLocalIdentityProvider(clock: Clock) {
+  const httpServer = await listenForHttp(0, HOSTNAME);
+  const origin = `http://${HOSTNAME}:${httpServer.port}`;
   const tokenKeys = await generateKeyPair('RS256');
   const clientKeys = await generateKeyPair('ES256', { extractable: true });
   const activeRefreshTokens = new Set<string>();
@@ -81,25 +82,28 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
     return form;
   }
 
+  const authorizationPages = new Hono()
+    .get('/google/authorize', ({ req }) =>
+      renderAuthorizationPage('Google', req.query(), {
+        'Continue as Maya': { sub: 'maya', email: `maya@${SAMPLE_DOMAIN}`, hd: SAMPLE_DOMAIN },
+        'Continue as a new collector': {
+          sub: randomUUID(),
+          email: `${randomUUID().slice(0, 8)}@${SAMPLE_DOMAIN}`,
+          hd: SAMPLE_DOMAIN,
+        },
+      }),
+    )
+    .get('/auth/authorize', ({ req }) =>
+      renderAuthorizationPage('Apple', req.query(), {
+        'Continue as a returning collector': { sub: 'returning' },
+        'Continue as a new collector': { sub: randomUUID() },
+      }),
+    );
+
   httpServer.serve(
     new Hono()
       .get('/auth/keys', async (context) => context.json({ keys: [await exportJWK(tokenKeys.publicKey)] }))
-      .get('/google/authorize', ({ req }) =>
-        renderAuthorizationPage('Google', req.query(), {
-          'Continue as Maya': { sub: 'maya', email: `maya@${SAMPLE_DOMAIN}`, hd: SAMPLE_DOMAIN },
-          'Continue as a new collector': {
-            sub: randomUUID(),
-            email: `${randomUUID().slice(0, 8)}@${SAMPLE_DOMAIN}`,
-            hd: SAMPLE_DOMAIN,
-          },
-        }),
-      )
-      .get('/auth/authorize', ({ req }) =>
-        renderAuthorizationPage('Apple', req.query(), {
-          'Continue as a returning collector': { sub: 'returning' },
-          'Continue as a new collector': { sub: randomUUID() },
-        }),
-      )
+      .route('/', authorizationPages)
       .post('/auth/token', async (context) => {
         await readClientForm(context.req.raw);
         const refreshToken = randomUUID();
@@ -130,5 +134,5 @@ export async function startLocalIdentityProvider(clock: Clock, hostname: string)
       keySetUrl: `${origin}/auth/keys`,
     }),
   ];
-  return { adapters, signIdToken, activeRefreshTokens, close: httpServer.close };
+  return { origin, authorizationPages, adapters, signIdToken, activeRefreshTokens, close: httpServer.close };
 }

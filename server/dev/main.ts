@@ -29,6 +29,7 @@ import { startMailInbox } from './mail-inbox.ts';
 import { createFakeProcessor } from './payments/fake-processor.ts';
 import { createFakeProcessorRoutes } from './payments/fake-processor-routes.ts';
 import { createRecordingPushSenders } from './recording-push-sender.ts';
+import { rewriteOrigins } from './rewrite-origins.ts';
 import { loadSampleMarket } from './sample-market/load-sample-market.ts';
 
 const DEFAULT_ENVIRONMENT = {
@@ -56,7 +57,7 @@ await runEntryPoint(async () => {
   const clock = createAdjustableClock();
   const inbox = await startMailInbox();
   const fakeProcessor = await createFakeProcessor(database, config.PUBLIC_URL, url);
-  const identityProvider = await startLocalIdentityProvider(clock, new URL(config.PUBLIC_URL).hostname);
+  const identityProvider = await startLocalIdentityProvider(clock);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -92,6 +93,8 @@ await runEntryPoint(async () => {
   httpServer.serve(
     new Hono<AppEnvironment>()
       .use(cors({ exposeHeaders: ['Date', 'Retry-After'] }))
+      .use(rewriteOrigins([url, identityProvider.origin]))
+      .route('/', identityProvider.authorizationPages)
       .all('*', ({ req, env }) => api.fetch(req.raw, env)),
   );
 

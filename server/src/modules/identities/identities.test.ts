@@ -12,7 +12,7 @@ import { deleteIdentities } from './delete-identities.ts';
 import { identities } from './tables.ts';
 
 const server = await startTestServer();
-const localProvider = await startLocalIdentityProvider(server.clock, '127.0.0.1');
+const localProvider = await startLocalIdentityProvider(server.clock);
 server.dependencies.identityProviders = localProvider.adapters;
 afterAll(localProvider.close);
 
