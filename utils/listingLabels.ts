@@ -11,7 +11,7 @@ export function formatListingPrice({
 }
 
 /** Null if the seller does not ship to `destination`. */
-export function getShippingCents({ shipping, seller }: Listing, destination: string): number | null {
+function getShippingCents({ shipping, seller }: Listing, destination: string): number | null {
   if (!shipping) return null;
   return seller.country === destination ? shipping.domesticCents : shipping.internationalCents;
 }

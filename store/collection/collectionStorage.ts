@@ -6,7 +6,7 @@ import { EMPTY_COLLECTION } from './collectionReducer';
 import type { QueuedMutation, StoredCollection, SyncPosition } from './types';
 
 /** A snapshot of another version is discarded and pulled again. The queue is never discarded. */
-export const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 1;
 const QUEUE_VERSION = 1;
 
 function getQueuePrefix(accountId: string): string {

@@ -6,7 +6,7 @@ import { getOwnedQuantity, getTradeQuantity, listOwnedRows } from './entries';
 import type { CollectionRoot } from './incrementalSelector';
 import type { Board, CollectionEntry, Condition, Pin, WishPriority } from './types';
 
-export const CONDITIONS = ['new', 'like_new', 'used', 'damaged'] as const satisfies Condition[];
+const CONDITIONS = ['new', 'like_new', 'used', 'damaged'] as const satisfies Condition[];
 export const WISH_PRIORITIES = ['grail', 'high', 'normal'] as const satisfies WishPriority[];
 
 export interface PinStatus {

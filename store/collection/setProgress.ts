@@ -29,7 +29,7 @@ const startedSets = new SortedIndex();
 const almostCompleteSets = new SortedIndex();
 const counts = { completeSetCount: 0, missingPinCount: 0 };
 
-export function isSetComplete({ set, ownedPins }: SetProgress): boolean {
+function isSetComplete({ set, ownedPins }: SetProgress): boolean {
   return ownedPins.length > 0 && ownedPins.length >= set.pinCount;
 }
 

@@ -4,7 +4,6 @@ import type { ShardedMap } from '../../utils/shardedMap';
 
 export type {
   Board,
-  BoardBackground,
   CollectionEdit,
   CollectionEntry,
   CollectionMutation,

@@ -36,7 +36,7 @@ interface MessagesState extends UnsentMessages {
 
 const initialState: MessagesState = { isConnected: false, drafts: {}, outbox: [], liveMessages: {} };
 
-export const EMPTY_DRAFT: Draft = { body: '', card: null };
+const EMPTY_DRAFT: Draft = { body: '', card: null };
 const NO_LIVE_MESSAGES: LiveMessage[] = [];
 
 export const messagesSlice = createSlice({

@@ -15,7 +15,7 @@ export function getIconMarkup(icon: string): string {
   return body;
 }
 
-export function drawText(text: string, x: number, y: number, size: number, color: string): string {
+function drawText(text: string, x: number, y: number, size: number, color: string): string {
   return `<text x="${x}" y="${y}" font-size="${size}" letter-spacing="2" fill="${color}" ${FONT}>${text}</text>`;
 }
 

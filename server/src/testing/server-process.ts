@@ -35,5 +35,3 @@ export async function startServerProcess(environment: Environment, entryUrl = DE
     },
   };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

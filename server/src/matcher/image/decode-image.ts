@@ -3,7 +3,7 @@ import sharp, { type Sharp } from 'sharp';
 import { measureColorDifference, type RgbImage } from './color-image.ts';
 
 /** Larger photos cost more time and, on real pins, gained no accuracy. */
-export const PHOTO_SIZE = 512;
+const PHOTO_SIZE = 512;
 export const CATALOG_IMAGE_SIZE = 208;
 /** The largest channel difference from the corner colour that still counts as an empty margin. */
 const MARGIN_TOLERANCE = 28;
