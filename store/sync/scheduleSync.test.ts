@@ -9,6 +9,7 @@ import { scheduleSync } from './scheduleSync';
 const pin = createPin();
 const prefetch = jest.fn<Promise<boolean>, [string[]]>();
 let sync: jest.SpyInstance<Promise<boolean>>;
+let reportActivity: (isForeground: boolean) => void;
 let store: AppStore;
 let stopSync: () => void;
 
@@ -16,7 +17,15 @@ beforeEach(async () => {
   jest.useFakeTimers();
   sync = jest.spyOn(AccountSync.prototype, 'sync').mockResolvedValue(true);
   prefetch.mockReset().mockResolvedValue(false);
-  const services = createMemoryServices({ imageCache: { prefetch } });
+  const services = createMemoryServices({
+    imageCache: { prefetch },
+    appActivity: {
+      subscribe(listener) {
+        reportActivity = listener;
+        return () => {};
+      },
+    },
+  });
   store = createSignedInStore([pin], services);
   stopSync = scheduleSync(store, services);
   await jest.advanceTimersByTimeAsync(0);
@@ -51,6 +60,18 @@ test('reconnecting syncs at once', async () => {
   sync.mockClear();
   store.dispatch(setIsOnline(true));
   await jest.advanceTimersByTimeAsync(0);
+  expect(sync).toHaveBeenCalledTimes(1);
+});
+
+test('leaving the app syncs without waiting for a timer', () => {
+  addCopy();
+  reportActivity(false);
+  expect(sync).toHaveBeenCalledTimes(1);
+});
+
+test('nothing is polled in the background', async () => {
+  reportActivity(false);
+  await jest.advanceTimersByTimeAsync(180_000);
   expect(sync).toHaveBeenCalledTimes(1);
 });
 

@@ -27,6 +27,7 @@ export function scheduleSync(store: AppStore, services: Services): Unsubscribe {
   }
 
   async function runSync(): Promise<void> {
+    clearTimeout(timer);
     timer = undefined;
     if (selectOpenAccountId(store.getState()) === null) return;
     const isSynced = await store.dispatch(syncCollection());
@@ -46,7 +47,8 @@ export function scheduleSync(store: AppStore, services: Services): Unsubscribe {
     // Leaving the app also syncs, so that the last edits reach the collector's other devices.
     services.appActivity.subscribe((isAppForeground) => {
       isForeground = isAppForeground;
-      scheduleRun(0);
+      // Android runs no timers in the background.
+      void runSync();
     }),
   ];
   scheduleRun(0);
