@@ -120,7 +120,7 @@ test('a response that arrives after sign-out is neither shown nor stored', async
   device.store.dispatch(endSession());
   await sync;
   expect(getStatus(device).ownedQuantity).toBe(0);
-  expect(device.services.storage.getAllKeys().filter((key) => key.startsWith('collection/'))).toEqual([]);
+  expect(device.services.storage.getAllKeys().filter((key) => key.startsWith('accounts/'))).toEqual([]);
 });
 
 test('a rejected edit is rolled back and explained, and the next edit is kept', async () => {

@@ -1,5 +1,7 @@
 // Exchanges one account's collection with the server: pushes the queue, pulls changes, and saves the snapshot.
-import { generatedApi } from '../../api/generated';
+import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
+import { getErrorCode } from '../../api/errors';
+import { generatedApi, type ErrorCode } from '../../api/generated';
 import type { Services } from '../../services/types';
 import {
   clockMeasured,
@@ -19,8 +21,8 @@ import { takeBatch } from './takeBatch';
 
 const { pushMutations, pullChanges } = generatedApi.endpoints;
 
-/** The server refused the request's content, so repeating it cannot succeed. */
-const INVALID_REQUEST_STATUSES: unknown[] = [400, 413, 422];
+/** Lanyard's server, not a proxy, refused the request's content, so repeating it cannot succeed. */
+const INVALID_REQUEST_CODES: (ErrorCode | undefined)[] = ['validation_failed', 'payload_too_large'];
 
 export class AccountSync {
   private savedCollection: StoredCollection;
@@ -74,27 +76,26 @@ export class AccountSync {
 
   private async pushBatch(batch: QueuedMutation[]): Promise<boolean> {
     const mutations = batch.map((queued) => toServerMutation(queued, this.collection.position));
+    const requestedAt = this.services.now();
     const { data, error } = await this.store.dispatch(
       pushMutations.initiate({ pushRequest: { mutations } }, { track: false }),
     );
     if (this.isClosed) return false;
     if (error)
-      return (
-        'status' in error && INVALID_REQUEST_STATUSES.includes(error.status) && this.isolateInvalid(batch)
-      );
+      return INVALID_REQUEST_CODES.includes(getErrorCode(error)) && this.discardInvalidMutations(batch);
 
     for (const queued of batch) {
       const code = data.results.find((result) => result.mutationId === queued.mutation.id)?.rejectionCode;
       if (code) this.reportRejection(queued, code);
     }
-    this.recordServerTime(data.serverTime);
+    this.recordServerTime(data.serverTime, requestedAt);
     this.store.dispatch(pushReceived(data));
     this.saveSnapshot();
     return true;
   }
 
   /** Sends a refused batch one mutation at a time, and rolls back the ones that the server cannot parse. */
-  private async isolateInvalid(batch: QueuedMutation[]): Promise<boolean> {
+  private async discardInvalidMutations(batch: QueuedMutation[]): Promise<boolean> {
     for (const queued of batch) {
       if (batch.length > 1) {
         if (!(await this.pushBatch([queued]))) return false;
@@ -110,12 +111,13 @@ export class AccountSync {
   private async pullAllPages(): Promise<boolean> {
     for (;;) {
       const { cursor } = this.collection.position;
+      const requestedAt = this.services.now();
       const { data } = await this.store.dispatch(
         pullChanges.initiate({ pullRequest: { cursor } }, { track: false }),
       );
       if (this.isClosed) return false;
       if (data) {
-        this.recordServerTime(data.serverTime);
+        this.recordServerTime(data.serverTime, requestedAt);
         this.store.dispatch(pullReceived(data));
       }
       if (!data?.hasMore) {
@@ -131,8 +133,10 @@ export class AccountSync {
     this.store.dispatch(editRejected({ code, subjectName: subject?.name ?? null }));
   }
 
-  private recordServerTime(serverTime: number): void {
-    this.store.dispatch(clockMeasured({ serverTime, deviceTime: this.services.now() }));
+  private recordServerTime(serverTime: number, requestedAt: number): void {
+    // A suspended app can handle a response hours after it arrived.
+    const deviceTime = Math.min(this.services.now(), requestedAt + REQUEST_TIMEOUT_MS);
+    this.store.dispatch(clockMeasured({ serverTime, deviceTime }));
   }
 
   private saveSnapshot(): void {
