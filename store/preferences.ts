@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ListListingsApiArg } from '../api/generated';
 import type { PinSort } from './collection/pinLists';
 import type { Condition } from './collection/types';
-import { endSession } from './session';
+import { endSession, expireSession } from './session';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type CollectionSegment = 'owned' | 'boards' | 'wishlist' | 'forTrade' | 'missing';
@@ -53,6 +53,8 @@ export const preferencesSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(endSession, (state) => ({ ...defaultPreferences, appearance: state.appearance }));
+    // The same collector usually signs in again, so only what another account must not see is cleared.
+    builder.addCase(expireSession, (state) => ({ ...state, recentSearches: [] }));
   },
   selectors: { selectPreferences: (state) => state },
 });
