@@ -26,12 +26,15 @@ export const photos: Photos = {
     const context = ImageManipulator.manipulate(uri);
     if (crop) context.crop(crop);
     // The size is read from the rendered image, because only that has the EXIF orientation applied.
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > maxDimension) {
-      image = await context
-        .resize(image.width > image.height ? { width: maxDimension } : { height: maxDimension })
-        .renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    if (Math.max(width, height) > maxDimension) {
+      context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
     }
-    return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const resized = await context.renderAsync();
+    const photo = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // The bitmaps take tens of megabytes, and would otherwise stay until the next garbage collection.
+    for (const nativeObject of [context, original, resized]) nativeObject.release();
+    return photo;
   },
 };
