@@ -60,7 +60,7 @@ function PhotoTile({ photo, index, progress, onPress }: PhotoTileProps) {
               <ProgressBar label="Upload" value={percent} max={100} />
             </View>
           )}
-          <Text variant="badge" color="$onScrim">
+          <Text variant="badge" color="$onScrim" centered>
             {status}
           </Text>
         </YStack>
