@@ -1,6 +1,6 @@
 // The community's lists as infinite queries.
+import { apiWithThreadTag } from './cache';
 import {
-  generatedApi,
   type CollectorPage,
   type ConversationPage,
   type FeedPage,
@@ -24,8 +24,7 @@ const defineCollectorList = (list: string) =>
     params,
   }));
 
-// A thread has a tag of its own, so that marking it as read does not refetch its pages.
-const communityApi = generatedApi.enhanceEndpoints({ addTagTypes: ['thread'] }).injectEndpoints({
+const communityApi = apiWithThreadTag.injectEndpoints({
   endpoints: (build) => ({
     feedPages: build.infiniteQuery<FeedPage, void, Cursor>(defineSocialList('/feed')),
     collectorPages: build.infiniteQuery<CollectorPage, PagedArgs<ListCollectorsApiArg>, Cursor>(
@@ -68,5 +67,3 @@ export const {
   useConversationPagesInfiniteQuery,
   useMessagePagesInfiniteQuery,
 } = communityApi;
-
-export const { invalidateTags } = communityApi.util;

@@ -46,8 +46,3 @@ export const {
     ),
   }),
 });
-
-/** Query options for data that other collectors change at any moment, such as stock and order status. */
-export const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true } as const;
-
-export const invalidateMarket = () => generatedApi.util.invalidateTags(['market']);

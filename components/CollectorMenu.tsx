@@ -1,6 +1,6 @@
 // The button and menu of what I can do about another collector: the screen's own actions, then Report and Block.
 import { useNavigation } from '@react-navigation/native';
-import { invalidateTags } from '../api/communityPages';
+import { invalidateTags } from '../api/cache';
 import { useBlockCollectorMutation, type CollectorSummary } from '../api/generated';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useReportSheet } from '../hooks/useReportSheet';

@@ -6,8 +6,9 @@ import {
 } from '../api/catalogPages';
 import type { Series } from '../api/generated';
 import type { PagedQuery } from '../components/PagedList';
+import type { GroupKind } from '../store/collection/pinLists';
 
-export type GroupKind = 'set' | 'series' | 'character';
+export type { GroupKind };
 
 /** What the three kinds have in common. */
 export type PinGroup = Series;

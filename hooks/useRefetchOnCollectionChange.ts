@@ -1,7 +1,7 @@
 // Refetches a tag once the server has the latest collection: wishes decide matches, and stock limits listings and offers.
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { invalidateTags } from '../api/communityPages';
+import { invalidateTags } from '../api/cache';
 import { selectPendingEditCount } from '../store/collection/selectors';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 

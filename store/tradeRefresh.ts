@@ -1,7 +1,7 @@
 // Refreshes what a step of a trade changes: its card, stock in the market and matches, and my collection.
 import { isAnyOf, type Middleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { invalidateTags } from '../api/cache';
 import type { ThunkExtra } from '../api/baseApi';
-import { invalidateTags } from '../api/communityPages';
 import { generatedApi } from '../api/generated';
 import { receiveMessage } from './messages/messagesSlice';
 

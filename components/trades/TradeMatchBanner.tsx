@@ -1,8 +1,8 @@
 // "You two could trade" on a profile. Draws nothing unless that collector has a pin that I wish for.
 import { useNavigation } from '@react-navigation/native';
 import { YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useListTradeMatchesQuery } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { describeMatch } from '../../utils/tradeLabels';
 import { useSkipForGuest } from '../AccountScreen';
 import { TouchableCard } from '../Card';

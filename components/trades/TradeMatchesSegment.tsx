@@ -2,8 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { XStack, YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetSharingSettingsQuery, useUpdateSharingSettingsMutation } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { useTradeMatchPagesInfiniteQuery } from '../../api/tradePages';
 import { useRefetchOnCollectionChange } from '../../hooks/useRefetchOnCollectionChange';
 import { useRequestToast } from '../../hooks/useRequestToast';

@@ -3,7 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'tamagui';
-import { invalidateTags } from '../../api/communityPages';
+import { invalidateTags } from '../../api/cache';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';

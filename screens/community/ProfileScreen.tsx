@@ -1,8 +1,8 @@
 // A collector's profile. My own also leads to Settings, whether or not it could be loaded.
 import { XStack, YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { getErrorCode } from '../../api/errors';
 import { useGetCollectorQuery } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { CollectorMenu } from '../../components/CollectorMenu';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';

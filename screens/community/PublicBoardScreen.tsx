@@ -1,7 +1,7 @@
 // A public board, as anyone sees it.
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { getErrorCode } from '../../api/errors';
 import { useGetPublicBoardQuery } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';

@@ -1,6 +1,6 @@
 // My cart, grouped by seller.
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetCartQuery } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';

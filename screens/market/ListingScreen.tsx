@@ -2,9 +2,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { getErrorCode } from '../../api/errors';
 import { useGetListingQuery } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { MediaImage } from '../../components/MediaImage';

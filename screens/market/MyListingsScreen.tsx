@@ -1,8 +1,9 @@
 // My active, paused and sold listings, with my shipping fees and payouts.
 import { useState } from 'react';
 import { YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetSellerSettingsQuery } from '../../api/generated';
-import { ALWAYS_REFETCH, useOwnListingPagesInfiniteQuery } from '../../api/marketPages';
+import { useOwnListingPagesInfiniteQuery } from '../../api/marketPages';
 import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';

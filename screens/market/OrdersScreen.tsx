@@ -1,6 +1,7 @@
 // My purchases and my sales.
 import { View } from 'tamagui';
-import { ALWAYS_REFETCH, useOrderPagesInfiniteQuery } from '../../api/marketPages';
+import { ALWAYS_REFETCH } from '../../api/cache';
+import { useOrderPagesInfiniteQuery } from '../../api/marketPages';
 import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';

@@ -1,7 +1,7 @@
 // What I have earned, and the account that it is paid to.
 import { XStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetPayoutsQuery, useStartPayoutOnboardingMutation, type Payouts } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { AccountScreen, useSkipForGuest } from '../../components/AccountScreen';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';

@@ -1,6 +1,7 @@
 // The collectors whom I have blocked, each with Unblock.
 import { View } from 'tamagui';
-import { invalidateTags, useBlockedPagesInfiniteQuery } from '../../api/communityPages';
+import { invalidateTags } from '../../api/cache';
+import { useBlockedPagesInfiniteQuery } from '../../api/communityPages';
 import { useUnblockCollectorMutation, type Collector } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { CollectorLine } from '../../components/CollectorLine';

@@ -1,7 +1,7 @@
 // One trade: where it stands, its pins, its addresses and what to do next.
 import { View } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetTradeQuery, type Trade } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { useSkipForGuest } from '../../components/AccountScreen';
 import { IconButton } from '../../components/IconButton';
 import { PageTitle } from '../../components/PageTitle';

@@ -1,8 +1,8 @@
 // My active and past trades.
 import { useState } from 'react';
 import { View } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import type { TradeList } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { useTradePagesInfiniteQuery } from '../../api/tradePages';
 import { useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';

@@ -1,5 +1,5 @@
 // Keeps the message socket open while a collector is online and in the app, and sends the outbox over it.
-import { invalidateTags } from '../../api/communityPages';
+import { invalidateTags } from '../../api/cache';
 import type { MessageInput, ServerFrame } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
 import type { Services, Socket, Unsubscribe } from '../../services/types';

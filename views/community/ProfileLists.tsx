@@ -1,8 +1,9 @@
 // The grids under a profile: its boards, listings and shared pins. Each scrolls with the profile as its header.
 import type { ReactNode } from 'react';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { usePublicBoardPagesInfiniteQuery, useSharedPinPagesInfiniteQuery } from '../../api/communityPages';
 import type { ListSharedPinsApiArg, SharedPin } from '../../api/generated';
-import { ALWAYS_REFETCH, useListingPagesInfiniteQuery } from '../../api/marketPages';
+import { useListingPagesInfiniteQuery } from '../../api/marketPages';
 import { CatalogPinTile } from '../../components/CatalogPinTile';
 import { ListingCard } from '../../components/ListingCard';
 import { PagedList } from '../../components/PagedList';

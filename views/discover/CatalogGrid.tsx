@@ -1,7 +1,8 @@
 // A sortable, endless grid of the catalog pins that match a request.
 import { useState, type ReactNode } from 'react';
+import { invalidateTags } from '../../api/cache';
 import { usePinPagesInfiniteQuery } from '../../api/catalogPages';
-import { generatedApi, type ListPinsApiArg, type Pin, type PinSort } from '../../api/generated';
+import type { ListPinsApiArg, Pin, PinSort } from '../../api/generated';
 import { CatalogPinTile } from '../../components/CatalogPinTile';
 import { OptionSheet } from '../../components/OptionSheet';
 import { PagedList } from '../../components/PagedList';
@@ -42,7 +43,7 @@ export function CatalogGrid({
   /** The sections in `header` make requests of their own, which a pull or a retry repeats too. */
   function refreshCatalog() {
     const request = query.refetch();
-    dispatch(generatedApi.util.invalidateTags(['catalog']));
+    dispatch(invalidateTags(['catalog']));
     return request;
   }
 

@@ -1,6 +1,7 @@
 // A listing's comments in the order they were written, with the field that posts one.
 import { useState } from 'react';
 import { View, XStack, YStack } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { getErrorMessage } from '../../api/errors';
 import {
   useCreateCommentMutation,
@@ -9,7 +10,7 @@ import {
   type Listing,
 } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
-import { ALWAYS_REFETCH, useCommentPagesInfiniteQuery } from '../../api/marketPages';
+import { useCommentPagesInfiniteQuery } from '../../api/marketPages';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';

@@ -1,8 +1,9 @@
 // The listings that match a request and the filter chips above them.
 import type { ReactNode } from 'react';
 import { View } from 'tamagui';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useGetMarketSummaryQuery, type ListListingsApiArg } from '../../api/generated';
-import { ALWAYS_REFETCH, useListingPagesInfiniteQuery } from '../../api/marketPages';
+import { useListingPagesInfiniteQuery } from '../../api/marketPages';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListingCard } from '../../components/ListingCard';

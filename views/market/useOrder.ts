@@ -1,8 +1,8 @@
 // Loads an order and, while it is unpaid, polls it, because payment happens outside the app.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { ALWAYS_REFETCH, invalidateTags } from '../../api/cache';
 import { generatedApi, useGetOrderQuery } from '../../api/generated';
-import { ALWAYS_REFETCH, invalidateMarket } from '../../api/marketPages';
 import { useSkipForGuest } from '../../components/AccountScreen';
 import { useAppDispatch } from '../../store/hooks';
 import { syncCollection } from '../../store/sync/connectCollection';
@@ -18,7 +18,7 @@ export function useOrder(orderId: string) {
   // A change of status moves stock, in the cart, the listings and the seller's collection.
   useEffect(() => {
     if (previousStatus.current && previousStatus.current !== status) {
-      dispatch(invalidateMarket());
+      dispatch(invalidateTags(['market']));
       void dispatch(syncCollection());
     }
     previousStatus.current = status;

@@ -1,5 +1,5 @@
 // Opens one of the processor's pages, and refetches the market when the collector comes back from it.
-import { invalidateMarket } from '../../api/marketPages';
+import { invalidateTags } from '../../api/cache';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch } from '../../store/hooks';
@@ -11,7 +11,7 @@ export function useProcessorPage(): (url: string) => Promise<void> {
   return async (url) => {
     try {
       await browser.openPage(url);
-      dispatch(invalidateMarket());
+      dispatch(invalidateTags(['market']));
     } catch {
       showToast({ message: 'The page couldn’t be opened. Please try again.', isError: true });
     }

@@ -1,9 +1,9 @@
 // The rows of a conversation's thread. While the thread is on screen, it is marked as read.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { ALWAYS_REFETCH } from '../../api/cache';
 import { useMessagePagesInfiniteQuery } from '../../api/communityPages';
 import { useMarkConversationReadMutation, type Conversation } from '../../api/generated';
-import { ALWAYS_REFETCH } from '../../api/marketPages';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsConnected, selectLiveMessages, selectOutbox } from '../../store/messages/messagesSlice';
 import { listThreadRows, mergeMessages } from '../../store/messages/threadRows';
