@@ -1975,11 +1975,17 @@ export type PinPage = {
   nextCursor: string | null;
 };
 export type PinSort = "newest" | "oldest" | "name" | "value";
+export type PinPreview = {
+  id: string;
+  name: string;
+  thumbnailUrl: string | null;
+  isImageOpaque: boolean;
+};
 export type PinSet = {
   id: string;
   name: string;
   pinCount: number;
-  previewPins: Pin[];
+  previewPins: PinPreview[];
   series: NamedReference | null;
   year: number | null;
 };
@@ -1991,7 +1997,7 @@ export type Series = {
   id: string;
   name: string;
   pinCount: number;
-  previewPins: Pin[];
+  previewPins: PinPreview[];
 };
 export type SeriesPage = {
   items: Series[];
@@ -2001,7 +2007,7 @@ export type Character = {
   id: string;
   name: string;
   pinCount: number;
-  previewPins: Pin[];
+  previewPins: PinPreview[];
 };
 export type CharacterPage = {
   items: Character[];
@@ -2683,18 +2689,26 @@ export type TraderPage = {
   items: Trader[];
   nextCursor: string | null;
 };
+export type PublicBoardSummary = {
+  id: string;
+  name: string;
+  background: BoardBackground;
+  owner: CollectorSummary;
+  pinCount: number;
+  /** The first four */
+  pins: PinPreview[];
+};
+export type PublicBoardPage = {
+  items: PublicBoardSummary[];
+  nextCursor: string | null;
+};
 export type PublicBoard = {
   id: string;
   name: string;
   background: BoardBackground;
   owner: CollectorSummary;
   pinCount: number;
-  /** In a list, only the first four */
   pins: Pin[];
-};
-export type PublicBoardPage = {
-  items: PublicBoard[];
-  nextCursor: string | null;
 };
 export type SharingSettings = {
   isCollectionShared: boolean;
@@ -2703,7 +2717,7 @@ export type SharingSettings = {
 export type MatchedPins = {
   count: number;
   /** Up to four, most wished-for first */
-  previewPins: Pin[];
+  previewPins: PinPreview[];
 };
 export type TradeMatch = {
   id: string;

@@ -1,10 +1,10 @@
 // A pin's picture in a square: cut-out art floats with a margin, and an opaque photograph fills the square.
 import { View, type ViewProps } from 'tamagui';
-import type { Pin } from '../api/generated';
+import type { Pin, PinPreview } from '../api/generated';
 import { MediaImage } from './MediaImage';
 import { PinPlaceholder } from './PinPlaceholder';
 
-export type PinPicture = Pick<Pin, 'name' | 'thumbnailUrl' | 'greyscaleThumbnailUrl' | 'isImageOpaque'>;
+export type PinPicture = Omit<PinPreview, 'id'> & Partial<Pick<Pin, 'greyscaleThumbnailUrl'>>;
 
 interface PinImageProps extends ViewProps {
   pin: PinPicture;

@@ -1,10 +1,16 @@
 // A public board in a grid. It opens the board.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { PublicBoard } from '../../api/generated';
+import type { PublicBoardSummary } from '../../api/generated';
 import { BoardCard } from '../../components/BoardCard';
 import { formatCount, joinDetails } from '../../utils/format';
 
-export function PublicBoardCard({ board, hasOwner = false }: { board: PublicBoard; hasOwner?: boolean }) {
+export function PublicBoardCard({
+  board,
+  hasOwner = false,
+}: {
+  board: PublicBoardSummary;
+  hasOwner?: boolean;
+}) {
   const navigation = useNavigation();
   return (
     <BoardCard

@@ -20,6 +20,13 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A connection is worth keeping for its prepared statements. */
 const IDLE_TIMEOUT_MS = 300_000;
 
+const ownersByTransaction = new WeakMap<Executor, Executor>();
+
+/** For a transaction, the long-lived executor of its connection, which keeps statements between transactions. */
+export function getConnectionOwner(executor: Executor): Executor {
+  return ownersByTransaction.get(executor) ?? executor;
+}
+
 /** Drizzle's own `transaction` never returns a connection to the pool if `begin` fails on it. */
 function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
@@ -28,7 +35,10 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     try {
       const database = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
       databasesByClient.set(client, database);
-      return await database.transaction(run, config);
+      return await database.transaction((transaction) => {
+        ownersByTransaction.set(transaction, database);
+        return run(transaction);
+      }, config);
     } finally {
       client.release();
     }

@@ -1,14 +1,21 @@
 // Small helpers for writing queries and reading their results.
-import { DrizzleQueryError, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { DrizzleQueryError, SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import type { Executor } from './database.ts';
+import type { Operand } from './define-statement.ts';
+
+export function toIdArray(ids: Operand<readonly string[]>): SQL {
+  return sql`${ids instanceof SQL ? ids : sql.param(ids)}::uuid[]`;
+}
 
 /** Like `inArray` for UUIDs, with one array parameter, so the list may have any length. */
-export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+export function isAnyId(column: SQLWrapper, ids: Operand<readonly string[]>): SQL {
+  return sql`${column} = any(${toIdArray(ids)})`;
 }
+
+/** The `from` of a query that selects only expressions. */
+export const SINGLE_ROW = sql`(select) as single_row`;
 
 /** The `set` of a multi-row upsert, which takes `columns` from each proposed row. */
 export function createUpsertSet<Table extends PgTable>(
@@ -18,18 +25,6 @@ export function createUpsertSet<Table extends PgTable>(
   return Object.fromEntries(
     columns.map((column) => [column, sql`excluded.${sql.identifier(toSnakeCase(column))}`]),
   );
-}
-
-/** For a prepared query that most requests run: Drizzle then builds its SQL once, and not on each call. */
-export function memoizeByExecutor<Query>(
-  createQuery: (executor: Executor) => Query,
-): (executor: Executor) => Query {
-  const queries = new WeakMap<Executor, Query>();
-  return (executor) => {
-    const query = queries.get(executor) ?? createQuery(executor);
-    queries.set(executor, query);
-    return query;
-  };
 }
 
 /** Returns the row of a statement that always produces one, such as an insert. */

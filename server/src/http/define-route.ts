@@ -113,6 +113,9 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
   else if (method !== 'get' && access !== 'guest') middleware.push(limitRate(WRITE_RATE_LIMIT));
   if (method !== 'get') middleware.push(UPLOAD_LIMITS.get(body) ?? limitJsonBody);
 
+  // Compiled on the first request, so that the routes that a process never serves cost it nothing.
+  let compiledResponse: z.ZodType | undefined;
+
   async function handleRequest(context: Context<AppEnvironment>): Promise<Response> {
     // The validators have stored values of the declared schemas, which Hono's types cannot follow here.
     const readInput = (target: string): unknown => context.req.valid(target as never);
@@ -124,7 +127,9 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
       context,
     } as RouteRequest<RouteAccess, Params, Query, Body>);
     if (result instanceof Response) return result;
-    return response ? context.json(response.parse(result) as object) : context.body(null, 204);
+    if (!response) return context.body(null, 204);
+    compiledResponse ??= z.compile(response);
+    return context.json(compiledResponse.parse(result) as object);
   }
 
   return (app, tag) => {

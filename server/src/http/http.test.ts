@@ -4,7 +4,7 @@ import { pins } from '../modules/catalog/tables.ts';
 import { createPin } from '../testing/fixtures.ts';
 import { createTestClient } from '../testing/test-client.ts';
 import { startTestServer } from '../testing/test-server.ts';
-import { createKeyset } from './pagination.ts';
+import { definePageStatement, orderByTime } from './pagination.ts';
 import { consumeRateLimit } from './rate-limit.ts';
 
 const server = await startTestServer();
@@ -34,21 +34,18 @@ test('a rate limit admits exactly its count of concurrent calls', async () => {
 
 test('keyset pages cover rows with equal timestamps exactly once', async () => {
   const createdPins = await Promise.all(Array.from({ length: 5 }, () => createPin(server)));
+  const selectPage = definePageStatement(orderByTime('desc', pins.createdAt, pins.id), (executor, keyset) =>
+    executor
+      .select({ id: pins.id, sortKey: keyset.sortKey })
+      .from(pins)
+      .where(keyset.where)
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit),
+  );
   const listedIds: string[] = [];
   let cursor: string | undefined;
   do {
-    const keyset = createKeyset({ limit: 2, cursor }, 'desc', [
-      [pins.createdAt, 'timestamptz'],
-      [pins.id, 'uuid'],
-    ]);
-    const page = keyset.createPage(
-      await server.database
-        .select({ id: pins.id, sortKey: keyset.sortKey })
-        .from(pins)
-        .where(keyset.where)
-        .orderBy(...keyset.orderBy)
-        .limit(keyset.limit),
-    );
+    const page = await selectPage(server.database, { limit: 2, cursor }, {});
     listedIds.push(...page.items.map((item) => item.id));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Executor } from '../db/database.ts';
+import { defineStatement, type Placeholders } from '../db/define-statement.ts';
 import type { Dependencies } from '../dependencies.ts';
 
 export interface Job {
@@ -15,6 +16,11 @@ export interface QueuedJob<Payload> extends Job {
   enqueue: (executor: Executor, payload: Payload) => Promise<void>;
 }
 
+const addJob = defineStatement(
+  (executor, { name, payload }: Placeholders<{ name: string; payload: string }>) =>
+    executor.select({}).from(sql`graphile_worker.add_job(${name}, ${payload}::json)`),
+);
+
 /** A side effect that runs as soon as possible and is retried with backoff, so it may run more than once. */
 export function defineQueuedJob<Payload>(definition: {
   name: string;
@@ -26,7 +32,7 @@ export function defineQueuedJob<Payload>(definition: {
     name,
     run: (dependencies, payload) => definition.run(dependencies, definition.payload.parse(payload)),
     async enqueue(executor, payload) {
-      await executor.execute(sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`);
+      await addJob(executor, { name, payload: JSON.stringify(payload) });
     },
   };
 }

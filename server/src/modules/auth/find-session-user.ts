@@ -1,7 +1,7 @@
 // Finds the user that a session token belongs to.
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { memoizeByExecutor } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { type UserRow, users } from '../users/tables.ts';
 import { hashSecret } from './hash-secret.ts';
 import { sessions } from './tables.ts';
@@ -10,7 +10,7 @@ export interface SessionUser extends Pick<UserRow, 'id' | 'role' | 'handle' | 'c
   sessionId: string;
 }
 
-const getSessionUserQuery = memoizeByExecutor((executor) =>
+const selectSessionUser = defineStatement((executor, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
   executor
     .select({
       id: users.id,
@@ -22,11 +22,10 @@ const getSessionUserQuery = memoizeByExecutor((executor) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.deletedAt)))
-    .prepare('find_session_user'),
+    .where(and(eq(sessions.tokenHash, tokenHash), isNull(users.deletedAt))),
 );
 
 export async function findSessionUser(executor: Executor, token: string): Promise<SessionUser | null> {
-  const [user] = await getSessionUserQuery(executor).execute({ tokenHash: hashSecret(token) });
+  const [user] = await selectSessionUser(executor, { tokenHash: hashSecret(token) });
   return user ?? null;
 }

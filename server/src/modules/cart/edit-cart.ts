@@ -23,7 +23,7 @@ export async function setCartQuantity(
       `Listing ${listingId} is for trade only, or is the caller's own`,
     );
   }
-  const maxQuantity = getMaxQuantity(listing, await listUnpaidItems(database, userId));
+  const maxQuantity = getMaxQuantity(listing, await listUnpaidItems(database, { buyerId: userId }));
   if (quantity > maxQuantity) {
     throw new ApiError(
       'stock_unavailable',

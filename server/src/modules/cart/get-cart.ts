@@ -1,6 +1,7 @@
 // Prices a cart by seller, against current stock. Checkout charges exactly what this computes.
 import { and, desc, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import type { SessionUser } from '../auth/find-session-user.ts';
 import { loadListings } from '../listings/load-listings.ts';
 import type { Listing } from '../listings/schemas.ts';
@@ -9,8 +10,10 @@ import { orderItems, orders } from '../orders/tables.ts';
 import type { Cart, CartGroup, CartItem } from './schemas.ts';
 import { cartItems } from './tables.ts';
 
-export function listUnpaidItems(executor: Executor, buyerId: string) {
-  return executor
+type Buyer = Placeholders<{ buyerId: string }>;
+
+export const listUnpaidItems = defineStatement((executor, { buyerId }: Buyer) =>
+  executor
     .select({
       orderId: orders.id,
       sellerId: orders.sellerId,
@@ -19,8 +22,25 @@ export function listUnpaidItems(executor: Executor, buyerId: string) {
     })
     .from(orders)
     .innerJoin(orderItems, eq(orderItems.orderId, orders.id))
-    .where(and(eq(orders.buyerId, buyerId), eq(orders.status, 'pending_payment')));
-}
+    .where(and(eq(orders.buyerId, buyerId), eq(orders.status, 'pending_payment'))),
+);
+
+const selectCartItems = defineStatement((executor, { buyerId }: Buyer) =>
+  executor
+    .select()
+    .from(cartItems)
+    .where(eq(cartItems.userId, buyerId))
+    .orderBy(cartItems.addedAt, cartItems.listingId),
+);
+
+const selectLastOrder = defineStatement((executor, { buyerId }: Buyer) =>
+  executor
+    .select({ address: orders.address })
+    .from(orders)
+    .where(eq(orders.buyerId, buyerId))
+    .orderBy(desc(orders.number))
+    .limit(1),
+);
 
 /** A buyer's own reservation does not count against them. */
 export function getMaxQuantity(
@@ -50,16 +70,12 @@ export async function loadCartGroups(
   buyerId: string,
   destination: string,
 ): Promise<CartGroup[]> {
-  const rows = await executor
-    .select()
-    .from(cartItems)
-    .where(eq(cartItems.userId, buyerId))
-    .orderBy(cartItems.addedAt, cartItems.listingId);
+  const rows = await selectCartItems(executor, { buyerId });
   const listings = await loadListings(
     executor,
     rows.map((row) => row.listingId),
   );
-  const unpaidItems = await listUnpaidItems(executor, buyerId);
+  const unpaidItems = await listUnpaidItems(executor, { buyerId });
   const groupsBySellerId = new Map<string, CartGroup>();
 
   for (const row of rows) {
@@ -89,12 +105,7 @@ export async function getCart(
   buyer: SessionUser,
   requestedDestination?: string,
 ): Promise<Cart> {
-  const [lastOrder] = await executor
-    .select({ address: orders.address })
-    .from(orders)
-    .where(eq(orders.buyerId, buyer.id))
-    .orderBy(desc(orders.number))
-    .limit(1);
+  const [lastOrder] = await selectLastOrder(executor, { buyerId: buyer.id });
   const destination = requestedDestination ?? lastOrder?.address.country ?? buyer.country ?? '';
   return {
     groups: await loadCartGroups(executor, buyer.id, destination),

@@ -1,58 +1,49 @@
 // Lists, filters and searches catalog pins.
-import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { createKeyset, type Page, type SortKey } from '../../http/pagination.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
+import { definePageStatement, type Ordering, type Page, type SortKey } from '../../http/pagination.ts';
+import { filterPins, type PinFilter } from './filter-pins.ts';
 import { loadPins } from './load-pins.ts';
-import type { Pin, PinQuery } from './schemas.ts';
 import { selectRankedPage } from './rank-pins.ts';
-import { prepareSearch } from './search.ts';
-import { getPinSortKeys, pinCharacters, pins } from './tables.ts';
+import type { Pin, PinQuery } from './schemas.ts';
+import { matchesQuery, prepareSearch } from './search.ts';
+import { getPinSortKeys, pins } from './tables.ts';
 
 const SORT_KEYS = getPinSortKeys(pins);
 
-const ORDERINGS: Record<NonNullable<PinQuery['sort']>, { direction: 'asc' | 'desc'; key: SortKey }> = {
-  newest: { direction: 'desc', key: [SORT_KEYS.newest, 'text'] },
-  oldest: { direction: 'asc', key: [SORT_KEYS.oldest, 'text'] },
-  name: { direction: 'asc', key: [pins.sortName, 'text'] },
-  value: { direction: 'desc', key: [SORT_KEYS.value, 'integer'] },
-};
-
-function createFilter(executor: Executor, query: PinQuery): SQL | undefined {
-  const { setId, seriesId, characterId, year, editionType, maxEditionSize } = query;
-  const selectCharacterPinIds = (id: string) =>
-    executor
-      .select({ pinId: pinCharacters.pinId })
-      .from(pinCharacters)
-      .where(eq(pinCharacters.characterId, id));
-  return and(
-    setId ? eq(pins.setId, setId) : undefined,
-    seriesId ? eq(pins.seriesId, seriesId) : undefined,
-    characterId ? inArray(pins.id, selectCharacterPinIds(characterId)) : undefined,
-    year ? sql`${SORT_KEYS.newest} between ${String(year)} and ${`${year}-12-31`}` : undefined,
-    editionType ? eq(pins.editionType, editionType) : undefined,
-    maxEditionSize ? lte(pins.editionSize, maxEditionSize) : undefined,
+function defineSortedPage(direction: Ordering['direction'], key: SortKey) {
+  return definePageStatement(
+    { direction, keys: [key, [pins.id, 'uuid']] },
+    (executor, keyset, { prefixQuery, ...filter }: Placeholders<PinFilter & { prefixQuery?: string }>) =>
+      executor
+        .select({ id: pins.id, sortKey: keyset.sortKey })
+        .from(pins)
+        .where(and(filterPins(filter), matchesQuery(pins.searchVector, prefixQuery), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit),
+    { replanFor: ['prefixQuery', 'seriesId', 'characterId', 'year', 'editionType', 'maxEditionSize'] },
   );
 }
 
-function selectSortedPage(executor: Executor, query: PinQuery, filter: SQL | undefined) {
-  const { direction, key } = ORDERINGS[query.sort ?? 'newest'];
-  const keyset = createKeyset(query, direction, [key, [pins.id, 'uuid']]);
-  return executor
-    .select({ id: pins.id, sortKey: keyset.sortKey })
-    .from(pins)
-    .where(and(filter, keyset.where))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
-    .then((rows) => keyset.createPage(rows));
-}
+const SORTED_PAGES = {
+  newest: defineSortedPage('desc', [SORT_KEYS.newest, 'text']),
+  oldest: defineSortedPage('asc', [SORT_KEYS.oldest, 'text']),
+  name: defineSortedPage('asc', [pins.sortName, 'text']),
+  value: defineSortedPage('desc', [SORT_KEYS.value, 'integer']),
+};
 
 export async function listPins(executor: Executor, query: PinQuery): Promise<Page<Pin>> {
-  const search = await prepareSearch(executor, query.query);
-  const filter = createFilter(executor, query);
+  const { query: text = '', sort, limit, cursor, ...filter } = query;
+  const search = await prepareSearch(executor, text);
   const { items, nextCursor } =
-    search && !query.sort
-      ? await selectRankedPage(executor, query, search, filter)
-      : await selectSortedPage(executor, query, and(filter, search?.matches(pins.searchVector)));
+    search && !sort
+      ? await selectRankedPage(executor, { limit, cursor }, { ...filter, ...search, text })
+      : await SORTED_PAGES[sort ?? 'newest'](
+          executor,
+          { limit, cursor },
+          { ...filter, prefixQuery: search?.prefixQuery },
+        );
   return {
     items: await loadPins(
       executor,

@@ -1,7 +1,8 @@
 // Loads pins in their one API shape, with a single statement for any number of ids.
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { memoizeByExecutor } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { toIdArray } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
 import { getMediaUrl } from '../media/media-urls.ts';
 import type { Pin } from './schemas.ts';
@@ -28,22 +29,25 @@ const PIN_JSON = sql`json_build_object(
     from ${pinImages} where pin_id = pin.id order by position))`;
 
 const MAX_CACHED_PIN_COUNT = 20_000;
+/** Revisions start at 1. */
+const UNCACHED_REVISION = '0';
 /** Every read checks the revision, so an entry is never stale. Requests share these objects and must not mutate them. */
 const cachedPinsById = new Map<string, { revision: string; pin: Pin }>();
 
-/** `row` is null where the pin still has the given revision. */
-const getPinQuery = memoizeByExecutor((executor) =>
-  executor
-    .select({
-      id: sql<string>`pin.id`,
-      revision: sql<string>`pin.revision`,
-      row: sql<PinRow | null>`case when pin.revision is distinct from cached.revision then ${PIN_JSON} end`,
-    })
-    .from(
-      sql`unnest(${sql.placeholder('pinIds')}::uuid[], ${sql.placeholder('revisions')}::bigint[]) as cached (id, revision)
-        join ${pins} as pin on pin.id = cached.id`,
-    )
-    .prepare('load_pins'),
+/** Returns nothing for a pin that still has the given revision, and a null `row` for one that does not exist. */
+const selectChangedPins = defineStatement(
+  (executor, { pinIds, revisions }: Placeholders<{ pinIds: string[]; revisions: string[] }>) =>
+    executor
+      .select({
+        id: sql<string>`cached.id`,
+        revision: sql<string>`pin.revision`,
+        row: sql<PinRow | null>`case when pin.id is not null then ${PIN_JSON} end`,
+      })
+      .from(
+        sql`unnest(${toIdArray(pinIds)}, ${revisions}::bigint[]) as cached (id, revision)
+        left join ${pins} as pin on pin.id = cached.id`,
+      )
+      .where(sql`pin.revision is distinct from cached.revision`),
 );
 
 function describeImages(images: ImageRow[]) {
@@ -67,25 +71,30 @@ function cachePin({ images, ...fields }: PinRow, revision: string): Pin {
 export async function loadPinsById(executor: Executor, pinIds: readonly string[]): Promise<Map<string, Pin>> {
   const pinsById = new Map<string, Pin>();
   if (pinIds.length === 0) return pinsById;
-  const entries = new Map(pinIds.map((pinId) => [pinId, cachedPinsById.get(pinId)]));
-  const rows = await getPinQuery(executor).execute({
-    pinIds: [...entries.keys()],
-    revisions: [...entries.values()].map((entry) => entry?.revision ?? null),
-  });
-  for (const { id, revision, row } of rows) {
-    const pin = row ? cachePin(row, revision) : entries.get(id)?.pin;
-    if (pin) pinsById.set(id, pin);
+  const uniqueIds = [...new Set(pinIds)];
+  const revisions: string[] = [];
+  for (const pinId of uniqueIds) {
+    const entry = cachedPinsById.get(pinId);
+    if (entry) pinsById.set(pinId, entry.pin);
+    revisions.push(entry?.revision ?? UNCACHED_REVISION);
+  }
+  for (const { id, revision, row } of await selectChangedPins(executor, { pinIds: uniqueIds, revisions })) {
+    if (row) pinsById.set(id, cachePin(row, revision));
+    else pinsById.delete(id);
   }
   return pinsById;
 }
 
 /** Returns the pins in the order of `pinIds`, without the unknown ones. */
-export async function loadPins(executor: Executor, pinIds: readonly string[]): Promise<Pin[]> {
-  const pinsById = await loadPinsById(executor, pinIds);
-  return pinIds.flatMap((pinId) => pinsById.get(pinId) ?? []);
+export function pickPins(pinsById: Map<string, Pin>, pinIds: readonly string[]): Pin[] {
+  return pinIds.map((pinId) => pinsById.get(pinId)).filter((pin) => pin !== undefined);
 }
 
-/** Adds `pin` to each row that has a `pinId`. */
+export async function loadPins(executor: Executor, pinIds: readonly string[]): Promise<Pin[]> {
+  return pickPins(await loadPinsById(executor, pinIds), pinIds);
+}
+
+/** Adds `pin` to each row, in place: copying a row costs more than the rest of the work on it. */
 export async function attachPins<Row extends { pinId: string }>(
   executor: Executor,
   rows: Row[],
@@ -94,7 +103,9 @@ export async function attachPins<Row extends { pinId: string }>(
     executor,
     rows.map((row) => row.pinId),
   );
-  return rows.map((row) => ({ ...row, pin: requireFound(pinsById.get(row.pinId), `Pin ${row.pinId}`) }));
+  return rows.map((row) =>
+    Object.assign(row, { pin: requireFound(pinsById.get(row.pinId), `Pin ${row.pinId}`) }),
+  );
 }
 
 export async function getPin(executor: Executor, pinId: string): Promise<Pin> {

@@ -1,65 +1,99 @@
 // Lists and reads sets (newest first), series (by name) and characters (most pins first).
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
-import { attachPreviewPins } from './preview-pins.ts';
+import {
+  definePageStatement,
+  FIRST_ROW,
+  type Ordering,
+  type Page,
+  type SortKey,
+} from '../../http/pagination.ts';
+import { attachPreviewPins, selectPreviewPinIds } from './preview-pins.ts';
 import type { GroupQuery, PinGroup, PinSet, PinSetQuery } from './schemas.ts';
-import { prepareSearch } from './search.ts';
+import { matchesQuery, prepareSearch } from './search.ts';
 import { characters, pinSets, series } from './tables.ts';
 
-const GROUP_TYPES = {
-  series: { table: series, direction: 'asc', key: [series.sortName, 'text'] },
-  character: { table: characters, direction: 'desc', key: [characters.pinCount, 'integer'] },
-} as const;
+/** With `id`, a statement finds that group even if it has no pins. */
+type GroupFilter = { id?: string; prefixQuery?: string };
 
-type GroupType = keyof typeof GROUP_TYPES;
+function filterGroups(
+  table: typeof pinSets | typeof series | typeof characters,
+  { id, prefixQuery }: Placeholders<GroupFilter>,
+) {
+  return id ? eq(table.id, id) : and(sql`${table.pinCount} > 0`, matchesQuery(table.nameVector, prefixQuery));
+}
 
-async function selectSets(
-  executor: Executor,
-  query: PageQuery,
-  filter: SQL | undefined,
-): Promise<Page<PinSet>> {
-  const keyset = createKeyset(query, 'desc', [
-    [pinSets.releaseDate, 'text'],
-    [pinSets.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectSetPage = definePageStatement(
+  {
+    direction: 'desc',
+    keys: [
+      [pinSets.releaseDate, 'text'],
+      [pinSets.id, 'uuid'],
+    ],
+  },
+  (executor, keyset, { seriesId, ...filter }: Placeholders<GroupFilter & { seriesId?: string }>) =>
+    executor
       .select({
         id: pinSets.id,
         name: pinSets.name,
         pinCount: pinSets.pinCount,
-        releaseDate: pinSets.releaseDate,
+        year: sql<number | null>`nullif(left(${pinSets.releaseDate}, 4), '')::integer`,
         series: { id: series.id, name: series.name },
+        previewPinIds: selectPreviewPinIds('set', pinSets.id),
         sortKey: keyset.sortKey,
       })
       .from(pinSets)
       .leftJoin(series, eq(series.id, pinSets.seriesId))
-      .where(and(filter, keyset.where))
+      .where(and(filterGroups(pinSets, filter), seriesId && eq(pinSets.seriesId, seriesId), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
+  { replanFor: ['prefixQuery', 'seriesId'] },
+);
+
+const GROUP_TABLES = { series, character: characters };
+
+type GroupType = keyof typeof GROUP_TABLES;
+
+function defineGroupPage(groupType: GroupType, direction: Ordering['direction'], key: SortKey) {
+  const table = GROUP_TABLES[groupType];
+  return definePageStatement(
+    { direction, keys: [key, [table.id, 'uuid']] },
+    (executor, keyset, filter: Placeholders<GroupFilter>) =>
+      executor
+        .select({
+          id: table.id,
+          name: table.name,
+          pinCount: table.pinCount,
+          previewPinIds: selectPreviewPinIds(groupType, table.id),
+          sortKey: keyset.sortKey,
+        })
+        .from(table)
+        .where(and(filterGroups(table, filter), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit),
+    { replanFor: ['prefixQuery'] },
   );
-  const sets = items.map((set) => ({
-    ...set,
-    year: set.releaseDate ? Number(set.releaseDate.slice(0, 4)) : null,
-  }));
-  return { items: await attachPreviewPins(executor, 'set', sets), nextCursor };
 }
+
+const GROUP_PAGES = {
+  series: defineGroupPage('series', 'asc', [series.sortName, 'text']),
+  character: defineGroupPage('character', 'desc', [characters.pinCount, 'integer']),
+};
 
 export async function listSets(executor: Executor, query: PinSetQuery): Promise<Page<PinSet>> {
   const search = await prepareSearch(executor, query.query);
-  const isInSeries = query.seriesId ? eq(pinSets.seriesId, query.seriesId) : undefined;
-  return selectSets(
-    executor,
-    query,
-    and(gt(pinSets.pinCount, 0), isInSeries, search?.matches(pinSets.nameVector)),
-  );
+  const page = await selectSetPage(executor, query, {
+    seriesId: query.seriesId,
+    prefixQuery: search?.prefixQuery,
+  });
+  return { ...page, items: await attachPreviewPins(executor, page.items) };
 }
 
-export async function findSet(executor: Executor, setId: string): Promise<PinSet | undefined> {
-  const { items } = await selectSets(executor, { limit: 1 }, eq(pinSets.id, setId));
-  return items[0];
+export async function findSet(executor: Executor, setId: string) {
+  const { items } = await selectSetPage(executor, FIRST_ROW, { id: setId });
+  return (await attachPreviewPins(executor, items))[0];
 }
 
 export async function getSet(executor: Executor, setId: string): Promise<PinSet> {
@@ -71,26 +105,13 @@ export async function listGroups(
   groupType: GroupType,
   query: GroupQuery,
 ): Promise<Page<PinGroup>> {
-  const { table, direction, key } = GROUP_TYPES[groupType];
   const search = await prepareSearch(executor, query.query);
-  const keyset = createKeyset(query, direction, [[...key], [table.id, 'uuid']]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
-      .select({ id: table.id, name: table.name, pinCount: table.pinCount, sortKey: keyset.sortKey })
-      .from(table)
-      .where(and(gt(table.pinCount, 0), search?.matches(table.nameVector), keyset.where))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
-  return { items: await attachPreviewPins(executor, groupType, items), nextCursor };
+  const page = await GROUP_PAGES[groupType](executor, query, { prefixQuery: search?.prefixQuery });
+  return { ...page, items: await attachPreviewPins(executor, page.items) };
 }
 
 export async function getGroup(executor: Executor, groupType: GroupType, groupId: string): Promise<PinGroup> {
-  const { table } = GROUP_TYPES[groupType];
-  const rows = await executor
-    .select({ id: table.id, name: table.name, pinCount: table.pinCount })
-    .from(table)
-    .where(eq(table.id, groupId));
-  const [group] = await attachPreviewPins(executor, groupType, rows);
+  const { items } = await GROUP_PAGES[groupType](executor, FIRST_ROW, { id: groupId });
+  const [group] = await attachPreviewPins(executor, items);
   return requireFound(group, `The ${groupType} ${groupId}`);
 }

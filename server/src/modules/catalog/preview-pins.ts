@@ -1,39 +1,43 @@
-// Adds up to three pins to each set, series or character, preferring pins that have an image.
-import { type SQL, sql } from 'drizzle-orm';
+// Chooses up to three pins to stand for a set, series or character, preferring pins that have an image.
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { loadPinsById } from './load-pins.ts';
+import { selectJsonArray } from '../../db/json-columns.ts';
+import { loadPinsById, pickPins } from './load-pins.ts';
 import type { Pin } from './schemas.ts';
-import { pinCharacters, pinImages, pins } from './tables.ts';
+import { getPinSortKeys, pinCharacters, pinImages, pins } from './tables.ts';
 
 const PREVIEW_PIN_COUNT = 3;
 /** Bounds the work for a group with thousands of pins. */
 const CANDIDATE_COUNT = 24;
 
 const CANDIDATE_QUERIES = {
-  set: sql`select id from ${pins} where set_id = group_id`,
-  series: sql`select id from ${pins} where series_id = group_id`,
-  character: sql`select pin_id as id from ${pinCharacters} where character_id = group_id`,
-} satisfies Record<string, SQL>;
+  set: (setId: SQL) => sql`select id from ${pins} where set_id = ${setId} order by id`,
+  series: (seriesId: SQL) =>
+    sql`select id from ${pins} where series_id = ${seriesId} order by ${getPinSortKeys(pins).newest} desc, id desc`,
+  character: (characterId: SQL) =>
+    sql`select pin_id as id from ${pinCharacters} where character_id = ${characterId} order by pin_id`,
+};
 
-export async function attachPreviewPins<Group extends { id: string }>(
+/** A column for a select list. `groupId` is a column of the enclosing query. */
+export function selectPreviewPinIds(groupType: keyof typeof CANDIDATE_QUERIES, groupId: SQLWrapper) {
+  const candidates = sql`select id
+    from (${CANDIDATE_QUERIES[groupType](sql`${groupId}`)} limit ${sql.raw(`${CANDIDATE_COUNT}`)}) as candidate`;
+  const hasImage = sql`(select true from ${pinImages} where pin_id = candidate.id limit 1)`;
+  // The second branch runs only if the first finds too few.
+  return selectJsonArray<string>(sql`
+    ${candidates} where ${hasImage} union all ${candidates} where ${hasImage} is null
+    limit ${sql.raw(`${PREVIEW_PIN_COUNT}`)}`);
+}
+
+export async function attachPreviewPins<Group extends { previewPinIds: string[] }>(
   executor: Executor,
-  groupType: keyof typeof CANDIDATE_QUERIES,
   groups: Group[],
 ): Promise<(Group & { previewPins: Pin[] })[]> {
-  const { rows } = await executor.execute<{ groupId: string; pinIds: string[] }>(sql`
-    select group_id as "groupId", array(
-      select id from (${CANDIDATE_QUERIES[groupType]} limit ${CANDIDATE_COUNT}) as candidate
-      order by (select true from ${pinImages} where pin_id = candidate.id limit 1) nulls last, id
-      limit ${PREVIEW_PIN_COUNT}
-    ) as "pinIds"
-    from unnest(${sql.param(groups.map((group) => group.id))}::uuid[]) as group_id`);
   const pinsById = await loadPinsById(
     executor,
-    rows.flatMap((row) => row.pinIds),
+    groups.flatMap((group) => group.previewPinIds),
   );
-  const pinIdsByGroupId = new Map(rows.map((row) => [row.groupId, row.pinIds]));
-  return groups.map((group) => ({
-    ...group,
-    previewPins: (pinIdsByGroupId.get(group.id) ?? []).flatMap((pinId) => pinsById.get(pinId) ?? []),
-  }));
+  return groups.map((group) =>
+    Object.assign(group, { previewPins: pickPins(pinsById, group.previewPinIds) }),
+  );
 }

@@ -40,7 +40,12 @@ export const pinSchema = z
   })
   .openapi('Pin');
 
-const groupShape = { ...referenceShape, pinCount: z.int(), previewPins: z.array(pinSchema) };
+const { id, name, thumbnailUrl, isImageOpaque } = pinSchema.shape;
+export const pinPreviewSchema = z
+  .object({ id, name, thumbnailUrl, isImageOpaque })
+  .openapi('PinPreview', { description: 'Enough of a pin to draw it' });
+
+const groupShape = { ...referenceShape, pinCount: z.int(), previewPins: z.array(pinPreviewSchema) };
 
 export const pinSetSchema = z
   .object({ ...groupShape, series: allowNull(namedReferenceSchema), year: z.int().nullable() })
@@ -69,6 +74,7 @@ export const pinQuerySchema = pinSetQuerySchema.extend({
 export type EditionType = z.infer<typeof editionTypeSchema>;
 export type MarketValue = z.infer<typeof marketValueSchema>;
 export type Pin = z.infer<typeof pinSchema>;
+export type PinPreview = z.infer<typeof pinPreviewSchema>;
 export type PinSet = z.infer<typeof pinSetSchema>;
 export type PinGroup = z.infer<typeof seriesSchema>;
 export type GroupQuery = z.infer<typeof groupQuerySchema>;

@@ -2,6 +2,7 @@
 // to the nearest words in the catalog.
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { searchTerms } from './tables.ts';
 
 const MAX_WORD_COUNT = 12;
@@ -17,20 +18,26 @@ type QueryWord = { word: string; isKnown: boolean };
 export interface Search {
   /** The text as `normalize_search_text` returns it. */
   normalizedText: string;
-  /** True if the vector has every word, as a prefix or corrected. */
-  matches: (vector: SQLWrapper) => SQL;
-  /** True if the vector has every word exactly. */
-  matchesWholeWords: (vector: SQLWrapper) => SQL;
+  /** A tsquery for every word, as a prefix or corrected. */
+  prefixQuery: string;
+  /** A tsquery for every word exactly. */
+  wholeWordQuery: string;
 }
 
-async function splitWords(executor: Executor, text: string): Promise<QueryWord[]> {
-  const { rows } = await executor.execute<QueryWord>(sql`
-    select word, exists (
-      select from ${searchTerms} where term ~>=~ word and term ~<~ (word || chr(1114111))
-    ) as "isKnown"
-    from unnest(string_to_array(normalize_search_text(${text}), ' ')) as word`);
-  return rows;
+/** Undefined without a query, which filters nothing. An empty query matches nothing. */
+export function matchesQuery(vector: SQLWrapper, tsquery: SQL | undefined): SQL | undefined {
+  return tsquery && sql`(${vector} @@ ${tsquery}::tsquery)`;
 }
+
+const splitWords = defineStatement((executor, { text }: Placeholders<{ text: string }>) =>
+  executor
+    .select({
+      word: sql<string>`word`,
+      isKnown: sql<boolean>`(
+        select true from ${searchTerms} where term ~>=~ word and term ~<~ (word || chr(1114111)) limit 1) is true`,
+    })
+    .from(sql`unnest(string_to_array(normalize_search_text(${text}), ' ')) as word`),
+);
 
 /** Swapping two letters is one slip, though Levenshtein distance counts two edits. */
 function listTranspositions(word: string): string[] {
@@ -66,7 +73,7 @@ const quoteLexeme = (word: string) => `'${word}'`;
 /** Returns null for empty text, which filters nothing. */
 export async function prepareSearch(executor: Executor, text: string | undefined): Promise<Search | null> {
   if (!text) return null;
-  const allWords = await splitWords(executor, text);
+  const allWords = await splitWords(executor, { text });
   const significantWords = allWords.filter(({ word }) => !STOP_WORDS.has(word));
   const words = (significantWords.length > 0 ? significantWords : allWords).slice(0, MAX_WORD_COUNT);
 
@@ -75,11 +82,9 @@ export async function prepareSearch(executor: Executor, text: string | undefined
     const corrections = await findCorrections(executor, queryWord);
     clauses.push(`(${[`${quoteLexeme(queryWord.word)}:*`, ...corrections.map(quoteLexeme)].join(' | ')})`);
   }
-  const createMatcher = (parts: string[]) => (vector: SQLWrapper) =>
-    parts.length > 0 ? sql`(${vector} @@ ${parts.join(' & ')}::tsquery)` : sql`false`;
   return {
     normalizedText: allWords.map(({ word }) => word).join(' '),
-    matches: createMatcher(clauses),
-    matchesWholeWords: createMatcher(words.map(({ word }) => quoteLexeme(word))),
+    prefixQuery: clauses.join(' & '),
+    wholeWordQuery: words.map(({ word }) => quoteLexeme(word)).join(' & '),
   };
 }

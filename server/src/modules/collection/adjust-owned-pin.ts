@@ -1,6 +1,7 @@
 // The operation through which orders and trades reserve, release, take and give a collector's units.
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { EditRejectedError, writeCollection } from './collection-writer.ts';
 import { getOwnedPinId, lockOwnedRows, saveStock, toStock } from './owned-rows.ts';
 import type { Condition } from './schemas.ts';
@@ -20,6 +21,16 @@ export interface OwnedPinAdjustment {
   /** For a refund: the units keep the date on which they were first added. */
   isReturn?: boolean;
 }
+
+const updateReservedQuantity = defineStatement(
+  (executor, { id, reservedQuantity }: Placeholders<{ id: string; reservedQuantity: number }>) =>
+    executor.update(ownedPins).set({ reservedQuantity }).where(eq(ownedPins.id, id)),
+);
+
+const deleteStockEdits = defineStatement(
+  (executor, { userId, pinId }: Placeholders<{ userId: string; pinId: string }>) =>
+    executor.delete(stockEdits).where(and(eq(stockEdits.userId, userId), eq(stockEdits.pinId, pinId))),
+);
 
 /**
  * Takes the collector's lock, and throws `units_reserved` unless 0 <= reserved <= quantity holds afterwards.
@@ -54,9 +65,7 @@ export function adjustOwnedPin(
     }
 
     // The check constraint holds at each step: reservations fall before the quantity, and rise after it.
-    const setReserved = (value: number) =>
-      transaction.update(ownedPins).set({ reservedQuantity: value }).where(eq(ownedPins.id, id));
-    if (reservedDelta < 0) await setReserved(reservedQuantity);
+    if (reservedDelta < 0) await updateReservedQuantity(transaction, { id, reservedQuantity });
     const edit = {
       type: 'changeQuantity',
       pinId,
@@ -68,11 +77,9 @@ export function adjustOwnedPin(
     const tradeEdit = { type: 'setTradeQuantity', pinId, condition, tradeQuantity } as const;
     const stock = applyStockEdit(toStock(rows), edit, now.getTime());
     await saveStock(writer, pinId, rows, applyStockEdit(stock, tradeEdit, now.getTime()));
-    if (reservedDelta > 0) await setReserved(reservedQuantity);
+    if (reservedDelta > 0) await updateReservedQuantity(transaction, { id, reservedQuantity });
 
     // Without the history, an offline edit that arrives later applies after this change and cannot undo it.
-    await transaction
-      .delete(stockEdits)
-      .where(and(eq(stockEdits.userId, userId), eq(stockEdits.pinId, pinId)));
+    await deleteStockEdits(transaction, { userId, pinId });
   });
 }

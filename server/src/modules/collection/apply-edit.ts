@@ -2,7 +2,8 @@
 import type { CollectionWriter } from './collection-writer.ts';
 import { addBoardPins, removeBoardPins, reorderBoard } from './edit-board-items.ts';
 import { createBoard, deleteBoard, updateBoard } from './edit-board.ts';
-import { setNote, setPinsHidden, setWish } from './edit-pin-fields.ts';
+import { setNote, setPinsHidden } from './edit-pin-fields.ts';
+import { setWish } from './edit-wish.ts';
 import { editStock } from './edit-stock.ts';
 import type { CollectionEdit } from './schemas.ts';
 

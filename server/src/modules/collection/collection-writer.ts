@@ -1,7 +1,8 @@
 // Every change to a collection runs under its collector's lock and is stamped with the next revision.
-import { and, asc, eq, max } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { getOnlyRow, isAnyId } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { getOnlyRow, isAnyId, toIdArray } from '../../db/queries.ts';
 import { type PinAddition, recordPinAdditions } from '../social/feed-events.ts';
 import { users } from '../users/tables.ts';
 import type { RejectionCode } from './schemas.ts';
@@ -29,29 +30,47 @@ export class EditRejectedError extends Error {
   }
 }
 
-const INSERT_BATCH_SIZE = 5_000;
+const lockUsers = defineStatement((executor, { userIds }: Placeholders<{ userIds: readonly string[] }>) =>
+  executor.select({}).from(users).where(isAnyId(users.id, userIds)).orderBy(users.id).for('no key update'),
+);
+
+/** A lock lasts until its transaction ends, so asking for it again needs no statement. */
+const lockedIdsByTransaction = new WeakMap<Transaction, string[]>();
 
 /** A transaction that changes several collections calls this first, so that they are locked in id order. */
 export async function lockCollections(transaction: Transaction, userIds: readonly string[]): Promise<void> {
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(isAnyId(users.id, userIds))
-    .orderBy(asc(users.id))
-    .for('no key update');
+  const lockedIds = lockedIdsByTransaction.get(transaction) ?? [];
+  if (userIds.every((userId) => lockedIds.includes(userId))) return;
+  await lockUsers(transaction, { userIds });
+  lockedIdsByTransaction.set(transaction, [...lockedIds, ...userIds]);
 }
+
+const selectLatestRevision = defineStatement((executor, { userId }: Placeholders<{ userId: string }>) =>
+  executor
+    .select({ latestRevision: max(collectionRevisions.revision) })
+    .from(collectionRevisions)
+    .where(eq(collectionRevisions.userId, userId)),
+);
+
+const insertRevision = defineStatement(
+  (
+    executor,
+    { userId, revision, pinIds }: Placeholders<{ userId: string; revision: number; pinIds: string[] }>,
+  ) =>
+    executor
+      .with(
+        executor.$with('new_revision').as(executor.insert(collectionRevisions).values({ userId, revision })),
+      )
+      .insert(collectionEntries)
+      .select(
+        sql`select ${userId}::uuid, unnest(${toIdArray(pinIds)}), ${revision}::integer, ${revision}::integer`,
+      )
+      .onConflictDoUpdate({ target: [collectionEntries.userId, collectionEntries.pinId], set: { revision } }),
+);
 
 async function recordRevision(writer: CollectionWriter): Promise<void> {
   const { transaction, userId, revision, changedPinIds, changedBoardIds } = writer;
-  await transaction.insert(collectionRevisions).values({ userId, revision });
-
-  const entries = [...changedPinIds].map((pinId) => ({ userId, pinId, revision, firstRevision: revision }));
-  for (let start = 0; start < entries.length; start += INSERT_BATCH_SIZE) {
-    await transaction
-      .insert(collectionEntries)
-      .values(entries.slice(start, start + INSERT_BATCH_SIZE))
-      .onConflictDoUpdate({ target: [collectionEntries.userId, collectionEntries.pinId], set: { revision } });
-  }
+  await insertRevision(transaction, { userId, revision, pinIds: [...changedPinIds] });
   if (changedBoardIds.size > 0) {
     await transaction
       .update(boards)
@@ -67,12 +86,7 @@ export async function writeCollection<Result>(
   write: (writer: CollectionWriter) => Promise<Result>,
 ): Promise<Result> {
   await lockCollections(transaction, [userId]);
-  const { latestRevision } = getOnlyRow(
-    await transaction
-      .select({ latestRevision: max(collectionRevisions.revision) })
-      .from(collectionRevisions)
-      .where(eq(collectionRevisions.userId, userId)),
-  );
+  const { latestRevision } = getOnlyRow(await selectLatestRevision(transaction, { userId }));
   const writer: CollectionWriter = {
     transaction,
     userId,

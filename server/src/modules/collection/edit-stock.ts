@@ -1,5 +1,6 @@
 // Applies a quantity, condition or trade edit at its edit time: later edits of the pin are replayed after it.
 import { and, eq, gt } from 'drizzle-orm';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { LIMITS } from '../../limits.ts';
 import { type CollectionWriter, EditRejectedError } from './collection-writer.ts';
 import { assertReservationsKept, claimOwnedRows, lockOwnedRows, saveStock, toStock } from './owned-rows.ts';
@@ -7,15 +8,31 @@ import type { StockEdit } from './schemas.ts';
 import { applyStockEdit } from './stock.ts';
 import { stockEdits } from './tables.ts';
 
+type StockEditRow = typeof stockEdits.$inferInsert;
+
+const selectLaterEdits = defineStatement(
+  (
+    executor,
+    { userId, pinId, editedAt }: Placeholders<Pick<StockEditRow, 'userId' | 'pinId' | 'editedAt'>>,
+  ) =>
+    executor
+      .select()
+      .from(stockEdits)
+      .where(
+        and(eq(stockEdits.userId, userId), eq(stockEdits.pinId, pinId), gt(stockEdits.editedAt, editedAt)),
+      )
+      .orderBy(stockEdits.editedAt, stockEdits.id),
+);
+
+const insertEdit = defineStatement((executor, row: Placeholders<StockEditRow>) =>
+  executor.insert(stockEdits).values(row),
+);
+
 export async function editStock(writer: CollectionWriter, edit: StockEdit, editedAt: Date): Promise<void> {
   const { transaction, userId } = writer;
   const { pinId } = edit;
   const rows = await lockOwnedRows(writer, pinId);
-  const laterEdits = await transaction
-    .select()
-    .from(stockEdits)
-    .where(and(eq(stockEdits.userId, userId), eq(stockEdits.pinId, pinId), gt(stockEdits.editedAt, editedAt)))
-    .orderBy(stockEdits.editedAt, stockEdits.id);
+  const laterEdits = await selectLaterEdits(transaction, { userId, pinId, editedAt });
 
   const stockBefore = laterEdits[0]?.stockBefore ?? toStock(rows);
   const quantityBefore = stockBefore[edit.condition]?.quantity ?? 0;
@@ -31,7 +48,7 @@ export async function editStock(writer: CollectionWriter, edit: StockEdit, edite
   assertReservationsKept(rows, stock);
   await claimOwnedRows(writer, toStock(rows), stock);
 
-  await transaction.insert(stockEdits).values({ userId, pinId, editedAt, edit, stockBefore });
+  await insertEdit(transaction, { userId, pinId, editedAt, edit, stockBefore });
   for (const laterEdit of laterEdits) {
     await transaction
       .update(stockEdits)

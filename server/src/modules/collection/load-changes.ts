@@ -1,45 +1,45 @@
 // Loads the current state of a collector's pins and boards, in the shape that their devices hold.
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { isAnyId } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { selectJsonArray, selectJsonObject } from '../../db/json-columns.ts';
+import { isAnyId, toIdArray } from '../../db/queries.ts';
 import type { CollectionChanges } from './schemas.ts';
 import { boardItems, boards, ownedPins, wishItems } from './tables.ts';
 
 type Entry = CollectionChanges['entries'][number];
 
-async function loadEntries(executor: Executor, userId: string, pinIds: string[]): Promise<Entry[]> {
-  if (pinIds.length === 0) return [];
-  const entries = new Map(pinIds.map((pinId): [string, Entry] => [pinId, { pinId, rows: [], wish: null }]));
+const selectEpochMs = (time: SQLWrapper) => sql<number>`floor(extract(epoch from ${time}) * 1000)`;
 
-  const rows = await executor
-    .select()
-    .from(ownedPins)
-    .where(and(eq(ownedPins.userId, userId), isAnyId(ownedPins.pinId, pinIds)))
-    .orderBy(ownedPins.condition);
-  for (const {
-    pinId,
-    condition,
-    quantity,
-    tradeQuantity,
-    reservedQuantity,
-    note,
-    isHidden,
-    addedAt,
-  } of rows) {
-    const row = { pinId, condition, quantity, tradeQuantity, reservedQuantity, note, isHidden };
-    entries.get(pinId)?.rows.push({ ...row, addedAt: addedAt.getTime() });
-  }
+const { pinId, condition, quantity, tradeQuantity, reservedQuantity, note, isHidden } = ownedPins;
+const ROW_JSON = selectJsonObject({
+  pinId,
+  condition,
+  quantity,
+  tradeQuantity,
+  reservedQuantity,
+  note,
+  isHidden,
+  addedAt: selectEpochMs(ownedPins.addedAt),
+});
+const WISH_JSON = selectJsonObject({
+  priority: wishItems.priority,
+  createdAt: selectEpochMs(wishItems.createdAt),
+});
 
-  const wishes = await executor
-    .select()
-    .from(wishItems)
-    .where(and(eq(wishItems.userId, userId), isAnyId(wishItems.pinId, pinIds)));
-  for (const { pinId, priority, createdAt } of wishes) {
-    const entry = entries.get(pinId);
-    if (entry && priority) entry.wish = { priority, createdAt: createdAt.getTime() };
-  }
-  return [...entries.values()];
-}
+const selectEntries = defineStatement(
+  (executor, { userId, pinIds }: Placeholders<{ userId: string; pinIds: string[] }>) =>
+    executor
+      .select({
+        pinId: sql<string>`entry_id`,
+        rows: selectJsonArray<Entry['rows'][number]>(
+          sql`select ${ROW_JSON} from ${ownedPins} where user_id = ${userId} and pin_id = entry_id order by condition`,
+        ),
+        wish: sql<Entry['wish']>`(
+        select ${WISH_JSON} from ${wishItems} where user_id = ${userId} and pin_id = entry_id and priority is not null)`,
+      })
+      .from(sql`unnest(${toIdArray(pinIds)}) as entry_id`),
+);
 
 async function loadBoards(executor: Executor, userId: string, boardIds: string[]) {
   if (boardIds.length === 0) return { boards: [], deletedBoardIds: [] };
@@ -76,7 +76,7 @@ export async function loadChanges(
   boardIds: string[],
 ): Promise<CollectionChanges> {
   return {
-    entries: await loadEntries(executor, userId, pinIds),
+    entries: pinIds.length > 0 ? await selectEntries(executor, { userId, pinIds: [...new Set(pinIds)] }) : [],
     ...(await loadBoards(executor, userId, boardIds)),
   };
 }

@@ -1,7 +1,9 @@
 // Reads and writes a collector's rows of one pin. Every change of quantity passes through `saveStock`.
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, count, eq, gt } from 'drizzle-orm';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { createUpsertSet, getOnlyRow } from '../../db/queries.ts';
 import { LIMITS } from '../../limits.ts';
 import { clampListing } from '../listings/listing-stock.ts';
 import { type CollectionWriter, EditRejectedError } from './collection-writer.ts';
@@ -15,16 +17,21 @@ export function getOwnedPinId(userId: string, pinId: string, condition: Conditio
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
+const lockRows = defineStatement(
+  (executor, { userId, pinId }: Placeholders<{ userId: string; pinId: string }>) =>
+    executor
+      .select()
+      .from(ownedPins)
+      .where(and(eq(ownedPins.userId, userId), eq(ownedPins.pinId, pinId)))
+      .orderBy(ownedPins.id)
+      .for('no key update'),
+);
+
 export function lockOwnedRows(
   { transaction, userId }: CollectionWriter,
   pinId: string,
 ): Promise<OwnedPinRow[]> {
-  return transaction
-    .select()
-    .from(ownedPins)
-    .where(and(eq(ownedPins.userId, userId), eq(ownedPins.pinId, pinId)))
-    .orderBy(ownedPins.id)
-    .for('no key update');
+  return lockRows(transaction, { userId, pinId });
 }
 
 export function toStock(rows: OwnedPinRow[]): Stock {
@@ -46,14 +53,20 @@ function countOwnedRows(stock: Stock): number {
   return Object.values(stock).filter((units) => units.quantity > 0).length;
 }
 
+const selectOwnedCount = defineStatement((executor, { userId }: Placeholders<{ userId: string }>) =>
+  executor
+    .select({ count: count() })
+    .from(ownedPins)
+    .where(and(eq(ownedPins.userId, userId), gt(ownedPins.quantity, 0))),
+);
+
 /** Throws `owned_limit` if changing `before` to `after` would exceed the limit; otherwise counts the change. */
 export async function claimOwnedRows(writer: CollectionWriter, before: Stock, after: Stock): Promise<void> {
   const addedCount = countOwnedRows(after) - countOwnedRows(before);
   if (addedCount === 0) return;
-  writer.rowCounts.owned ??= await writer.transaction.$count(
-    ownedPins,
-    and(eq(ownedPins.userId, writer.userId), gt(ownedPins.quantity, 0)),
-  );
+  writer.rowCounts.owned ??= getOnlyRow(
+    await selectOwnedCount(writer.transaction, { userId: writer.userId }),
+  ).count;
   if (addedCount > 0 && writer.rowCounts.owned + addedCount > LIMITS.ownedRowCount) {
     throw new EditRejectedError(
       'owned_limit',
@@ -71,6 +84,16 @@ export function assertReservationsKept(rows: OwnedPinRow[], stock: Stock): void 
   }
 }
 
+const upsertUnits = defineStatement((executor, row: Placeholders<typeof ownedPins.$inferInsert>) =>
+  executor
+    .insert(ownedPins)
+    .values(row)
+    .onConflictDoUpdate({
+      target: ownedPins.id,
+      set: createUpsertSet(ownedPins, ['quantity', 'tradeQuantity', 'addedAt']),
+    }),
+);
+
 /** Writes the conditions in which `stock` differs from `rows`, the pin's locked rows. */
 export async function saveStock(
   writer: CollectionWriter,
@@ -83,11 +106,11 @@ export async function saveStock(
     const saved = savedStock[condition];
     const units = stock[condition] ?? (saved && { ...saved, quantity: 0, tradeQuantity: 0 });
     if (!units || isDeepStrictEqual(units, saved)) continue;
-    const values = { ...units, addedAt: new Date(units.addedAt) };
-    await writer.transaction
-      .insert(ownedPins)
-      .values({ ...describeNewRow(writer.userId, pinId, condition, rows), ...values })
-      .onConflictDoUpdate({ target: ownedPins.id, set: values });
+    await upsertUnits(writer.transaction, {
+      ...describeNewRow(writer.userId, pinId, condition, rows),
+      ...units,
+      addedAt: new Date(units.addedAt),
+    });
     if (saved && units.quantity < saved.quantity) {
       await clampListing(writer.transaction, getOwnedPinId(writer.userId, pinId, condition), units.quantity);
     }

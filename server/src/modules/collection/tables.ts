@@ -85,7 +85,10 @@ export const wishItems = pgTable(
     createdAt: timestampColumn().notNull(),
     editedAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.pinId] }), index('wish_items_pin').on(table.pinId)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.pinId] }),
+    index('wish_items_pin').on(table.pinId, table.userId, table.priority),
+  ],
 );
 
 export const boards = pgTable(

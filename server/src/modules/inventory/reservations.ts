@@ -1,12 +1,13 @@
 // The only way in which orders and trades change stock. Units are reserved first, then released or taken.
 // Each function takes the owner's collection lock; call `lockCollections` first to involve several owners.
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { ApiError } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
 import { adjustOwnedPin } from '../collection/adjust-owned-pin.ts';
 import { lockCollections, writeCollection } from '../collection/collection-writer.ts';
-import { setWish } from '../collection/edit-pin-fields.ts';
+import { setWish } from '../collection/edit-wish.ts';
 import { getOwnedPinId, lockOwnedRows } from '../collection/owned-rows.ts';
 import type { Condition } from '../collection/schemas.ts';
 import { ownedPins } from '../collection/tables.ts';
@@ -23,16 +24,25 @@ export interface Units {
   listingId?: string | null;
 }
 
+// `least` ignores the null of a missing listing.
+const selectUnreserved = defineStatement(
+  (executor, { ownedPinId, listingId }: Placeholders<{ ownedPinId: string; listingId: string | null }>) =>
+    executor
+      .select({
+        quantity: sql<number>`least(
+        quantity - reserved_quantity, (select quantity - reserved_quantity from ${listings} where id = ${listingId}))`,
+      })
+      .from(ownedPins)
+      .where(eq(ownedPins.id, ownedPinId)),
+);
+
 async function countUnreserved(
   transaction: Transaction,
   { userId, pinId, condition, listingId }: Units,
 ): Promise<number> {
-  const [owned] = await transaction
-    .select()
-    .from(ownedPins)
-    .where(eq(ownedPins.id, getOwnedPinId(userId, pinId, condition)));
-  const listed = listingId ? await transaction.select().from(listings).where(eq(listings.id, listingId)) : [];
-  return owned ? Math.min(...[owned, ...listed].map((row) => row.quantity - row.reservedQuantity)) : 0;
+  const ownedPinId = getOwnedPinId(userId, pinId, condition);
+  const [row] = await selectUnreserved(transaction, { ownedPinId, listingId: listingId ?? null });
+  return row?.quantity ?? 0;
 }
 
 async function adjustStock(

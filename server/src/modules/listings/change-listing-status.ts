@@ -1,6 +1,7 @@
 // Pauses, resumes and removes a listing.
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
 import { getNextStatus } from '../../state-machine.ts';
@@ -9,11 +10,21 @@ import { ownedPins } from '../collection/tables.ts';
 import { LISTING_TRANSITIONS, type ListingEvent } from './listing-transitions.ts';
 import { type ListingRow, listings } from './tables.ts';
 
+const selectOwnedQuantity = defineStatement(
+  (executor, { ownedPinId }: Placeholders<{ ownedPinId: string }>) =>
+    executor.select({ quantity: ownedPins.quantity }).from(ownedPins).where(eq(ownedPins.id, ownedPinId)),
+);
+
+const selectOwnListing = defineStatement(
+  (executor, { sellerId, listingId }: Placeholders<{ sellerId: string; listingId: string }>) =>
+    executor
+      .select()
+      .from(listings)
+      .where(and(eq(listings.id, listingId), eq(listings.sellerId, sellerId))),
+);
+
 export async function getOwnedQuantity(transaction: Transaction, ownedPinId: string): Promise<number> {
-  const [row] = await transaction
-    .select({ quantity: ownedPins.quantity })
-    .from(ownedPins)
-    .where(eq(ownedPins.id, ownedPinId));
+  const [row] = await selectOwnedQuantity(transaction, { ownedPinId });
   return row?.quantity ?? 0;
 }
 
@@ -24,10 +35,7 @@ export async function lockOwnListing(
   listingId: string,
 ): Promise<ListingRow> {
   await lockCollections(transaction, [sellerId]);
-  const [listing] = await transaction
-    .select()
-    .from(listings)
-    .where(and(eq(listings.id, listingId), eq(listings.sellerId, sellerId)));
+  const [listing] = await selectOwnListing(transaction, { sellerId, listingId });
   return requireFound(listing, `Listing ${listingId} of this seller`);
 }
 

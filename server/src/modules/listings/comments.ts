@@ -1,10 +1,12 @@
 // Lists, posts and deletes the comments on a listing.
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { selectIsoTime } from '../../db/json-columns.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, orderByTime, type Page, type PageQuery } from '../../http/pagination.ts';
 import { sendNotification, withdrawNotifications } from '../notifications/send-notification.ts';
 import { isNotBlocked } from '../social/visibility.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
@@ -16,23 +18,13 @@ const COMMENT_SELECTION = {
   id: comments.id,
   author: selectCollectorSummary(comments.userId),
   body: comments.body,
-  createdAt: comments.createdAt,
+  createdAt: selectIsoTime(comments.createdAt),
 };
 
-/** Newest first. */
-export async function listComments(
-  executor: Executor,
-  viewerId: string | undefined,
-  listingId: string,
-  query: PageQuery,
-): Promise<Page<Comment>> {
-  await requireVisibleListing(executor, viewerId, listingId);
-  const keyset = createKeyset(query, 'desc', [
-    [comments.createdAt, 'timestamptz'],
-    [comments.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectCommentPage = definePageStatement(
+  orderByTime('desc', comments.createdAt, comments.id),
+  (executor, keyset, { viewerId, listingId }: Placeholders<{ viewerId?: string; listingId: string }>) =>
+    executor
       .select({ ...COMMENT_SELECTION, sortKey: keyset.sortKey })
       .from(comments)
       .where(
@@ -45,8 +37,21 @@ export async function listComments(
       )
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
-  return { items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })), nextCursor };
+);
+
+const insertComment = defineStatement((executor, comment: Placeholders<typeof comments.$inferInsert>) =>
+  executor.insert(comments).values(comment).returning(COMMENT_SELECTION),
+);
+
+/** Newest first. */
+export async function listComments(
+  executor: Executor,
+  viewerId: string | undefined,
+  listingId: string,
+  query: PageQuery,
+): Promise<Page<Comment>> {
+  await requireVisibleListing(executor, viewerId, listingId);
+  return selectCommentPage(executor, query, { viewerId, listingId });
 }
 
 export function createComment(
@@ -57,12 +62,8 @@ export function createComment(
 ): Promise<Comment> {
   return database.transaction(async (transaction) => {
     const listing = await requireVisibleListing(transaction, userId, listingId);
-    const row = getOnlyRow(
-      await transaction
-        .insert(comments)
-        .values({ listingId, userId, body, createdAt: clock.now() })
-        .returning(COMMENT_SELECTION),
-    );
+    const now = clock.now();
+    const comment = getOnlyRow(await insertComment(transaction, { listingId, userId, body, createdAt: now }));
     await sendNotification(
       transaction,
       {
@@ -73,11 +74,11 @@ export function createComment(
         preview: body,
         path: `/listings/${listingId}`,
         imageUrl: listing.thumbnailUrl,
-        groupKey: `comment:${row.id}`,
+        groupKey: `comment:${comment.id}`,
       },
-      row.createdAt,
+      now,
     );
-    return { ...row, createdAt: row.createdAt.toISOString() };
+    return comment;
   });
 }
 

@@ -1,9 +1,15 @@
 // Keeps a listing's quantities in step with its owned row. Callers hold the seller's collection lock.
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
+import { ownedPins } from '../collection/tables.ts';
 import { LISTING_TRANSITIONS, OPEN_STATUSES } from './listing-transitions.ts';
 import { listings } from './tables.ts';
+
+/** The units of a `listings` row that no order or trade has reserved, through this listing or otherwise. */
+export const AVAILABLE_QUANTITY = sql<number>`(
+  select least(listings.quantity - listings.reserved_quantity, owned.quantity - owned.reserved_quantity)
+  from ${ownedPins} as owned where owned.id = listings.owned_pin_id)`;
 
 /** Lowers the row's listing to `ownedQuantity`. With no units left it is paused, and keeps its quantity for Undo. */
 export async function clampListing(

@@ -6,8 +6,6 @@ import { wishItems } from '../collection/tables.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { loadListings } from './load-listings.ts';
 
-const BATCH_SIZE = 1_000;
-
 export const notifyIsoMatchesJob = defineQueuedJob({
   name: 'notify_iso_matches',
   payload: z.object({ listingId: z.string() }),
@@ -19,6 +17,7 @@ export const notifyIsoMatchesJob = defineQueuedJob({
       .from(wishItems)
       .where(and(eq(wishItems.pinId, listing.pin.id), isNotNull(wishItems.priority)));
     const event = {
+      recipientIds: wishes.map(({ userId }) => userId),
       category: 'iso_match',
       actorId: listing.seller.id,
       summary: `listed ${listing.pin.name}, which is on your wishlist`,
@@ -26,11 +25,6 @@ export const notifyIsoMatchesJob = defineQueuedJob({
       imageUrl: listing.pin.thumbnailUrl,
       groupKey: `listing:${listingId}`,
     } as const;
-    await database.transaction(async (transaction) => {
-      for (let index = 0; index < wishes.length; index += BATCH_SIZE) {
-        const recipientIds = wishes.slice(index, index + BATCH_SIZE).map(({ userId }) => userId);
-        await sendNotification(transaction, { ...event, recipientIds }, clock.now());
-      }
-    });
+    await database.transaction((transaction) => sendNotification(transaction, event, clock.now()));
   },
 });

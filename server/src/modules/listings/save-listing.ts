@@ -1,6 +1,7 @@
 // Creates and edits a listing, under its seller's collection lock.
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createValidationError } from '../../http/errors.ts';
@@ -15,6 +16,17 @@ import { notifyIsoMatchesJob } from './notify-iso-matches.ts';
 import type { Listing, ListingInput } from './schemas.ts';
 import { getSellerSettings } from './shipping.ts';
 import { listings } from './tables.ts';
+
+const selectOpenListing = defineStatement((executor, { ownedPinId }: Placeholders<{ ownedPinId: string }>) =>
+  executor
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.ownedPinId, ownedPinId), inArray(listings.status, OPEN_STATUSES))),
+);
+
+const insertListing = defineStatement((executor, listing: Placeholders<typeof listings.$inferInsert>) =>
+  executor.insert(listings).values(listing).returning({ id: listings.id }),
+);
 
 async function checkSeller(dependencies: Dependencies, sellerId: string, input: ListingInput): Promise<void> {
   await requireOwnUploads(dependencies.database, sellerId, 'photoUrls', input.photoUrls);
@@ -44,10 +56,7 @@ async function claimOwnedRow(
       },
     );
   }
-  const [openListing] = await transaction
-    .select({ id: listings.id })
-    .from(listings)
-    .where(and(eq(listings.ownedPinId, ownedPinId), inArray(listings.status, OPEN_STATUSES)));
+  const [openListing] = await selectOpenListing(transaction, { ownedPinId });
   if (openListing && openListing.id !== listingId) {
     throw new ApiError(
       'already_listed',
@@ -69,18 +78,15 @@ export async function createListing(
     const ownedPinId = await claimOwnedRow(transaction, sellerId, input);
     const now = clock.now();
     const { id } = getOnlyRow(
-      await transaction
-        .insert(listings)
-        .values({
-          ...input,
-          sellerId,
-          ownedPinId,
-          currency: config.MARKET_CURRENCY,
-          status: 'active',
-          createdAt: now,
-          updatedAt: now,
-        })
-        .returning({ id: listings.id }),
+      await insertListing(transaction, {
+        ...input,
+        sellerId,
+        ownedPinId,
+        currency: config.MARKET_CURRENCY,
+        status: 'active',
+        createdAt: now,
+        updatedAt: now,
+      }),
     );
     await recordListing(transaction, sellerId, id, now);
     await notifyIsoMatchesJob.enqueue(transaction, { listingId: id });

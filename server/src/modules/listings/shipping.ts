@@ -1,6 +1,7 @@
 // A seller's shipping fees, and whether they can sell at all.
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { users } from '../users/tables.ts';
@@ -16,17 +17,19 @@ export function getShippingCents(
   return seller.country === destination ? shipping.domesticCents : shipping.internationalCents;
 }
 
+const selectSeller = defineStatement((executor, { userId }: Placeholders<{ userId: string }>) =>
+  executor
+    .select({ country: users.country, shipping: shippingFees })
+    .from(users)
+    .leftJoin(shippingFees, eq(shippingFees.userId, users.id))
+    .where(eq(users.id, userId)),
+);
+
 export async function getSellerSettings(
   { database, config, paymentProcessor }: Dependencies,
   userId: string,
 ): Promise<SellerSettings> {
-  const { country, shipping } = getOnlyRow(
-    await database
-      .select({ country: users.country, shipping: shippingFees })
-      .from(users)
-      .leftJoin(shippingFees, eq(shippingFees.userId, users.id))
-      .where(eq(users.id, userId)),
-  );
+  const { country, shipping } = getOnlyRow(await selectSeller(database, { userId }));
   const canSell = country !== null && paymentProcessor.supportsPayoutCountry(country);
   return { currency: config.MARKET_CURRENCY, canSell, shipping };
 }

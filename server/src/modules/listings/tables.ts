@@ -54,6 +54,9 @@ export const listings = pgTable(
       .where(sql`${table.status} = 'active'`),
     index('listings_owned_pin').on(table.ownedPinId),
     index('listings_pin').on(table.pinId),
+    index('listings_pin_for_trade')
+      .on(table.pinId)
+      .where(sql`${table.status} = 'active' and ${table.kind} <> 'sale'`),
     index('listings_seller').on(table.sellerId, table.createdAt, table.id),
     check('listings_reserved_quantity', sql`${table.reservedQuantity} between 0 and ${table.quantity}`),
     check('listings_price_matches_kind', sql`(${table.kind} = 'trade') = (${table.priceCents} is null)`),

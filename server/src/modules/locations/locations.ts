@@ -1,12 +1,27 @@
 // Lists, suggests and edits trading locations.
 import { and, eq, or } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { LocationInput, TradingLocation } from './schemas.ts';
 import { tradingLocations } from './tables.ts';
+
+const selectLocationPage = definePageStatement(
+  { direction: 'asc', keys: [[tradingLocations.id, 'uuid']] },
+  (executor, keyset, { viewerId }: Placeholders<{ viewerId?: string }>) => {
+    const isOwnSuggestion =
+      viewerId && and(eq(tradingLocations.status, 'pending'), eq(tradingLocations.suggestedBy, viewerId));
+    return executor
+      .select({ location: tradingLocations, sortKey: keyset.sortKey })
+      .from(tradingLocations)
+      .where(and(or(eq(tradingLocations.status, 'approved'), isOwnSuggestion), keyset.where))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit);
+  },
+);
 
 /** The approved locations, and those that `viewerId` suggested and that are still pending. */
 export async function listLocations(
@@ -14,18 +29,7 @@ export async function listLocations(
   viewerId: string | undefined,
   query: PageQuery,
 ): Promise<Page<TradingLocation>> {
-  const keyset = createKeyset(query, 'asc', [[tradingLocations.id, 'uuid']]);
-  const isOwnSuggestion = viewerId
-    ? and(eq(tradingLocations.status, 'pending'), eq(tradingLocations.suggestedBy, viewerId))
-    : undefined;
-  const { items, nextCursor } = keyset.createPage(
-    await executor
-      .select({ location: tradingLocations, sortKey: keyset.sortKey })
-      .from(tradingLocations)
-      .where(and(or(eq(tradingLocations.status, 'approved'), isOwnSuggestion), keyset.where))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
+  const { items, nextCursor } = await selectLocationPage(executor, query, { viewerId });
   return { items: items.map(({ location }) => location), nextCursor };
 }
 

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { isAnyId } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createValidationError } from '../../http/errors.ts';
@@ -33,6 +34,14 @@ export async function storeUpload(
   return { url: getMediaUrl(imageKey), thumbnailUrl: getMediaUrl(thumbnailKey) };
 }
 
+const selectOwnUploads = defineStatement(
+  (executor, { userId, uploadIds }: Placeholders<{ userId: string; uploadIds: string[] }>) =>
+    executor
+      .select({ id: uploads.id })
+      .from(uploads)
+      .where(and(eq(uploads.userId, userId), isAnyId(uploads.id, uploadIds))),
+);
+
 /** Throws validation_failed for `field` unless the user uploaded every URL. */
 export async function requireOwnUploads(
   executor: Executor,
@@ -41,11 +50,8 @@ export async function requireOwnUploads(
   urls: string[],
 ): Promise<void> {
   const uploadIds = urls.flatMap((url) => parseUploadId(url) ?? []);
-  const ownCount = await executor.$count(
-    uploads,
-    and(eq(uploads.userId, userId), isAnyId(uploads.id, uploadIds)),
-  );
-  if (ownCount !== new Set(urls).size) {
+  const ownUploads = await selectOwnUploads(executor, { userId, uploadIds });
+  if (ownUploads.length !== new Set(urls).size) {
     throw createValidationError({ [field]: 'must be a url that POST /media returned to this user' });
   }
 }

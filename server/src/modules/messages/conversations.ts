@@ -1,17 +1,19 @@
-// Starts, lists and marks conversations.
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../db/database.ts';
+// Lists conversations, and marks them as read.
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
-import { markActivityRead } from '../notifications/activity.ts';
 import {
-  assertOtherCollector,
-  isNotBlocked,
-  isVisibleCollector,
-  requireVisibleCollector,
-} from '../social/visibility.ts';
+  definePageStatement,
+  FIRST_ROW,
+  orderByTime,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { markActivityRead } from '../notifications/activity.ts';
+import { isNotBlocked, isVisibleCollector } from '../social/visibility.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import { publishEvent } from './event-channel.ts';
 import { describeMessages } from './load-messages.ts';
@@ -24,62 +26,71 @@ const UNREAD_COUNT = sql<number>`(
   where unread.conversation_id = ${members.conversationId} and unread.sequence > ${members.readSequence}
     and unread.sender_id <> ${members.userId})`;
 
-async function selectConversations(
-  executor: Executor,
-  userId: string,
-  query: PageQuery,
-  filter: SQL | undefined,
-): Promise<Page<Conversation>> {
-  const keyset = createKeyset(query, 'desc', [
-    [conversations.lastMessageAt, 'timestamptz'],
-    [conversations.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+/** Without `conversationId`, leaves out conversations that are empty, or whose members are blocked. */
+type ConversationFilter = { userId: string; conversationId?: string };
+
+const selectConversationPage = definePageStatement(
+  orderByTime('desc', conversations.lastMessageAt, conversations.id),
+  (executor, keyset, { userId, conversationId }: Placeholders<ConversationFilter>) => {
+    const isListed = and(gt(conversations.lastSequence, 0), isNotBlocked(members.peerId, userId));
+    // The page is cut first, so that only its conversations have their last message read.
+    const page = executor
       .select({
         id: conversations.id,
-        peer: selectCollectorSummary(members.peerId),
-        canSend: sql<boolean>`${isVisibleCollector(members.peerId, userId)}`,
-        unreadCount: UNREAD_COUNT,
-        lastRow: messages,
-        sortKey: keyset.sortKey,
+        lastSequence: conversations.lastSequence,
+        lastMessageAt: conversations.lastMessageAt,
+        peer: selectCollectorSummary(members.peerId).as('peer'),
+        canSend: sql<boolean>`${isVisibleCollector(members.peerId, userId)}`.as('can_send'),
+        unreadCount: sql<number>`${UNREAD_COUNT}`.as('unread_count'),
+        sortKey: keyset.sortKey.as('sort_key'),
       })
       .from(members)
       .innerJoin(conversations, eq(conversations.id, members.conversationId))
-      .leftJoin(
-        messages,
-        and(eq(messages.conversationId, conversations.id), eq(messages.sequence, conversations.lastSequence)),
+      .where(
+        and(
+          eq(members.userId, userId),
+          conversationId ? eq(conversations.id, conversationId) : isListed,
+          keyset.where,
+        ),
       )
-      .where(and(eq(members.userId, userId), filter, keyset.where))
       .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
+      .limit(keyset.limit)
+      .as('page');
+    const { id, peer, canSend, unreadCount, sortKey } = page;
+    return executor
+      .select({ id, peer, canSend, unreadCount, sortKey, lastRow: messages })
+      .from(page)
+      .leftJoin(messages, and(eq(messages.conversationId, id), eq(messages.sequence, page.lastSequence)))
+      .orderBy(desc(page.lastMessageAt), desc(id));
+  },
+);
+
+async function selectConversations(
+  executor: Executor,
+  query: PageQuery,
+  filter: ConversationFilter,
+): Promise<Page<Conversation>> {
+  const { items, nextCursor } = await selectConversationPage(executor, query, filter);
   const lastMessages = await describeMessages(
     executor,
     items.flatMap(({ lastRow }) => lastRow ?? []),
   );
   return {
-    items: items.map((item) => ({
-      ...item,
-      lastMessage: lastMessages.find(({ conversationId }) => conversationId === item.id) ?? null,
-    })),
+    items: items.map((item) =>
+      Object.assign(item, {
+        lastMessage: lastMessages.find(({ conversationId }) => conversationId === item.id) ?? null,
+      }),
+    ),
     nextCursor,
   };
 }
 
-/** Leaves out conversations that are empty, or whose members are blocked. */
 export function listConversations(executor: Executor, userId: string, query: PageQuery) {
-  const filter = and(gt(conversations.lastSequence, 0), isNotBlocked(members.peerId, userId));
-  return selectConversations(executor, userId, query, filter);
+  return selectConversations(executor, query, { userId });
 }
 
 export async function getConversation(executor: Executor, userId: string, conversationId: string) {
-  const { items } = await selectConversations(
-    executor,
-    userId,
-    { limit: 1 },
-    eq(conversations.id, conversationId),
-  );
+  const { items } = await selectConversations(executor, FIRST_ROW, { userId, conversationId });
   return requireFound(items[0], `Conversation ${conversationId} of this user`);
 }
 
@@ -89,46 +100,6 @@ export async function countUnreadMessages(executor: Executor, userId: string): P
       .select({ count: sql<number>`coalesce(sum(${UNREAD_COUNT}), 0)::integer` })
       .from(members)
       .where(and(eq(members.userId, userId), isNotBlocked(members.peerId, userId))),
-  );
-}
-
-/** Returns the conversation's id. Throws unless the two can message each other. */
-export async function findOrCreateConversation(
-  transaction: Transaction,
-  userId: string,
-  peerId: string,
-  now: Date,
-): Promise<string> {
-  assertOtherCollector(userId, peerId);
-  await requireVisibleCollector(transaction, userId, peerId);
-  const pair =
-    userId < peerId
-      ? { firstUserId: userId, secondUserId: peerId }
-      : { firstUserId: peerId, secondUserId: userId };
-  const { conversationId } = getOnlyRow(
-    await transaction
-      .insert(conversations)
-      .values({ ...pair, lastMessageAt: now })
-      .onConflictDoUpdate({ target: [conversations.firstUserId, conversations.secondUserId], set: pair })
-      .returning({ conversationId: conversations.id }),
-  );
-  await transaction
-    .insert(members)
-    .values([
-      { conversationId, userId, peerId },
-      { conversationId, userId: peerId, peerId: userId },
-    ])
-    .onConflictDoNothing();
-  return conversationId;
-}
-
-export function startConversation({ database, clock }: Dependencies, userId: string, peerId: string) {
-  return database.transaction(async (transaction) =>
-    getConversation(
-      transaction,
-      userId,
-      await findOrCreateConversation(transaction, userId, peerId, clock.now()),
-    ),
   );
 }
 

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
 /** A trigger on `sessions` publishes session_revoked on this channel for every deleted row. */
@@ -16,9 +17,13 @@ export type SocketEvent =
   | { type: 'read'; userId: string; conversationId: string }
   | { type: 'session_revoked'; userId: string; sessionId: string };
 
+const notifyChannel = defineStatement((executor, { event }: Placeholders<{ event: SocketEvent }>) =>
+  executor.select({}).from(sql`pg_notify(${CHANNEL}, ${event})`),
+);
+
 /** In a transaction, the event is delivered on commit. */
 export async function publishEvent(executor: Executor, event: SocketEvent): Promise<void> {
-  await executor.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
+  await notifyChannel(executor, { event });
 }
 
 interface Subscriber {

@@ -8,11 +8,11 @@ import {
   getConversation,
   listConversations,
   markConversationRead,
-  startConversation,
 } from './conversations.ts';
 import { listMessages } from './load-messages.ts';
 import * as schemas from './schemas.ts';
 import { sendMessage } from './send-message.ts';
+import { startConversation } from './start-conversation.ts';
 
 export const messageRoutes = [
   // Describes the socket in openapi.json. An upgrade request goes to socket-server.ts instead.

@@ -1,71 +1,47 @@
-// Stores a message and announces it to both members' sockets when its transaction commits.
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+// Checks and sends a collector's message. A retry returns the first attempt's message.
+import { and, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createValidationError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
-import { requireVisibleCollector } from '../social/visibility.ts';
-import { IS_ACTIVE_ACCOUNT } from '../users/active-account.ts';
-import { users } from '../users/tables.ts';
+import { canSeeCollector, requireVisibleCollector } from '../social/visibility.ts';
 import { loadCards } from './cards.ts';
-import { publishEvent } from './event-channel.ts';
 import { describeMessages } from './load-messages.ts';
 import { getNotificationKey, requireMember } from './members.ts';
-import type { CardReference, Message, MessageInput } from './schemas.ts';
+import { type NewMessage, postMessage } from './post-message.ts';
+import type { Message, MessageInput } from './schemas.ts';
 import { conversations, type MessageRow, messages } from './tables.ts';
 
 const MESSAGE_RATE_LIMIT: RateLimit = { name: 'messages', maxCount: 120, windowSeconds: 60 };
 
-interface NewMessage {
-  conversationId: string;
-  senderId: string;
-  body: string;
-  card?: CardReference;
-  clientId?: string;
-}
+const lockConversation = defineStatement(
+  (executor, { conversationId }: Placeholders<{ conversationId: string }>) =>
+    executor.select({}).from(conversations).where(eq(conversations.id, conversationId)).for('no key update'),
+);
 
-/** Sends the matching messages to their members' sockets, as after a change of their text or card. */
-export async function announceMessages(executor: Executor, filter: SQL): Promise<void> {
-  const rows = await executor
-    .select({ messageId: messages.id, conversation: conversations })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(filter);
-  for (const { messageId, conversation } of rows) {
-    const userIds = [conversation.firstUserId, conversation.secondUserId];
-    await publishEvent(executor, { type: 'message', messageId, userIds });
-  }
-}
-
-/** The caller authorises the sender and sends any notification. */
-export async function postMessage(
-  transaction: Transaction,
-  message: NewMessage,
-  now: Date,
-): Promise<MessageRow> {
-  // The row stays locked until commit, so sequence numbers become visible in order.
-  const { lastSequence, firstUserId, secondUserId } = getOnlyRow(
-    await transaction
-      .update(conversations)
-      .set({ lastSequence: sql`${conversations.lastSequence} + 1`, lastMessageAt: now })
-      .where(eq(conversations.id, message.conversationId))
-      .returning(),
-  );
-  const row = getOnlyRow(
-    await transaction
-      .insert(messages)
-      .values({ ...message, sequence: lastSequence, createdAt: now })
-      .returning(),
-  );
-  await publishEvent(transaction, {
-    type: 'message',
-    messageId: row.id,
-    userIds: [firstUserId, secondUserId],
-  });
-  return row;
-}
+const selectAttempt = defineStatement(
+  (
+    executor,
+    {
+      senderId,
+      conversationId,
+      clientId,
+    }: Placeholders<Pick<MessageRow, 'senderId' | 'conversationId' | 'clientId'>>,
+  ) =>
+    executor
+      .select()
+      .from(messages)
+      .where(
+        and(
+          eq(messages.senderId, senderId),
+          eq(messages.conversationId, conversationId),
+          eq(messages.clientId, clientId),
+        ),
+      ),
+);
 
 async function validateContent(executor: Executor, { body, card }: MessageInput): Promise<void> {
   if (!body && !card) throw createValidationError({ body: 'is required without a card' });
@@ -78,26 +54,13 @@ async function storeMessage(transaction: Transaction, message: MessageInput & Ne
   const { conversationId, senderId, clientId, body, card } = message;
   const { peerId } = await requireMember(transaction, senderId, conversationId);
   // A retry that races its first attempt waits here, and then finds that attempt's row.
-  await transaction
-    .select()
-    .from(conversations)
-    .where(eq(conversations.id, conversationId))
-    .for('no key update');
+  await lockConversation(transaction, { conversationId });
   if (clientId) {
-    const [stored] = await transaction
-      .select()
-      .from(messages)
-      .where(
-        and(
-          eq(messages.senderId, senderId),
-          eq(messages.conversationId, conversationId),
-          eq(messages.clientId, clientId),
-        ),
-      );
+    const [stored] = await selectAttempt(transaction, { senderId, conversationId, clientId });
     if (stored) return stored;
   }
   // A socket's frames do not pass the routes' check for a suspension.
-  if ((await transaction.$count(users, and(eq(users.id, senderId), IS_ACTIVE_ACCOUNT))) === 0) {
+  if (!(await canSeeCollector(transaction, undefined, senderId))) {
     throw new ApiError('account_suspended', 'This account is suspended');
   }
   await requireVisibleCollector(transaction, senderId, peerId);

@@ -1,31 +1,32 @@
 // Writes and reads the log of moderators' actions.
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { selectIsoTime } from '../../db/json-columns.ts';
+import { definePageStatement, orderByTime, type Page, type PageQuery } from '../../http/pagination.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import { users } from '../users/tables.ts';
 import type { AuditEntry } from './schemas.ts';
 import { auditEntries } from './tables.ts';
 
-export async function recordAuditEntry(
-  transaction: Executor,
-  entry: typeof auditEntries.$inferInsert,
-): Promise<void> {
-  await transaction.insert(auditEntries).values(entry);
-}
+export const recordAuditEntry = defineStatement(
+  (executor, entry: Placeholders<typeof auditEntries.$inferInsert>) =>
+    executor.insert(auditEntries).values(entry),
+);
 
-export async function listAuditEntries(executor: Executor, query: PageQuery): Promise<Page<AuditEntry>> {
-  const keyset = createKeyset(query, 'desc', [
-    [auditEntries.createdAt, 'timestamptz'],
-    [auditEntries.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectAuditPage = definePageStatement(
+  orderByTime('desc', auditEntries.createdAt, auditEntries.id),
+  (executor, keyset) =>
+    executor
       .select({
-        entry: auditEntries,
+        id: auditEntries.id,
         moderator: selectCollectorSummary(auditEntries.moderatorId),
+        action: auditEntries.action,
+        targetType: auditEntries.targetType,
+        targetId: auditEntries.targetId,
         subject: selectCollectorSummary(auditEntries.subjectId),
         isSubjectSuspended: sql<boolean>`${users.suspendedAt} is not null`,
+        createdAt: selectIsoTime(auditEntries.createdAt),
         sortKey: keyset.sortKey,
       })
       .from(auditEntries)
@@ -33,13 +34,8 @@ export async function listAuditEntries(executor: Executor, query: PageQuery): Pr
       .where(keyset.where)
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
-  return {
-    items: items.map(({ entry, ...people }) => ({
-      ...entry,
-      ...people,
-      createdAt: entry.createdAt.toISOString(),
-    })),
-    nextCursor,
-  };
+);
+
+export function listAuditEntries(executor: Executor, query: PageQuery): Promise<Page<AuditEntry>> {
+  return selectAuditPage(executor, query, {});
 }

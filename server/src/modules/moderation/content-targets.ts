@@ -1,5 +1,6 @@
 // How listings, comments, profiles and locations are shown to a moderator and removed.
 import { and, eq, isNull } from 'drizzle-orm';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { isAnyId } from '../../db/queries.ts';
 import { pins } from '../catalog/tables.ts';
 import { applyListingEvent, lockOwnListing } from '../listings/change-listing-status.ts';
@@ -12,14 +13,19 @@ import { clearProfileContent } from '../users/save-profile.ts';
 import { users } from '../users/tables.ts';
 import type { TargetHandler } from './target-handler.ts';
 
+const selectListings = defineStatement((executor, { ids }: Placeholders<{ ids: string[] }>) => {
+  const { id, description, photoUrls, sellerId, status } = listings;
+  return executor
+    .select({ id, description, photoUrls, sellerId, status, pinName: pins.name })
+    .from(listings)
+    .innerJoin(pins, eq(pins.id, listings.pinId))
+    .where(isAnyId(id, ids));
+});
+
 export const listingTarget: TargetHandler = {
   async loadTargets(executor, ids) {
-    const rows = await executor
-      .select({ listing: listings, pinName: pins.name })
-      .from(listings)
-      .innerJoin(pins, eq(pins.id, listings.pinId))
-      .where(isAnyId(listings.id, ids));
-    return rows.map(({ listing: { id, description, photoUrls, sellerId, status }, pinName }) => ({
+    const rows = await selectListings(executor, { ids });
+    return rows.map(({ id, description, photoUrls, sellerId, status, pinName }) => ({
       id,
       title: pinName,
       text: description,

@@ -1,6 +1,7 @@
 // Applies a moderator's decision to a report's target, and closes every open report of that target.
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
@@ -34,6 +35,26 @@ async function applyDecision(
   }
 }
 
+const selectReport = defineStatement((executor, { reportId }: Placeholders<{ reportId: string }>) =>
+  executor.select().from(reports).where(eq(reports.id, reportId)),
+);
+
+type Closure = Pick<typeof reports.$inferSelect, 'targetType' | 'targetId' | 'status'>;
+
+const closeReports = defineStatement((executor, { targetType, targetId, status }: Placeholders<Closure>) =>
+  executor
+    .update(reports)
+    .set({ status })
+    .where(
+      and(
+        eq(reports.targetType, targetType),
+        eq(reports.targetId, targetId),
+        sql`${reports.status} = 'open'`,
+      ),
+    )
+    .returning(),
+);
+
 export function decideReport(
   { database, clock }: Dependencies,
   moderatorId: string,
@@ -42,16 +63,11 @@ export function decideReport(
 ): Promise<void> {
   const now = clock.now();
   return database.transaction(async (transaction) => {
-    const [report] = await transaction.select().from(reports).where(eq(reports.id, reportId));
+    const [report] = await selectReport(transaction, { reportId });
     const { targetType, targetId } = requireFound(report, `Report ${reportId}`);
     // Closing comes first: of two moderators who decide at once, the second finds the report closed.
-    const closedReports = await transaction
-      .update(reports)
-      .set({ status: decision === 'dismiss' ? 'dismissed' : 'actioned' })
-      .where(
-        and(eq(reports.targetType, targetType), eq(reports.targetId, targetId), eq(reports.status, 'open')),
-      )
-      .returning();
+    const status = decision === 'dismiss' ? 'dismissed' : 'actioned';
+    const closedReports = await closeReports(transaction, { targetType, targetId, status });
     if (!closedReports.some(({ id }) => id === reportId))
       throw new ApiError('already_decided', `Report ${reportId} is closed`);
 

@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { isAnyId } from '../../db/queries.ts';
 import { eraseMessages } from '../messages/erase-messages.ts';
 import { getNotificationKey } from '../messages/members.ts';
-import { announceMessages } from '../messages/send-message.ts';
+import { announceMessages } from '../messages/post-message.ts';
 import { conversations, messages } from '../messages/tables.ts';
 import { withdrawNotifications } from '../notifications/send-notification.ts';
 import type { TargetHandler } from './target-handler.ts';
@@ -30,7 +30,7 @@ export const messageTarget: TargetHandler = {
     async remove(transaction, { id }, now) {
       const isTarget = eq(messages.id, id);
       await eraseMessages(transaction, isTarget, now);
-      await announceMessages(transaction, isTarget);
+      await announceMessages(transaction, { id });
       // The activity list quotes a conversation's latest message.
       for (const { conversationId } of await transaction.select().from(messages).where(isTarget)) {
         await withdrawNotifications(transaction, getNotificationKey(conversationId));

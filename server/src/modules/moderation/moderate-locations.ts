@@ -3,29 +3,29 @@ import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, orderByTime, type Page, type PageQuery } from '../../http/pagination.ts';
 import { setLocationStatus, updateLocation } from '../locations/locations.ts';
 import type { LocationInput, TradingLocation } from '../locations/schemas.ts';
 import { tradingLocations } from '../locations/tables.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { recordAuditEntry } from './audit-log.ts';
 
-export async function listPendingLocations(
-  executor: Executor,
-  query: PageQuery,
-): Promise<Page<TradingLocation>> {
-  const keyset = createKeyset(query, 'asc', [
-    [tradingLocations.createdAt, 'timestamptz'],
-    [tradingLocations.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectPendingPage = definePageStatement(
+  orderByTime('asc', tradingLocations.createdAt, tradingLocations.id),
+  (executor, keyset) =>
+    executor
       .select({ location: tradingLocations, sortKey: keyset.sortKey })
       .from(tradingLocations)
       .where(and(eq(tradingLocations.status, 'pending'), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
+);
+
+export async function listPendingLocations(
+  executor: Executor,
+  query: PageQuery,
+): Promise<Page<TradingLocation>> {
+  const { items, nextCursor } = await selectPendingPage(executor, query, {});
   return { items: items.map(({ location }) => location), nextCursor };
 }
 

@@ -2,7 +2,8 @@
 import { and, eq, isNull, lt } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Executor } from '../../db/database.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
+import { definePageStatement, orderByTime, type Page, type PageQuery } from '../../http/pagination.ts';
 import { defineCronJob } from '../../jobs/define-job.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import type { Activity } from './schemas.ts';
@@ -12,17 +13,10 @@ const RETENTION_MS = 90 * DAY_MS;
 
 const isUnreadBy = (userId: string) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-export async function listActivity(
-  executor: Executor,
-  userId: string,
-  query: PageQuery,
-): Promise<Page<Activity>> {
-  const keyset = createKeyset(query, 'desc', [
-    [notifications.createdAt, 'timestamptz'],
-    [notifications.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectActivityPage = definePageStatement(
+  orderByTime('desc', notifications.createdAt, notifications.id),
+  (executor, keyset, { userId }: Placeholders<{ userId: string }>) =>
+    executor
       .select({
         row: notifications,
         actor: selectCollectorSummary(notifications.actorId),
@@ -32,7 +26,14 @@ export async function listActivity(
       .where(and(eq(notifications.userId, userId), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
+);
+
+export async function listActivity(
+  executor: Executor,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Activity>> {
+  const { items, nextCursor } = await selectActivityPage(executor, query, { userId });
   return {
     items: items.map(({ row, actor }) => ({
       ...row,

@@ -1,6 +1,8 @@
 // Adds an event to collectors' activity lists and queues its push notifications, in the caller's transaction.
-import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { createUpsertSet, isAnyId } from '../../db/queries.ts';
 import { sessions } from '../auth/tables.ts';
 import { isNotBlocked } from '../social/visibility.ts';
@@ -9,7 +11,7 @@ import { sendPushJob } from './send-push.ts';
 import { type NotificationCategory, notificationMutes, notifications, pushTokens } from './tables.ts';
 
 export interface NotificationEvent {
-  /** The actor and deleted accounts are skipped. At most 5,000, which one statement can insert. */
+  /** The actor and deleted accounts are skipped. */
   recipientIds: string[];
   category: NotificationCategory;
   actorId?: string;
@@ -37,70 +39,82 @@ function shortenPreview(preview: string): string {
     : preview;
 }
 
-function listPushTargets(executor: Executor, notificationIds: string[]) {
-  const selectMute = executor
-    .select()
-    .from(notificationMutes)
-    .where(
-      and(
-        eq(notificationMutes.userId, notifications.userId),
-        eq(notificationMutes.category, notifications.category),
-      ),
-    );
-  return executor
-    .select({ notificationId: notifications.id, sessionId: pushTokens.sessionId })
-    .from(notifications)
-    .innerJoin(sessions, eq(sessions.userId, notifications.userId))
-    .innerJoin(pushTokens, eq(pushTokens.sessionId, sessions.id))
-    .where(and(isAnyId(notifications.id, notificationIds), notExists(selectMute)));
-}
+/** With `blockingId`, recipients who have a block with that collector are skipped. */
+type Delivery = NotificationEvent & { blockingId?: string; now: Date };
 
-export async function sendNotification(
-  executor: Executor,
-  { recipientIds, preview, ...event }: NotificationEvent,
-  now: Date,
-): Promise<void> {
-  const recipients = await executor
-    .select({ userId: users.id })
+/** Returns one row for each device that should receive a push notification. */
+const storeNotifications = defineStatement((executor, delivery: Placeholders<Delivery>) => {
+  const { recipientIds, actorId, blockingId } = delivery;
+  const castValue = (value: SQL | undefined, column: PgColumn) =>
+    sql`${value ?? sql`null`}::${sql.raw(column.getSQLType())}`.as(column.name);
+  const newRows = executor
+    .select({
+      id: castValue(sql`gen_random_uuid()`, notifications.id),
+      userId: users.id,
+      category: castValue(delivery.category, notifications.category),
+      actorId: castValue(actorId, notifications.actorId),
+      summary: castValue(delivery.summary, notifications.summary),
+      preview: castValue(delivery.preview, notifications.preview),
+      path: castValue(delivery.path, notifications.path),
+      imageUrl: castValue(delivery.imageUrl, notifications.imageUrl),
+      groupKey: castValue(delivery.groupKey, notifications.groupKey),
+      createdAt: castValue(delivery.now, notifications.createdAt),
+      readAt: castValue(undefined, notifications.readAt),
+    })
     .from(users)
     .where(
       and(
         isAnyId(users.id, recipientIds),
         isNull(users.deletedAt),
-        event.actorId ? ne(users.id, event.actorId) : undefined,
-        SOCIAL_CATEGORIES.includes(event.category) ? isNotBlocked(users.id, event.actorId) : undefined,
+        actorId && ne(users.id, actorId),
+        isNotBlocked(users.id, blockingId),
       ),
     )
     .orderBy(users.id);
-  if (recipients.length === 0) return;
-
-  const stored = await executor
-    .insert(notifications)
-    .values(
-      recipients.map(({ userId }) => ({
-        ...event,
-        userId,
-        preview: preview && shortenPreview(preview),
-        createdAt: now,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [notifications.groupKey, notifications.userId],
-      set: createUpsertSet(notifications, [
-        'actorId',
-        'summary',
-        'preview',
-        'path',
-        'imageUrl',
-        'createdAt',
-        'readAt',
-      ]),
-    })
-    .returning({ id: notifications.id });
-  const targets = await listPushTargets(
-    executor,
-    stored.map(({ id }) => id),
+  const stored = executor.$with('stored').as(
+    executor
+      .insert(notifications)
+      .select(newRows)
+      .onConflictDoUpdate({
+        target: [notifications.groupKey, notifications.userId],
+        set: createUpsertSet(notifications, [
+          'actorId',
+          'summary',
+          'preview',
+          'path',
+          'imageUrl',
+          'createdAt',
+          'readAt',
+        ]),
+      })
+      .returning({ id: notifications.id, userId: notifications.userId }),
   );
+  const selectMute = executor
+    .select()
+    .from(notificationMutes)
+    .where(
+      and(eq(notificationMutes.userId, stored.userId), eq(notificationMutes.category, delivery.category)),
+    );
+  return executor
+    .with(stored)
+    .select({ notificationId: stored.id, sessionId: pushTokens.sessionId })
+    .from(stored)
+    .innerJoin(sessions, eq(sessions.userId, stored.userId))
+    .innerJoin(pushTokens, eq(pushTokens.sessionId, sessions.id))
+    .where(notExists(selectMute));
+});
+
+export async function sendNotification(
+  executor: Executor,
+  event: NotificationEvent,
+  now: Date,
+): Promise<void> {
+  const targets = await storeNotifications(executor, {
+    ...event,
+    preview: event.preview && shortenPreview(event.preview),
+    blockingId: SOCIAL_CATEGORIES.includes(event.category) ? event.actorId : undefined,
+    now,
+  });
   for (const target of targets) await sendPushJob.enqueue(executor, target);
 }
 

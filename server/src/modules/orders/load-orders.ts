@@ -1,9 +1,10 @@
 // Reads orders as their buyer or seller may see them.
 import { and, eq, getTableColumns, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { isAnyId } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, FIRST_ROW, type Page, type PageQuery } from '../../http/pagination.ts';
 import { formatTime } from '../../http/schemas.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import { getDueTime } from './order-transitions.ts';
@@ -11,7 +12,7 @@ import type { Order, OrderQuery } from './schemas.ts';
 import { orderItems, type OrderRow, orders } from './tables.ts';
 
 /** A seller sees an order, and with it the address, only once it is paid. */
-function filterByRole(role: Order['role'], userId: string): SQL | undefined {
+function filterByRole(role: Order['role'], userId: SQL): SQL | undefined {
   return role === 'buyer'
     ? eq(orders.buyerId, userId)
     : and(eq(orders.sellerId, userId), isNotNull(orders.paidAt));
@@ -36,15 +37,13 @@ function describeOrder(row: OrderRow & Pick<Order, 'buyer' | 'seller' | 'items'>
   };
 }
 
-async function selectOrders(
-  executor: Executor,
-  viewerId: string,
-  query: PageQuery,
-  filter: SQL | undefined,
-): Promise<Page<Order>> {
-  const keyset = createKeyset(query, 'desc', [[orders.number, 'integer']]);
-  const page = keyset.createPage(
-    await executor
+/** An order matches if either id is its party in that role. */
+type OrderFilter = { buyerId?: string; sellerId?: string; orderId?: string };
+
+const selectOrderPage = definePageStatement(
+  { direction: 'desc', keys: [[orders.number, 'integer']] },
+  (executor, keyset, { buyerId, sellerId, orderId }: Placeholders<OrderFilter>) =>
+    executor
       .select({
         ...getTableColumns(orders),
         buyer: selectCollectorSummary(orders.buyerId),
@@ -52,30 +51,47 @@ async function selectOrders(
         sortKey: keyset.sortKey,
       })
       .from(orders)
-      .where(and(filter, keyset.where))
+      .where(
+        and(
+          or(buyerId && filterByRole('buyer', buyerId), sellerId && filterByRole('seller', sellerId)),
+          orderId && eq(orders.id, orderId),
+          keyset.where,
+        ),
+      )
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
-  const itemRows = await executor
+);
+
+const selectItems = defineStatement((executor, { orderIds }: Placeholders<{ orderIds: string[] }>) =>
+  executor
     .select()
     .from(orderItems)
-    .where(
-      isAnyId(
-        orderItems.orderId,
-        page.items.map((row) => row.id),
-      ),
-    )
-    .orderBy(orderItems.pinName, orderItems.listingId);
+    .where(isAnyId(orderItems.orderId, orderIds))
+    .orderBy(orderItems.pinName, orderItems.listingId),
+);
+
+async function selectOrders(
+  executor: Executor,
+  viewerId: string,
+  query: PageQuery,
+  { role, orderId }: { role?: Order['role']; orderId?: string },
+): Promise<Page<Order>> {
+  const { items: rows, nextCursor } = await selectOrderPage(executor, query, {
+    buyerId: role === 'seller' ? undefined : viewerId,
+    sellerId: role === 'buyer' ? undefined : viewerId,
+    orderId,
+  });
+  const itemRows = await selectItems(executor, { orderIds: rows.map((row) => row.id) });
   return {
-    items: page.items.map((row) =>
+    items: rows.map((row) =>
       describeOrder({ ...row, items: itemRows.filter((item) => item.orderId === row.id) }, viewerId),
     ),
-    nextCursor: page.nextCursor,
+    nextCursor,
   };
 }
 
 export function listOrders(executor: Executor, viewerId: string, query: OrderQuery): Promise<Page<Order>> {
-  return selectOrders(executor, viewerId, query, filterByRole(query.role, viewerId));
+  return selectOrders(executor, viewerId, query, { role: query.role });
 }
 
 /** Throws not_found unless the viewer is a party to the order, in `role` if one is given. */
@@ -85,14 +101,6 @@ export async function loadOrder(
   orderId: string,
   role?: Order['role'],
 ): Promise<Order> {
-  const isParty = role
-    ? filterByRole(role, viewerId)
-    : or(filterByRole('buyer', viewerId), filterByRole('seller', viewerId));
-  const { items } = await selectOrders(
-    executor,
-    viewerId,
-    { limit: 1 },
-    and(eq(orders.id, orderId), isParty),
-  );
+  const { items } = await selectOrders(executor, viewerId, FIRST_ROW, { role, orderId });
   return requireFound(items[0], `Order ${orderId} of this ${role ?? 'user'}`);
 }

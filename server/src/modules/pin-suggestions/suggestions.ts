@@ -1,9 +1,18 @@
 // Creates and lists pin suggestions.
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
+import { selectIsoTime } from '../../db/json-columns.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createValidationError, requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  definePageStatement,
+  FIRST_ROW,
+  orderByTime,
+  type Ordering,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { getPin, loadPinsById } from '../catalog/load-pins.ts';
 import { requireOwnUploads } from '../media/uploads.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
@@ -22,52 +31,62 @@ export async function createSuggestion(
   await database.insert(pinSuggestions).values({ ...input, userId, createdAt: clock.now() });
 }
 
-async function listSuggestions(
-  executor: Executor,
-  filter: SQL,
-  direction: 'asc' | 'desc',
-  query: PageQuery,
-): Promise<Page<PinSuggestion>> {
-  const keyset = createKeyset(query, direction, [
-    [pinSuggestions.createdAt, 'timestamptz'],
-    [pinSuggestions.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
-      .select({
-        row: pinSuggestions,
-        collector: selectCollectorSummary(pinSuggestions.userId),
-        sortKey: keyset.sortKey,
-      })
-      .from(pinSuggestions)
-      .where(and(filter, keyset.where))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
+type SuggestionFilter = { userId?: string; suggestionId?: string };
+
+function defineSuggestionPage(direction: Ordering['direction'], status?: SQL) {
+  return definePageStatement(
+    orderByTime(direction, pinSuggestions.createdAt, pinSuggestions.id),
+    (executor, keyset, { userId, suggestionId }: Placeholders<SuggestionFilter>) =>
+      executor
+        .select({
+          ...getTableColumns(pinSuggestions),
+          collector: selectCollectorSummary(pinSuggestions.userId),
+          createdAt: selectIsoTime(pinSuggestions.createdAt),
+          sortKey: keyset.sortKey,
+        })
+        .from(pinSuggestions)
+        .where(
+          and(
+            status,
+            userId && eq(pinSuggestions.userId, userId),
+            suggestionId && eq(pinSuggestions.id, suggestionId),
+            keyset.where,
+          ),
+        )
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit),
   );
+}
+
+const selectNewestPage = defineSuggestionPage('desc');
+const selectPendingPage = defineSuggestionPage('asc', sql`${pinSuggestions.status} = 'pending'`);
+
+async function describeSuggestions(
+  executor: Executor,
+  { items, nextCursor }: Awaited<ReturnType<typeof selectNewestPage>>,
+): Promise<Page<PinSuggestion>> {
   const pinsById = await loadPinsById(
     executor,
-    items.flatMap(({ row }) => row.pinId ?? []),
+    items.flatMap((row) => row.pinId ?? []),
   );
   return {
-    items: items.map(({ row, collector }) => ({
-      ...row,
-      collector,
-      pin: pinsById.get(row.pinId ?? '') ?? null,
-      createdAt: row.createdAt.toISOString(),
-    })),
+    items: items.map((row) => Object.assign(row, { pin: pinsById.get(row.pinId ?? '') ?? null })),
     nextCursor,
   };
 }
 
-export function listOwnSuggestions(executor: Executor, userId: string, query: PageQuery) {
-  return listSuggestions(executor, eq(pinSuggestions.userId, userId), 'desc', query);
+export async function listOwnSuggestions(executor: Executor, userId: string, query: PageQuery) {
+  return describeSuggestions(executor, await selectNewestPage(executor, query, { userId }));
 }
 
-export function listPendingSuggestions(executor: Executor, query: PageQuery) {
-  return listSuggestions(executor, eq(pinSuggestions.status, 'pending'), 'asc', query);
+export async function listPendingSuggestions(executor: Executor, query: PageQuery) {
+  return describeSuggestions(executor, await selectPendingPage(executor, query, {}));
 }
 
 export async function getSuggestion(executor: Executor, suggestionId: string): Promise<PinSuggestion> {
-  const { items } = await listSuggestions(executor, eq(pinSuggestions.id, suggestionId), 'asc', { limit: 1 });
+  const { items } = await describeSuggestions(
+    executor,
+    await selectNewestPage(executor, FIRST_ROW, { suggestionId }),
+  );
   return requireFound(items[0], `Pin suggestion ${suggestionId}`);
 }

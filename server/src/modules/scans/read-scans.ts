@@ -1,9 +1,10 @@
 // Reads a collector's own scans. Another collector's scan is reported as not found.
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, orderByTime, type Page, type PageQuery } from '../../http/pagination.ts';
 import { loadPinsById } from '../catalog/load-pins.ts';
 import { getScanImageKey } from './scan-images.ts';
 import type { Scan } from './schemas.ts';
@@ -32,19 +33,19 @@ export async function getScan(executor: Executor, userId: string, scanId: string
   return requireFound(scan, `Scan ${scanId}`);
 }
 
-export async function listScans(executor: Executor, userId: string, query: PageQuery): Promise<Page<Scan>> {
-  const keyset = createKeyset(query, 'desc', [
-    [scans.createdAt, 'timestamptz'],
-    [scans.id, 'uuid'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+const selectScanPage = definePageStatement(
+  orderByTime('desc', scans.createdAt, scans.id),
+  (executor, keyset, { userId }: Placeholders<{ userId: string }>) =>
+    executor
       .select({ scan: scans, sortKey: keyset.sortKey })
       .from(scans)
       .where(and(eq(scans.userId, userId), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
+);
+
+export async function listScans(executor: Executor, userId: string, query: PageQuery): Promise<Page<Scan>> {
+  const { items, nextCursor } = await selectScanPage(executor, query, { userId });
   return {
     items: await describeScans(
       executor,

@@ -1,9 +1,10 @@
 // Blocks and unblocks a collector. Reads honour a block through visibility.ts.
 import { and, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, type Page, type PageQuery } from '../../http/pagination.ts';
 import { removeSellerFromCart } from '../cart/edit-cart.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { withdrawSocialNotifications } from '../notifications/send-notification.ts';
@@ -58,19 +59,22 @@ export async function unblockCollector(
   await executor.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
 }
 
-export async function listBlockedCollectors(
-  executor: Executor,
-  blockerId: string,
-  query: PageQuery,
-): Promise<Page<Collector>> {
-  const keyset = createKeyset(query, 'asc', [[users.handle, 'text']]);
-  return keyset.createPage(
-    await executor
+const selectBlockedPage = definePageStatement(
+  { direction: 'asc', keys: [[users.handle, 'text']] },
+  (executor, keyset, { blockerId }: Placeholders<{ blockerId: string }>) =>
+    executor
       .select({ ...selectCollector(undefined), sortKey: keyset.sortKey })
       .from(blocks)
       .innerJoin(users, and(eq(users.id, blocks.blockedId), IS_ACTIVE_ACCOUNT))
       .where(and(eq(blocks.blockerId, blockerId), keyset.where))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
+);
+
+export function listBlockedCollectors(
+  executor: Executor,
+  blockerId: string,
+  query: PageQuery,
+): Promise<Page<Collector>> {
+  return selectBlockedPage(executor, query, { blockerId });
 }

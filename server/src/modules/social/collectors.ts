@@ -1,12 +1,13 @@
 // Reads collectors as others see them: a profile, and the rows of a list.
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { requireFound } from '../../http/errors.ts';
 import { selectRatingSummary } from '../ratings/rating-summary.ts';
 import { users } from '../users/tables.ts';
 import type { CollectorProfile } from './schemas.ts';
 import { follows, sharingSettings } from './tables.ts';
-import { isVisibleCollector, isVisibleUser } from './visibility.ts';
+import { isVisibleCollector, isVisibleUser, type ViewerId } from './visibility.ts';
 
 type UserReference = SQLWrapper | string | undefined;
 
@@ -18,7 +19,7 @@ export function isFollowing(followerId: UserReference, followeeId: UserReference
 }
 
 /** The select list of a `Collector`, for a query that reads active `users`. */
-export function selectCollector(viewerId: string | undefined) {
+export function selectCollector(viewerId: ViewerId) {
   return {
     id: users.id,
     handle: sql<string>`${users.handle}`,
@@ -30,27 +31,32 @@ export function selectCollector(viewerId: string | undefined) {
   };
 }
 
+const selectProfile = defineStatement(
+  (executor, { viewerId, collectorId }: Placeholders<{ viewerId?: string; collectorId: string }>) => {
+    const countFollows = (ownColumn: SQLWrapper, otherColumn: SQLWrapper) =>
+      executor.$count(follows, and(eq(ownColumn, collectorId), isVisibleCollector(otherColumn, viewerId)));
+    return executor
+      .select({
+        ...selectCollector(viewerId),
+        isFollower: isFollowing(users.id, viewerId),
+        followerCount: countFollows(follows.followeeId, follows.followerId),
+        followingCount: countFollows(follows.followerId, follows.followeeId),
+        rating: selectRatingSummary(users.id),
+        isCollectionShared: sql<boolean>`${sharingSettings.isCollectionShared} is true`,
+        isWishlistShared: sql<boolean>`${sharingSettings.isWishlistShared} is true`,
+      })
+      .from(users)
+      .leftJoin(sharingSettings, eq(sharingSettings.userId, users.id))
+      .where(and(eq(users.id, collectorId), isVisibleUser(viewerId)));
+  },
+);
+
 export async function findCollectorProfile(
   executor: Executor,
   viewerId: string | undefined,
   collectorId: string,
 ): Promise<CollectorProfile | undefined> {
-  const countFollows = (ownColumn: SQLWrapper, otherColumn: SQLWrapper) =>
-    executor.$count(follows, and(eq(ownColumn, collectorId), isVisibleCollector(otherColumn, viewerId)));
-  const [profile] = await executor
-    .select({
-      ...selectCollector(viewerId),
-      isFollower: isFollowing(users.id, viewerId),
-      followerCount: countFollows(follows.followeeId, follows.followerId),
-      followingCount: countFollows(follows.followerId, follows.followeeId),
-      rating: selectRatingSummary(users.id),
-      isCollectionShared: sql<boolean>`${sharingSettings.isCollectionShared} is true`,
-      isWishlistShared: sql<boolean>`${sharingSettings.isWishlistShared} is true`,
-    })
-    .from(users)
-    .leftJoin(sharingSettings, eq(sharingSettings.userId, users.id))
-    .where(and(eq(users.id, collectorId), isVisibleUser(viewerId)));
-  return profile;
+  return (await selectProfile(executor, { viewerId, collectorId }))[0];
 }
 
 /** The owner receives the same profile as everyone else, which makes it an exact preview. */

@@ -2,6 +2,7 @@
 import { and, between, desc, eq, lt } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.ts';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { defineCronJob } from '../../jobs/define-job.ts';
 import { LIMITS } from '../../limits.ts';
 import { feedEvents } from './tables.ts';
@@ -14,6 +15,31 @@ export interface PinAddition {
   addedAt: Date;
 }
 
+const selectBurst = defineStatement(
+  (executor, { actorId, from, to }: Placeholders<{ actorId: string; from: Date; to: Date }>) =>
+    executor
+      .select({ id: feedEvents.id, pinIds: feedEvents.pinIds })
+      .from(feedEvents)
+      .where(
+        and(
+          eq(feedEvents.actorId, actorId),
+          eq(feedEvents.type, 'pin_added'),
+          between(feedEvents.createdAt, from, to),
+        ),
+      )
+      .orderBy(desc(feedEvents.createdAt))
+      .limit(1),
+);
+
+const updateBurst = defineStatement(
+  (executor, { id, pinIds }: Placeholders<{ id: string; pinIds: string[] }>) =>
+    executor.update(feedEvents).set({ pinIds }).where(eq(feedEvents.id, id)),
+);
+
+const insertEvent = defineStatement((executor, event: Placeholders<typeof feedEvents.$inferInsert>) =>
+  executor.insert(feedEvents).values(event),
+);
+
 /** `additions` are oldest first. The caller holds the lock of the collection. */
 export async function recordPinAdditions(
   executor: Executor,
@@ -22,26 +48,15 @@ export async function recordPinAdditions(
 ): Promise<void> {
   const addedAt = additions.at(-1)?.addedAt;
   if (!addedAt) return;
-  const [burst] = await executor
-    .select()
-    .from(feedEvents)
-    .where(
-      and(
-        eq(feedEvents.actorId, actorId),
-        eq(feedEvents.type, 'pin_added'),
-        between(
-          feedEvents.createdAt,
-          addMilliseconds(addedAt, -BURST_MS),
-          addMilliseconds(addedAt, BURST_MS),
-        ),
-      ),
-    )
-    .orderBy(desc(feedEvents.createdAt))
-    .limit(1);
+  const [burst] = await selectBurst(executor, {
+    actorId,
+    from: addMilliseconds(addedAt, -BURST_MS),
+    to: addMilliseconds(addedAt, BURST_MS),
+  });
   const addedIds = additions.map(({ pinId }) => pinId).reverse();
   const pinIds = [...new Set([...addedIds, ...(burst?.pinIds ?? [])])].slice(0, LIMITS.feedBurstPinCount);
-  if (burst) await executor.update(feedEvents).set({ pinIds }).where(eq(feedEvents.id, burst.id));
-  else await executor.insert(feedEvents).values({ actorId, type: 'pin_added', pinIds, createdAt: addedAt });
+  if (burst) await updateBurst(executor, { id: burst.id, pinIds });
+  else await insertEvent(executor, { actorId, type: 'pin_added', pinIds, createdAt: addedAt });
 }
 
 export async function recordListing(
@@ -50,7 +65,7 @@ export async function recordListing(
   listingId: string,
   now: Date,
 ): Promise<void> {
-  await executor.insert(feedEvents).values({ actorId, type: 'listing_created', listingId, createdAt: now });
+  await insertEvent(executor, { actorId, type: 'listing_created', listingId, createdAt: now });
 }
 
 export const deleteOldFeedEventsJob = defineCronJob({

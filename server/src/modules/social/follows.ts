@@ -1,8 +1,9 @@
 // Follows and unfollows a collector, and lists both directions.
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createKeyset, type Page } from '../../http/pagination.ts';
+import { definePageStatement, orderByTime, type Page } from '../../http/pagination.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { sendNotification, withdrawNotifications } from '../notifications/send-notification.ts';
 import { users } from '../users/tables.ts';
@@ -55,6 +56,25 @@ export async function unfollowCollector(
   await withdrawNotifications(executor, getGroupKey(followerId, followeeId));
 }
 
+function defineFollowPage(ownColumn: SQLWrapper, otherColumn: SQLWrapper) {
+  return definePageStatement(
+    orderByTime('desc', follows.createdAt, otherColumn),
+    (executor, keyset, { viewerId, collectorId }: Placeholders<{ viewerId?: string; collectorId: string }>) =>
+      executor
+        .select({ ...selectCollector(viewerId), sortKey: keyset.sortKey })
+        .from(follows)
+        .innerJoin(users, eq(users.id, otherColumn))
+        .where(and(eq(ownColumn, collectorId), isVisibleUser(viewerId), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(keyset.limit),
+  );
+}
+
+const FOLLOW_PAGES = {
+  followers: defineFollowPage(follows.followeeId, follows.followerId),
+  following: defineFollowPage(follows.followerId, follows.followeeId),
+};
+
 export async function listFollows(
   executor: Executor,
   viewerId: string | undefined,
@@ -62,21 +82,5 @@ export async function listFollows(
   query: FollowQuery,
 ): Promise<Page<Collector>> {
   await requireVisibleCollector(executor, viewerId, collectorId);
-  const [ownColumn, otherColumn] =
-    query.relation === 'followers'
-      ? [follows.followeeId, follows.followerId]
-      : [follows.followerId, follows.followeeId];
-  const keyset = createKeyset(query, 'desc', [
-    [follows.createdAt, 'timestamptz'],
-    [otherColumn, 'uuid'],
-  ]);
-  return keyset.createPage(
-    await executor
-      .select({ ...selectCollector(viewerId), sortKey: keyset.sortKey })
-      .from(follows)
-      .innerJoin(users, eq(users.id, otherColumn))
-      .where(and(eq(ownColumn, collectorId), isVisibleUser(viewerId), keyset.where))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
+  return FOLLOW_PAGES[query.relation](executor, query, { viewerId, collectorId });
 }

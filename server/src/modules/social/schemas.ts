@@ -8,7 +8,7 @@ import {
   searchQuerySchema,
   timestampSchema,
 } from '../../http/schemas.ts';
-import { pinSchema } from '../catalog/schemas.ts';
+import { pinPreviewSchema, pinSchema } from '../catalog/schemas.ts';
 import { boardBackgroundSchema, conditionSchema, wishPrioritySchema } from '../collection/schemas.ts';
 import { listingSchema } from '../listings/schemas.ts';
 import { ratingSummarySchema } from '../ratings/schemas.ts';
@@ -71,18 +71,21 @@ const traderSchema = z
 
 export const traderPageSchema = createPageSchema('TraderPage', traderSchema);
 
-export const publicBoardSchema = z
-  .object({
-    id: idSchema,
-    name: z.string(),
-    background: boardBackgroundSchema,
-    owner: collectorSummarySchema,
-    pinCount: z.int(),
-    pins: z.array(pinSchema).openapi({ description: 'In a list, only the first four' }),
-  })
-  .openapi('PublicBoard');
+const boardShape = {
+  id: idSchema,
+  name: z.string(),
+  background: boardBackgroundSchema,
+  owner: collectorSummarySchema,
+  pinCount: z.int(),
+};
 
-export const publicBoardPageSchema = createPageSchema('PublicBoardPage', publicBoardSchema);
+export const publicBoardSchema = z.object({ ...boardShape, pins: z.array(pinSchema) }).openapi('PublicBoard');
+
+const publicBoardSummarySchema = z
+  .object({ ...boardShape, pins: z.array(pinPreviewSchema).openapi({ description: 'The first four' }) })
+  .openapi('PublicBoardSummary');
+
+export const publicBoardPageSchema = createPageSchema('PublicBoardPage', publicBoardSummarySchema);
 
 export const publicBoardQuerySchema = pageQuerySchema.extend({
   collectorId: idSchema.optional(),

@@ -1,13 +1,16 @@
 // Which collectors a viewer can see: active accounts with no block in either direction.
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Operand, type Placeholders } from '../../db/define-statement.ts';
 import { ApiError } from '../../http/errors.ts';
-import { IS_ACTIVE_ACCOUNT } from '../users/active-account.ts';
+import { hasActiveAccount, IS_ACTIVE_ACCOUNT } from '../users/active-account.ts';
 import { users } from '../users/tables.ts';
 import { blocks } from './tables.ts';
 
-/** `viewerId` is undefined for a guest, whom nobody has blocked. */
-export function isNotBlocked(userId: SQLWrapper, viewerId: string | undefined): SQL {
+/** Undefined for a guest, whom nobody has blocked. */
+export type ViewerId = Operand<string> | undefined;
+
+export function isNotBlocked(userId: SQLWrapper, viewerId: ViewerId): SQL {
   if (!viewerId) return sql`true`;
   return sql`${userId} <> all (array(
     select blocked_id from ${blocks} where blocker_id = ${viewerId}
@@ -15,22 +18,29 @@ export function isNotBlocked(userId: SQLWrapper, viewerId: string | undefined): 
 }
 
 /** For a query that reads `users` itself. */
-export function isVisibleUser(viewerId: string | undefined): SQL {
+export function isVisibleUser(viewerId: ViewerId): SQL {
   return sql`(${IS_ACTIVE_ACCOUNT} and ${isNotBlocked(users.id, viewerId)})`;
 }
 
 /** `userId` is a column of another table than `users`. */
-export function isVisibleCollector(userId: SQLWrapper, viewerId: string | undefined): SQL {
-  return sql`(exists (select from ${users} where ${users.id} = ${sql`${userId}`} and ${IS_ACTIVE_ACCOUNT})
-    and ${isNotBlocked(userId, viewerId)})`;
+export function isVisibleCollector(userId: SQLWrapper, viewerId: ViewerId): SQL {
+  return sql`(${hasActiveAccount(userId)} and ${isNotBlocked(userId, viewerId)})`;
 }
+
+const selectVisibleUser = defineStatement(
+  (executor, { viewerId, collectorId }: Placeholders<{ viewerId?: string; collectorId: string }>) =>
+    executor
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, collectorId), isVisibleUser(viewerId))),
+);
 
 export async function canSeeCollector(
   executor: Executor,
   viewerId: string | undefined,
   collectorId: string,
 ): Promise<boolean> {
-  return (await executor.$count(users, and(eq(users.id, collectorId), isVisibleUser(viewerId)))) > 0;
+  return (await selectVisibleUser(executor, { viewerId, collectorId })).length > 0;
 }
 
 /** The error is the same for a block and a missing account, so it does not reveal a block. */

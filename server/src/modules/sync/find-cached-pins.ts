@@ -1,48 +1,29 @@
 // Finds the catalog pins that a device caches: those in its collection or wishlist, and the rest of their sets.
-import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
-import { alias, union } from 'drizzle-orm/pg-core';
+import { and, gt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { isAnyId } from '../../db/queries.ts';
+import type { Operand } from '../../db/define-statement.ts';
+import { selectJsonArray } from '../../db/json-columns.ts';
+import { getOnlyRow, isAnyId, SINGLE_ROW } from '../../db/queries.ts';
 import { pins } from '../catalog/tables.ts';
 import { collectionEntries } from '../collection/tables.ts';
 
-const entryPins = alias(pins, 'entry_pins');
+const selectEntryColumn = (userId: Operand<string>, column: SQL, filter: SQL) => sql`
+  select ${column} from ${collectionEntries} join ${pins} as entry_pin on entry_pin.id = pin_id
+  where user_id = ${userId} and ${filter}`;
 
-function selectEntryPins(
-  executor: Executor,
-  userId: string,
-  column: 'id' | 'setId',
-  filter: SQL | undefined,
-) {
-  return executor
-    .select({ id: entryPins[column] })
-    .from(collectionEntries)
-    .innerJoin(entryPins, eq(entryPins.id, collectionEntries.pinId))
-    .where(and(eq(collectionEntries.userId, userId), filter));
-}
-
-/** Lists the pins of the entries that match `filter`, with their whole sets. */
-async function listPinIdsWithSets(
-  executor: Executor,
-  userId: string,
-  filter: SQL | undefined,
-): Promise<string[]> {
-  const selectPinIds = (column: 'id' | 'setId') =>
-    executor
-      .select({ id: pins.id })
-      .from(pins)
-      .where(inArray(pins[column], selectEntryPins(executor, userId, column, filter)));
-  const rows = await union(selectPinIds('id'), selectPinIds('setId'));
-  return rows.map((row) => row.id);
+/** The pins of the entries that match `filter`, with their whole sets. */
+function selectPinIdsWithSets(userId: Operand<string>, filter: SQL) {
+  return selectJsonArray<string>(sql`
+    select pin_id from ${collectionEntries} where user_id = ${userId} and ${filter}
+    union
+    select id from ${pins} where set_id = any(array(${selectEntryColumn(userId, sql`set_id`, filter)}))`);
 }
 
 /** For the entries that first appeared after `fromRevision` and up to `toRevision`. */
-export function listNewPinIds(executor: Executor, userId: string, fromRevision: number, toRevision: number) {
-  const { firstRevision } = collectionEntries;
-  return listPinIdsWithSets(
-    executor,
+export function selectNewPinIds(userId: SQL, fromRevision: SQL, toRevision: SQL) {
+  return selectPinIdsWithSets(
     userId,
-    and(gt(firstRevision, fromRevision), lte(firstRevision, toRevision)),
+    sql`first_revision > ${fromRevision} and first_revision <= ${toRevision}`,
   );
 }
 
@@ -61,8 +42,8 @@ export async function listUpdatedPinIds(
       and(
         gt(pins.revision, cursor.catalogRevision),
         or(
-          inArray(pins.id, selectEntryPins(executor, userId, 'id', isDelivered)),
-          inArray(pins.setId, selectEntryPins(executor, userId, 'setId', isDelivered)),
+          sql`${pins.id} in (${selectEntryColumn(userId, sql`pin_id`, isDelivered)})`,
+          sql`${pins.setId} in (${selectEntryColumn(userId, sql`set_id`, isDelivered)})`,
         ),
       ),
     )
@@ -71,10 +52,9 @@ export async function listUpdatedPinIds(
   const pinIds = rows.map((row) => row.id);
 
   // A changed pin may have moved to a set that the device does not have.
-  const setPinIds = await listPinIdsWithSets(
-    executor,
-    userId,
-    and(isDelivered, isAnyId(entryPins.id, pinIds)),
+  const isChangedEntry = sql`${isDelivered} and ${isAnyId(collectionEntries.pinId, pinIds)}`;
+  const { setPinIds } = getOnlyRow(
+    await executor.select({ setPinIds: selectPinIdsWithSets(userId, isChangedEntry) }).from(SINGLE_ROW),
   );
   return { pinIds: [...pinIds, ...setPinIds], lastRevision: rows[pageSize - 1]?.revision };
 }

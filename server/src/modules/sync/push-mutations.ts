@@ -1,6 +1,8 @@
 // Applies a device's queued mutations in one transaction and returns the rows that they affected.
 import { sql } from 'drizzle-orm';
-import { getOnlyRow, isAnyId } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { selectJsonArray } from '../../db/json-columns.ts';
+import { getOnlyRow, isAnyId, SINGLE_ROW, toIdArray } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { pins } from '../catalog/tables.ts';
 import { applyEdit } from '../collection/apply-edit.ts';
@@ -14,19 +16,47 @@ import type { RejectionCode } from '../collection/schemas.ts';
 import type { CollectionMutation, PushResult } from './schemas.ts';
 import { syncMutations } from './tables.ts';
 
+const selectKnownRows = defineStatement(
+  (
+    executor,
+    {
+      userId,
+      pinIds,
+      mutationIds,
+    }: Placeholders<{ userId: string; pinIds: string[]; mutationIds: string[] }>,
+  ) =>
+    executor
+      .select({
+        pinIds: selectJsonArray<string>(sql`select id from ${pins} where ${isAnyId(pins.id, pinIds)}`),
+        outcomes: selectJsonArray<[string, RejectionCode | null]>(sql`
+          select json_build_array(mutation_id, rejection_code) from ${syncMutations}
+          where user_id = ${userId} and ${isAnyId(syncMutations.mutationId, mutationIds)}`),
+      })
+      .from(SINGLE_ROW),
+);
+
+type Outcomes = {
+  userId: string;
+  mutationIds: string[];
+  rejectionCodes: (RejectionCode | null)[];
+  now: Date;
+};
+
+const insertOutcomes = defineStatement(
+  (executor, { userId, mutationIds, rejectionCodes, now }: Placeholders<Outcomes>) =>
+    executor
+      .insert(syncMutations)
+      .select(
+        sql`select ${userId}::uuid, unnest(${toIdArray(mutationIds)}), unnest(${rejectionCodes}::text[]), ${now}::timestamptz`,
+      )
+      .onConflictDoNothing(),
+);
+
 /** Finds which of the named pins exist, and the outcomes of the mutations that were received before. */
 async function findKnownRows({ transaction, userId }: CollectionWriter, mutations: CollectionMutation[]) {
   const pinIds = mutations.flatMap(({ edit }) => ('pinId' in edit ? edit.pinId : []));
   const mutationIds = mutations.map((mutation) => mutation.id);
-  const { rows } = await transaction.execute<{
-    pinIds: string[];
-    outcomes: [string, RejectionCode | null][];
-  }>(sql`
-    select array(select id from ${pins} where ${isAnyId(pins.id, pinIds)}) as "pinIds",
-      array(
-        select json_build_array(mutation_id, rejection_code) from ${syncMutations}
-        where user_id = ${userId} and ${isAnyId(syncMutations.mutationId, mutationIds)}) as outcomes`);
-  const known = getOnlyRow(rows);
+  const known = getOnlyRow(await selectKnownRows(transaction, { userId, pinIds, mutationIds }));
   return { catalogPinIds: new Set(known.pinIds), outcomes: new Map(known.outcomes) };
 }
 
@@ -62,10 +92,12 @@ export function pushMutations(
       }
 
       const results = [...outcomes].map(([mutationId, rejectionCode]) => ({ mutationId, rejectionCode }));
-      await transaction
-        .insert(syncMutations)
-        .values(results.map((result) => ({ ...result, userId, receivedAt: now })))
-        .onConflictDoNothing();
+      await insertOutcomes(transaction, {
+        userId,
+        mutationIds: [...outcomes.keys()],
+        rejectionCodes: [...outcomes.values()],
+        now,
+      });
 
       // A repeated mutation changes nothing, but its device still needs the rows that it names.
       const pinIds = new Set([...catalogPinIds, ...writer.changedPinIds]);

@@ -1,11 +1,10 @@
 // Tells a trade's sides about a step: a notification for whoever did not take it, and the updated card.
-import { eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { announceMessages } from '../messages/send-message.ts';
-import { messages } from '../messages/tables.ts';
+import { attachPins } from '../catalog/load-pins.ts';
+import { announceMessages } from '../messages/post-message.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
-import { loadTradeOffers } from './load-trades.ts';
 import type { TradeRow } from './tables.ts';
+import { listTradeItems } from './trade-rows.ts';
 
 export interface TradeNotice {
   /** Without one, both sides are notified. */
@@ -20,11 +19,19 @@ export async function announceTrade(
   notice: TradeNotice | undefined,
   now: Date,
 ): Promise<void> {
-  await announceMessages(transaction, eq(messages.card, { type: 'trade', tradeId: trade.id }));
-  if (!notice) return;
-  const [offer] = await loadTradeOffers(transaction, [trade.id]);
-  for (const userId of [trade.proposerId, trade.recipientId]) {
-    const incomingPin = offer?.items.find((item) => item.giverId !== userId)?.pin;
+  await announceMessages(transaction, { card: { type: 'trade', tradeId: trade.id } });
+  if (notice) await notifySides(transaction, trade, notice, now);
+}
+
+export async function notifySides(
+  transaction: Executor,
+  trade: TradeRow,
+  notice: TradeNotice,
+  now: Date,
+): Promise<void> {
+  const items = await attachPins(transaction, await listTradeItems(transaction, { tradeIds: [trade.id] }));
+  for (const userId of [trade.proposerId, trade.recipientId].filter((sideId) => sideId !== notice.actorId)) {
+    const incomingPin = items.find((item) => item.userId !== userId)?.pin;
     await sendNotification(
       transaction,
       {

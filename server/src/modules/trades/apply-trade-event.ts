@@ -1,6 +1,7 @@
 // Moves a locked trade to its next status, with the stock changes and notifications that belong to that event.
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { getNextStatus } from '../../state-machine.ts';
 import { fileReport } from '../moderation/file-report.ts';
@@ -28,6 +29,12 @@ const SUMMARIES: Partial<Record<TradeEvent, string>> = {
   annul: 'A moderator cancelled your trade',
 };
 
+type StatusChange = Pick<TradeRow, 'id' | 'status' | 'updatedAt' | 'acceptedAt'>;
+
+const updateStatus = defineStatement((executor, { id, ...values }: Placeholders<StatusChange>) =>
+  executor.update(trades).set(values).where(eq(trades.id, id)).returning(),
+);
+
 /** `trade` comes from `lockTrade`. `actorId` is the side that caused the event. Throws invalid_transition. */
 export async function applyTradeEvent(
   transaction: Transaction,
@@ -46,12 +53,9 @@ export async function applyTradeEvent(
   if (isClosing)
     await transaction.update(tradeSides).set({ address: null }).where(eq(tradeSides.tradeId, trade.id));
 
+  const acceptedAt = status === 'accepted' ? now : trade.acceptedAt;
   const updatedTrade = getOnlyRow(
-    await transaction
-      .update(trades)
-      .set({ status, updatedAt: now, acceptedAt: status === 'accepted' ? now : trade.acceptedAt })
-      .where(eq(trades.id, trade.id))
-      .returning(),
+    await updateStatus(transaction, { id: trade.id, status, updatedAt: now, acceptedAt }),
   );
   const summary = SUMMARIES[event];
   await announceTrade(transaction, updatedTrade, summary ? { summary, actorId } : undefined, now);

@@ -1,18 +1,28 @@
 // Sends a trade offer as a card in the two collectors' conversation. An offer reserves nothing.
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createValidationError } from '../../http/errors.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
-import { findOrCreateConversation } from '../messages/conversations.ts';
-import { postMessage } from '../messages/send-message.ts';
-import { announceTrade } from './announce-trade.ts';
+import { postMessage } from '../messages/post-message.ts';
+import { findOrCreateConversation } from '../messages/start-conversation.ts';
+import { notifySides } from './announce-trade.ts';
 import { applyTradeEvent } from './apply-trade-event.ts';
 import { loadTrade } from './load-trades.ts';
 import type { OfferInput, Trade } from './schemas.ts';
-import { tradeItems, trades, tradeSides } from './tables.ts';
+import { tradeItems, type TradeRow, trades, tradeSides } from './tables.ts';
 import { requireTradableUnits } from './tradable-units.ts';
+
+const insertTrade = defineStatement((executor, trade: Placeholders<typeof trades.$inferInsert>) =>
+  executor.insert(trades).values(trade).returning(),
+);
+
+const insertSides = defineStatement(
+  (executor, { id: tradeId, proposerId, recipientId }: Placeholders<TradeRow>) =>
+    executor.insert(tradeSides).values([proposerId, recipientId].map((userId) => ({ tradeId, userId }))),
+);
 
 async function declineCounteredOffer(
   transaction: Transaction,
@@ -59,28 +69,23 @@ async function storeOffer(
   await declineCounteredOffer(transaction, proposerId, input, now);
 
   const trade = getOnlyRow(
-    await transaction
-      .insert(trades)
-      .values({
-        clientId,
-        proposerId,
-        recipientId,
-        conversationId,
-        method,
-        status: 'offered',
-        createdAt: now,
-        updatedAt: now,
-      })
-      .returning(),
+    await insertTrade(transaction, {
+      clientId,
+      proposerId,
+      recipientId,
+      conversationId,
+      method,
+      status: 'offered',
+      createdAt: now,
+      updatedAt: now,
+    }),
   );
   const tradeId = trade.id;
-  await transaction
-    .insert(tradeSides)
-    .values([proposerId, recipientId].map((userId) => ({ tradeId, userId })));
+  await insertSides(transaction, trade);
   await transaction.insert(tradeItems).values(items.map((item) => ({ ...item, tradeId })));
 
   const summary = input.counteredTradeId ? 'sent you a counter-offer' : 'sent you a trade offer';
-  await announceTrade(transaction, trade, { actorId: proposerId, summary }, now);
+  await notifySides(transaction, trade, { actorId: proposerId, summary }, now);
   await postMessage(
     transaction,
     { conversationId, senderId: proposerId, body: '', card: { type: 'trade', tradeId } },

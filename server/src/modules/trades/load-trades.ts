@@ -1,27 +1,21 @@
 // Reads a trade's terms for its card, and whole trades for their two sides.
-import { and, eq, getTableColumns, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow, isAnyId } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
-import { createKeyset, type Page, type PageQuery } from '../../http/pagination.ts';
+import { definePageStatement, FIRST_ROW, type Page, type PageQuery } from '../../http/pagination.ts';
 import { formatTime } from '../../http/schemas.ts';
 import { attachPins } from '../catalog/load-pins.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
 import type { Trade, TradeOffer, TradeQuery, TradeSide } from './schemas.ts';
-import { tradeItems, type TradeRow, trades, tradeSides } from './tables.ts';
-import { getPartnerId, isTradeOf } from './trade-rows.ts';
+import { type TradeRow, trades, tradeSides, type TradeStatus, tradeStatusEnum } from './tables.ts';
+import { getPartnerId, isTradeOf, listTradeItems } from './trade-rows.ts';
 import { ACTIVE_STATUSES, getTradeDueTime } from './trade-transitions.ts';
 
 /** Returns a function that describes any of the trades in `tradeIds`. */
 async function loadTerms(executor: Executor, tradeIds: string[]): Promise<(trade: TradeRow) => TradeOffer> {
-  const items = await attachPins(
-    executor,
-    await executor
-      .select()
-      .from(tradeItems)
-      .where(isAnyId(tradeItems.tradeId, tradeIds))
-      .orderBy(tradeItems.pinId, tradeItems.condition),
-  );
+  const items = await attachPins(executor, await listTradeItems(executor, { tradeIds }));
   return (trade) => ({
     id: trade.id,
     status: trade.status,
@@ -42,39 +36,54 @@ export async function loadTradeOffers(executor: Executor, tradeIds: string[]): P
   return rows.map(await loadTerms(executor, tradeIds));
 }
 
+const selectSides = defineStatement((executor, { tradeIds }: Placeholders<{ tradeIds: string[] }>) =>
+  executor
+    .select({ ...getTableColumns(tradeSides), collector: selectCollectorSummary(tradeSides.userId) })
+    .from(tradeSides)
+    .where(isAnyId(tradeSides.tradeId, tradeIds)),
+);
+
 /** Returns a function that describes either side of any of the trades in `tradeIds`. */
 export async function loadSides(
   executor: Executor,
   tradeIds: string[],
 ): Promise<(tradeId: string, userId: string) => TradeSide> {
-  const rows = await executor
-    .select({ ...getTableColumns(tradeSides), collector: selectCollectorSummary(tradeSides.userId) })
-    .from(tradeSides)
-    .where(isAnyId(tradeSides.tradeId, tradeIds));
+  const rows = await selectSides(executor, { tradeIds });
   return (tradeId, userId) => {
     const side = getOnlyRow(rows.filter((row) => row.tradeId === tradeId && row.userId === userId));
     return { ...side, sentAt: formatTime(side.sentAt), receivedAt: formatTime(side.receivedAt) };
   };
 }
 
-async function selectTrades(
-  executor: Executor,
-  viewerId: string,
-  query: PageQuery,
-  filter: SQL,
-): Promise<Page<Trade>> {
-  const keyset = createKeyset(query, 'desc', [
-    [trades.updatedAt, 'timestamptz'],
-    [trades.number, 'integer'],
-  ]);
-  const { items, nextCursor } = keyset.createPage(
-    await executor
+type TradeFilter = { viewerId: string; statuses?: TradeStatus[]; tradeId?: string };
+
+const selectTradePage = definePageStatement(
+  {
+    direction: 'desc',
+    keys: [
+      [trades.updatedAt, 'timestamptz'],
+      [trades.number, 'integer'],
+    ],
+  },
+  (executor, keyset, { viewerId, statuses, tradeId }: Placeholders<TradeFilter>) =>
+    executor
       .select({ ...getTableColumns(trades), sortKey: keyset.sortKey })
       .from(trades)
-      .where(and(isTradeOf(viewerId), filter, keyset.where))
+      .where(
+        and(
+          isTradeOf(viewerId),
+          statuses && sql`${trades.status} = any(${statuses})`,
+          tradeId && eq(trades.id, tradeId),
+          keyset.where,
+        ),
+      )
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit),
-  );
+);
+
+async function selectTrades(executor: Executor, query: PageQuery, filter: TradeFilter): Promise<Page<Trade>> {
+  const { viewerId } = filter;
+  const { items, nextCursor } = await selectTradePage(executor, query, filter);
   const tradeIds = items.map((trade) => trade.id);
   const describeTerms = await loadTerms(executor, tradeIds);
   const describeSide = await loadSides(executor, tradeIds);
@@ -94,12 +103,14 @@ async function selectTrades(
 }
 
 export function listTrades(executor: Executor, viewerId: string, query: TradeQuery): Promise<Page<Trade>> {
-  const filterByStatus = query.list === 'active' ? inArray : notInArray;
-  return selectTrades(executor, viewerId, query, filterByStatus(trades.status, ACTIVE_STATUSES));
+  const statuses = tradeStatusEnum.enumValues.filter(
+    (status) => ACTIVE_STATUSES.includes(status) === (query.list === 'active'),
+  );
+  return selectTrades(executor, query, { viewerId, statuses });
 }
 
 /** Throws not_found unless the viewer is one of its sides. */
 export async function loadTrade(executor: Executor, viewerId: string, tradeId: string): Promise<Trade> {
-  const { items } = await selectTrades(executor, viewerId, { limit: 1 }, eq(trades.id, tradeId));
+  const { items } = await selectTrades(executor, FIRST_ROW, { viewerId, tradeId });
   return requireFound(items[0], `Trade ${tradeId}`);
 }

@@ -3,10 +3,10 @@ import { defineRoute } from '../../http/define-route.ts';
 import { shipmentSchema } from '../orders/schemas.ts';
 import { collectorParamsSchema } from '../social/schemas.ts';
 import { createOffer } from './create-offer.ts';
+import { listTradablePins } from './list-tradable-pins.ts';
 import { listTradeMatches } from './list-trade-matches.ts';
 import { listTrades, loadTrade } from './load-trades.ts';
 import * as schemas from './schemas.ts';
-import { listTradablePins } from './tradable-units.ts';
 import { applyTradeAction, confirmTradeReceipt, markTradeSent, setTradeAddress } from './trade-actions.ts';
 
 export const tradeMatchRoutes = [

@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from '../../http/schemas.ts';
 import { LIMITS } from '../../limits.ts';
-import { pinSchema } from '../catalog/schemas.ts';
+import { pinPreviewSchema, pinSchema } from '../catalog/schemas.ts';
 import { conditionSchema, wishPrioritySchema } from '../collection/schemas.ts';
 import { addressInputSchema, addressSchema } from '../orders/schemas.ts';
 import { ratingSummarySchema } from '../ratings/schemas.ts';
@@ -111,7 +111,7 @@ export const tradablePinQuerySchema = pageQuerySchema.extend({
 const matchedPinsSchema = z
   .object({
     count: z.int(),
-    previewPins: z.array(pinSchema).openapi({ description: 'Up to four, most wished-for first' }),
+    previewPins: z.array(pinPreviewSchema).openapi({ description: 'Up to four, most wished-for first' }),
   })
   .openapi('MatchedPins');
 

@@ -188,3 +188,9 @@ describe('when a side deletes its account', () => {
     },
   );
 });
+
+test('a reserved unit leaves its owner’s trade list', async () => {
+  const { proposer } = await createTrade('accepted');
+  const { body } = await server.guest.get(`/collectors/${proposer.id}/pins?list=trade`);
+  expect(body).toMatchObject({ items: [] });
+});

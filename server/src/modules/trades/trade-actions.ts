@@ -1,5 +1,6 @@
 // What a side does to an existing trade. Repeating a step changes nothing.
 import type { Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Address } from '../orders/schemas.ts';
@@ -8,7 +9,7 @@ import { announceTrade } from './announce-trade.ts';
 import { applyTradeEvent } from './apply-trade-event.ts';
 import type { TradeAction } from './schemas.ts';
 import type { TradeRow, TradeSideRow } from './tables.ts';
-import { getPartnerId, getSide, lockTrade, updateSide } from './trade-rows.ts';
+import { listSides, lockTrade, updateSide } from './trade-rows.ts';
 import { isTradeOverdue, RESERVED_STATUSES, TRADE_TRANSITIONS } from './trade-transitions.ts';
 
 interface TradeStep {
@@ -27,8 +28,9 @@ function runTradeStep(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     const trade = await lockTrade(transaction, tradeId, userId);
-    const ownSide = await getSide(transaction, tradeId, userId);
-    const partnerSide = await getSide(transaction, tradeId, getPartnerId(trade, userId));
+    const sides = await listSides(transaction, { tradeId });
+    const ownSide = getOnlyRow(sides.filter((side) => side.userId === userId));
+    const partnerSide = getOnlyRow(sides.filter((side) => side.userId !== userId));
     await applyStep({ transaction, trade, ownSide, partnerSide, now: clock.now() });
   });
 }

@@ -1,25 +1,27 @@
 // Reads, locks and updates one trade's rows.
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { defineStatement, type Operand, type Placeholders } from '../../db/define-statement.ts';
+import { getOnlyRow, isAnyId } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
-import {
-  type TradeItemRow,
-  tradeItems,
-  type TradeRow,
-  trades,
-  type TradeSideRow,
-  tradeSides,
-} from './tables.ts';
+import { tradeItems, type TradeRow, trades, type TradeSideRow, tradeSides } from './tables.ts';
 
-export function isTradeOf(userId: string): SQL | undefined {
+export function isTradeOf(userId: Operand<string>): SQL | undefined {
   return or(eq(trades.proposerId, userId), eq(trades.recipientId, userId));
 }
 
 export function getPartnerId({ proposerId, recipientId }: TradeRow, userId: string): string {
   return userId === proposerId ? recipientId : proposerId;
 }
+
+const selectTrade = defineStatement(
+  (executor, { tradeId, userId }: Placeholders<{ tradeId: string; userId?: string }>) =>
+    executor
+      .select()
+      .from(trades)
+      .where(and(eq(trades.id, tradeId), userId && isTradeOf(userId))),
+);
 
 /**
  * Locks both collections in id order, which guards the trade's rows too.
@@ -30,31 +32,38 @@ export async function lockTrade(
   tradeId: string,
   userId?: string,
 ): Promise<TradeRow> {
-  const selectTrade = () =>
-    transaction
-      .select()
-      .from(trades)
-      .where(and(eq(trades.id, tradeId), userId ? isTradeOf(userId) : undefined));
-  const { proposerId, recipientId } = requireFound((await selectTrade())[0], `Trade ${tradeId}`);
+  const [trade] = await selectTrade(transaction, { tradeId, userId });
+  const { proposerId, recipientId } = requireFound(trade, `Trade ${tradeId}`);
   await lockCollections(transaction, [proposerId, recipientId]);
-  return getOnlyRow(await selectTrade());
+  return getOnlyRow(await selectTrade(transaction, { tradeId }));
 }
 
-export function listTradeItems(executor: Executor, tradeId: string): Promise<TradeItemRow[]> {
-  return executor.select().from(tradeItems).where(eq(tradeItems.tradeId, tradeId));
-}
+export const listTradeItems = defineStatement(
+  (executor, { tradeIds }: Placeholders<{ tradeIds: string[] }>) =>
+    executor
+      .select()
+      .from(tradeItems)
+      .where(isAnyId(tradeItems.tradeId, tradeIds))
+      .orderBy(tradeItems.pinId, tradeItems.condition),
+);
 
-const isSide = (tradeId: string, userId: string) =>
-  and(eq(tradeSides.tradeId, tradeId), eq(tradeSides.userId, userId));
+export const listSides = defineStatement((executor, { tradeId }: Placeholders<{ tradeId: string }>) =>
+  executor.select().from(tradeSides).where(eq(tradeSides.tradeId, tradeId)),
+);
 
-export async function getSide(executor: Executor, tradeId: string, userId: string): Promise<TradeSideRow> {
-  return getOnlyRow(await executor.select().from(tradeSides).where(isSide(tradeId, userId)));
-}
+type SideChanges = Pick<TradeSideRow, 'tradeId' | 'userId'> & Partial<TradeSideRow>;
+
+const updateSideRow = defineStatement((executor, { tradeId, userId, ...values }: Placeholders<SideChanges>) =>
+  executor
+    .update(tradeSides)
+    .set(values)
+    .where(and(eq(tradeSides.tradeId, tradeId), eq(tradeSides.userId, userId))),
+);
 
 export async function updateSide(
   executor: Executor,
   { tradeId, userId }: TradeSideRow,
   values: Partial<TradeSideRow>,
 ): Promise<void> {
-  await executor.update(tradeSides).set(values).where(isSide(tradeId, userId));
+  await updateSideRow(executor, { ...values, tradeId, userId });
 }

@@ -23,7 +23,10 @@ async function listUndeletedSideIds(transaction: Transaction, trade: TradeRow): 
 }
 
 export async function reserveTradeUnits(transaction: Transaction, trade: TradeRow, now: Date): Promise<void> {
-  for (const units of await requireTradableUnits(transaction, await listTradeItems(transaction, trade.id))) {
+  for (const units of await requireTradableUnits(
+    transaction,
+    await listTradeItems(transaction, { tradeIds: [trade.id] }),
+  )) {
     await reserveUnits(transaction, units, now);
     if (!units.listingId) continue;
     await transaction
@@ -42,7 +45,7 @@ export async function reserveTradeUnits(transaction: Transaction, trade: TradeRo
 
 export async function releaseTradeUnits(transaction: Transaction, trade: TradeRow, now: Date): Promise<void> {
   const sideIds = await listUndeletedSideIds(transaction, trade);
-  for (const item of await listTradeItems(transaction, trade.id)) {
+  for (const item of await listTradeItems(transaction, { tradeIds: [trade.id] })) {
     if (sideIds.includes(item.userId)) await releaseUnits(transaction, item, now);
   }
 }
@@ -53,7 +56,7 @@ export async function exchangeTradeUnits(
   now: Date,
 ): Promise<void> {
   const sideIds = await listUndeletedSideIds(transaction, trade);
-  const items = await listTradeItems(transaction, trade.id);
+  const items = await listTradeItems(transaction, { tradeIds: [trade.id] });
   for (const item of items) {
     if (sideIds.includes(item.userId)) await takeTradedUnits(transaction, item, now);
   }

@@ -28,3 +28,8 @@ export function selectCollectorSummary(userId: SQLWrapper): SQL<CollectorSummary
       'country', coalesce(collector.country, ''))
     from ${users} as collector where collector.id = ${sql`${userId}`})`;
 }
+
+/** `userId` is a column of the enclosing query. */
+export function isFromCountry(userId: SQLWrapper, country: SQL): SQL {
+  return sql`(select country from ${users} as collector where collector.id = ${userId}) = ${country}`;
+}

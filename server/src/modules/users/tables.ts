@@ -1,9 +1,14 @@
 // Accounts. The profile columns are null until profile setup is complete.
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 
 export const roleEnum = pgEnum('role', ['collector', 'moderator']);
+
+/** An account that other collectors cannot see or reach. Queries must use this to match its index. */
+export function isInactiveAccount(table: Record<'handle' | 'deletedAt' | 'suspendedAt', SQLWrapper>) {
+  return sql`(${table.handle} is null or ${table.deletedAt} is not null or ${table.suspendedAt} is not null)`;
+}
 
 export const users = pgTable(
   'users',
@@ -23,6 +28,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('users_inactive').on(table.id).where(isInactiveAccount(table)),
     check(
       'users_profile_complete',
       sql`${table.handle} is null or (${table.displayName} is not null and ${table.country} is not null)`,
