@@ -18,7 +18,10 @@ export interface ProcessStatistics {
 }
 
 /** Sends the parent its URL, and answers each later message with `ProcessStatistics`. */
-export async function serveWithStandIns(extraRoutes: Route[] = []): Promise<void> {
+export async function serveWithStandIns(
+  extraRoutes: Route[] = [],
+  overrides: Partial<Dependencies> = {},
+): Promise<void> {
   const httpServer = await listenForHttp(0, '127.0.0.1');
   const url = `http://127.0.0.1:${httpServer.port}`;
   const config = parseConfig(configSchema, { ...process.env, PUBLIC_URL: url });
@@ -39,6 +42,7 @@ export async function serveWithStandIns(extraRoutes: Route[] = []): Promise<void
     pushSenders: {},
     identityProviders: [],
     appUrlPrefixes: [],
+    ...overrides,
   };
   await startSocketServer(dependencies, httpServer.server);
   httpServer.serve(createApp(dependencies, extraRoutes));
