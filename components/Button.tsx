@@ -14,6 +14,9 @@ const VARIANTS = {
   link: { color: '$link', background: 'transparent', border: 'transparent' },
 } as const satisfies Record<string, { color: ColorToken; background: string; border: string }>;
 
+const DISABLED_COLORS = { color: '$textSecondary', background: '$surfaceMuted', border: '$border' } as const;
+const DISABLED_LINK_COLORS = { ...VARIANTS.link, color: '$textSecondary' } as const;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -33,13 +36,15 @@ export function Button({
   disabled = false,
   ...touchableProps
 }: ButtonProps) {
-  const { color, background, border } = VARIANTS[variant];
+  const disabledColors = variant === 'link' ? DISABLED_LINK_COLORS : DISABLED_COLORS;
+  const { color, background, border } = disabled ? disabledColors : VARIANTS[variant];
   const spinnerColor = useColor(color);
   const isSmall = compact || variant === 'link';
   return (
     <Touchable
       label={accessibilityLabel}
       disabled={disabled || isLoading}
+      dimsWhenDisabled={false}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"

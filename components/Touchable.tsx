@@ -14,6 +14,8 @@ export interface TouchableProps extends ForwardedProps, Omit<StyleProps, keyof F
   onPress: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
+  /** False for a control that draws its own disabled state, so that its text keeps its contrast. */
+  dimsWhenDisabled?: boolean;
   /** Announced as "selected" for a tab, and as "checked" for a radio, checkbox or switch. */
   isSelected?: boolean;
   children?: ReactNode;
@@ -29,6 +31,7 @@ export function Touchable({
   onPress,
   onLongPress,
   disabled = false,
+  dimsWhenDisabled = true,
   isSelected,
   hitSlop,
   accessibilityHint,
@@ -53,7 +56,11 @@ export function Touchable({
       hitSlop={hitSlop}
       onPress={() => onPress()}
       onLongPress={onLongPress && (() => onLongPress())}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE, disabled && DISABLED_STYLE]}
+      style={({ pressed }) => [
+        style,
+        pressed && PRESSED_STYLE,
+        disabled && dimsWhenDisabled && DISABLED_STYLE,
+      ]}
     >
       {children}
     </Pressable>
