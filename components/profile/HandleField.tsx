@@ -14,6 +14,7 @@ export function HandleField({ control }: { control: Control<Profile> }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState,
   } = useController({
     control,
     name: 'handle',
@@ -23,6 +24,7 @@ export function HandleField({ control }: { control: Control<Profile> }) {
   const checkedHandle = useDebouncedValue(handle);
   const isCheckable = checkedHandle === handle && !findHandleProblem(handle);
   const { currentData: availability } = useGetHandleAvailabilityQuery(isCheckable ? { handle } : skipToken);
+  const isCurrentHandle = handle === formState.defaultValues?.handle;
   const isTaken = availability?.isAvailable === false;
   const error = fieldState.error?.message ?? (isTaken ? ERROR_MESSAGES.handle_taken : undefined);
 
@@ -42,7 +44,9 @@ export function HandleField({ control }: { control: Control<Profile> }) {
         autoComplete="username-new"
         keyboardType="ascii-capable"
         trailing={
-          availability?.isAvailable && !error && <Badge tone="success" icon="checkmark" label="Available" />
+          availability?.isAvailable &&
+          !isCurrentHandle &&
+          !error && <Badge tone="success" icon="checkmark" label="Available" />
         }
       />
       {isTaken && (

@@ -44,9 +44,9 @@ export function DiscoverScreen() {
             <>
               <NewReleases />
               <AlmostComplete />
-              <BrowseShortcuts />
             </>
           }
+          shortcuts={<BrowseShortcuts />}
           empty={
             <EmptyState
               icon="hourglass-outline"

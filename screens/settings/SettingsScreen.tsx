@@ -6,6 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentUser } from '../../store/session';
@@ -15,6 +16,7 @@ import { AppearanceRow } from '../../views/settings/AppearanceRow';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const user = useAppSelector(selectCurrentUser);
   const profile = user?.profile;
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Screen>
       <StackHeader title="Settings" />
@@ -27,13 +29,23 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             action={{ label: 'Rules', onPress: () => navigation.navigate('CommunityRules') }}
           />
         )}
+        {!profile && (
+          <RowGroup>
+            <ListRow
+              icon="person-outline"
+              label="Sign in"
+              caption="Collect, scan and trade. It’s free."
+              onPress={() => navigation.navigate('Auth')}
+            />
+          </RowGroup>
+        )}
         {profile && (
           <RowGroup>
             <ListRow
               leading={<Avatar collector={profile} tone="selected" />}
               label={profile.displayName}
-              caption={`@${profile.handle}`}
-              value="Edit profile"
+              caption={isNarrowWindow ? 'Edit profile' : `@${profile.handle}`}
+              value={isNarrowWindow ? undefined : 'Edit profile'}
               paddingVertical="$md"
               onPress={() => navigation.navigate('EditProfile')}
             />

@@ -17,6 +17,8 @@ interface CatalogGridProps {
   args: ListPinsApiArg;
   /** The sections above the title. */
   header?: ReactNode;
+  /** Links to more of the catalog, under `header`. An error replaces them, since they would fail too. */
+  shortcuts?: ReactNode;
   empty: ReactNode;
   renderPin?: (pin: Pin) => ReactNode;
 }
@@ -27,6 +29,7 @@ export function CatalogGrid({
   title,
   args,
   header,
+  shortcuts,
   empty,
   renderPin = (pin) => <CatalogPinTile pin={pin} />,
 }: CatalogGridProps) {
@@ -55,6 +58,7 @@ export function CatalogGrid({
         header={
           <>
             {header}
+            {(hasPins || !query.isError) && shortcuts}
             {hasPins && (
               <SectionHeader isInset title={title} action={{ label: sortLabel, onPress: sortSheet.open }} />
             )}

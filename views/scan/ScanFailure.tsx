@@ -1,4 +1,5 @@
 // A scan that got no answer. The photo is kept, so Retry sends the same one.
+import { useNavigation } from '@react-navigation/native';
 import { getErrorBody, getErrorMessage, isConnectionError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -34,6 +35,7 @@ function describeFailure(error: unknown) {
 }
 
 export function ScanFailure({ error, onRetry, onScanAgain }: ScanFailureProps) {
+  const navigation = useNavigation();
   const { title, icon, message } = describeFailure(error);
   const { remainingSeconds } = useCountdown(getErrorBody(error)?.retryAfterSeconds);
   return (
@@ -47,6 +49,14 @@ export function ScanFailure({ error, onRetry, onScanAgain }: ScanFailureProps) {
         disabled={remainingSeconds > 0}
         onPress={onRetry}
       />
+      {!isConnectionError(error) && (
+        <Button
+          label="Search the catalog"
+          icon="search"
+          variant="secondary"
+          onPress={() => navigation.navigate('Search')}
+        />
+      )}
     </>
   );
 }
