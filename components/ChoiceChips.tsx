@@ -1,8 +1,8 @@
 // A labelled group of chips of which exactly one is selected.
 import { XStack, YStack } from 'tamagui';
 import { Chip } from './Chip';
+import { FieldLabel } from './Field';
 import type { IconName } from './Icon';
-import { Text } from './Text';
 
 export interface Choice<Value> {
   value: Value;
@@ -20,7 +20,7 @@ interface ChoiceChipsProps<Value> {
 export function ChoiceChips<Value>({ label, choices, value, onChange }: ChoiceChipsProps<Value>) {
   return (
     <YStack gap="$xs">
-      <Text weight="semibold">{label}</Text>
+      <FieldLabel label={label} />
       <XStack role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$sm">
         {choices.map((choice) => (
           <Chip

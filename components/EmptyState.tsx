@@ -2,9 +2,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 import { ILLUSTRATIONS, type IllustrationName } from '../constants/illustrations';
-import { BOARD_COLORS, type BoardMaterial } from '../constants/theme';
+import { BOARD_COLORS, ICON_SIZE, type BoardMaterial } from '../constants/theme';
 import { BoardSurface } from './BoardSurface';
 import type { IconName } from './Icon';
 import { Text } from './Text';
@@ -20,7 +21,22 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
-const SLOT_SIZE = 70;
+const REGULAR_LAYOUT = {
+  boardWidth: 190,
+  boardHeight: 140,
+  slotSize: 70,
+  gap: '$xl',
+  padding: '$xxl',
+} as const;
+/** Keeps the buttons in view on a short screen and with large text. */
+const COMPACT_LAYOUT = {
+  boardWidth: 136,
+  boardHeight: 88,
+  slotSize: 50,
+  gap: '$lg',
+  padding: '$lg',
+} as const;
+const MIN_REGULAR_HEIGHT = 720;
 
 export function EmptyState({
   title,
@@ -30,14 +46,17 @@ export function EmptyState({
   material = 'cork',
   children,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const { boardWidth, boardHeight, slotSize, gap, padding } =
+    height / fontScale < MIN_REGULAR_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const slotColor = BOARD_COLORS[material].text;
   return (
-    <YStack alignItems="center" gap="$xl" paddingHorizontal="$xxl" paddingVertical="$xxl">
+    <YStack alignItems="center" gap={gap} padding={padding}>
       <BoardSurface
         aria-hidden
         material={material}
-        width={190}
-        height={140}
+        width={boardWidth}
+        height={boardHeight}
         flexDirection="row"
         alignItems="center"
         justifyContent="center"
@@ -46,8 +65,8 @@ export function EmptyState({
         rotate="-3deg"
       >
         <View
-          width={SLOT_SIZE}
-          height={SLOT_SIZE}
+          width={slotSize}
+          height={slotSize}
           alignItems="center"
           justifyContent="center"
           borderRadius="$pill"
@@ -55,11 +74,11 @@ export function EmptyState({
           borderStyle="dashed"
           borderColor={slotColor}
         >
-          <Ionicons name={icon} size={26} color={slotColor} />
+          <Ionicons name={icon} size={ICON_SIZE.large} color={slotColor} />
         </View>
         <Image
           source={ILLUSTRATIONS[pin]}
-          style={{ width: SLOT_SIZE, height: SLOT_SIZE, transform: [{ rotate: '10deg' }] }}
+          style={{ width: slotSize, height: slotSize, transform: [{ rotate: '10deg' }] }}
         />
       </BoardSurface>
       <YStack gap="$xs">

@@ -11,7 +11,7 @@ interface ErrorStateProps {
   subject?: string;
 }
 
-export function OfflineState({ onRetry }: { onRetry?: () => unknown }) {
+function OfflineState({ onRetry }: { onRetry: () => unknown }) {
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -20,7 +20,7 @@ export function OfflineState({ onRetry }: { onRetry?: () => unknown }) {
       title="You’re offline"
       message="This needs a connection. Your collection, boards and wishlist still work."
     >
-      {onRetry && <Button label="Try again" variant="secondary" onPress={() => void onRetry()} />}
+      <Button label="Try again" variant="secondary" onPress={() => void onRetry()} />
     </EmptyState>
   );
 }

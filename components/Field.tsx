@@ -20,12 +20,18 @@ export const FIELD_BOX_STYLE = {
   backgroundColor: '$surface',
 } as const;
 
+export function FieldLabel({ label }: { label: string }) {
+  return (
+    <Text variant="label" weight="semibold">
+      {label}
+    </Text>
+  );
+}
+
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <YStack gap={6}>
-      <Text variant="caption" weight="semibold">
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       {children}
       {error ? (
         <Text role="alert" aria-live="polite" variant="caption" color="$danger">

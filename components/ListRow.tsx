@@ -45,7 +45,7 @@ export function ListRow({
           {label}
         </Text>
         {caption && (
-          <Text variant="caption" secondary numberOfLines={isLargeText ? undefined : 3}>
+          <Text variant="caption" secondary numberOfLines={isLargeText ? 6 : 3}>
             {caption}
           </Text>
         )}

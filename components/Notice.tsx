@@ -2,6 +2,7 @@
 import { XStack } from 'tamagui';
 import { getErrorMessage } from '../api/errors';
 import { TONES, type Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { selectIsOnline } from '../store/connectivity';
 import { useAppSelector } from '../store/hooks';
 import { Icon, type IconName } from './Icon';
@@ -17,12 +18,14 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon = 'information-circle-outline', action }: NoticeProps) {
   const { color, background } = TONES[tone];
+  const isLargeText = useIsLargeText();
   return (
     <XStack
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       alignItems="center"
-      gap="$sm"
+      flexWrap="wrap"
+      columnGap="$sm"
       minHeight="$touch"
       paddingHorizontal="$md"
       borderRadius="$field"
@@ -39,6 +42,7 @@ export function Notice({ message, tone = 'info', icon = 'information-circle-outl
           minWidth="$touch"
           alignItems="center"
           justifyContent="center"
+          {...(isLargeText && { width: '100%', alignItems: 'flex-end' })}
         >
           <Text variant="caption" weight="bold" color={color}>
             {action.label}

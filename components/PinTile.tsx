@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'tamagui';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { PinImage, type PinPicture } from './PinImage';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -28,6 +29,7 @@ export function PinTile({
   ...touchableProps
 }: PinTileProps) {
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable
       label={[pin.name, caption, statusLabel].filter(Boolean).join(', ')}
@@ -49,7 +51,12 @@ export function PinTile({
           </View>
         )}
       </PinImage>
-      <Text variant="caption" weight="semibold" numberOfLines={isLargeText ? 2 : 1} marginTop={6}>
+      <Text
+        variant={isNarrowWindow ? 'small' : 'caption'}
+        weight="semibold"
+        numberOfLines={isLargeText ? 2 : 1}
+        marginTop={6}
+      >
         {pin.name}
       </Text>
       <Text variant="small" secondary numberOfLines={1}>

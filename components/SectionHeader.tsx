@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action, isInset = false }: SectionHeaderProps) {
   return (
     <XStack alignItems="center" gap="$md" minHeight="$touch" paddingHorizontal={isInset ? '$lg' : 0}>
-      <Text role="heading" variant="heading" flex={1} numberOfLines={2}>
+      <Text role="heading" variant="heading" flex={1} paddingVertical="$xs" numberOfLines={3}>
         {title}
       </Text>
       {action && <Button variant="link" accessibilityLabel={`${action.label}, ${title}`} {...action} />}

@@ -2,7 +2,7 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
-import { MAX_CONTROL_FONT_SCALE, SPACE } from '../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE, SPACE } from '../constants/theme';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { formatNumber } from '../utils/format';
 import { Text } from './Text';
@@ -33,6 +33,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>) {
   const isNarrowWindow = useIsNarrowWindow();
   const isTight = isStacked && isNarrowWindow;
+  const maxFontScale = isStacked ? MAX_COMPACT_FONT_SCALE : MAX_CONTROL_FONT_SCALE;
   const scrollRef = useRef<ScrollView>(null);
   const offsetByValue = useRef(new Map<Value, number>());
 
@@ -85,12 +86,12 @@ export function Segments<Value extends string>({
                   variant={isTight ? 'caption' : 'label'}
                   weight={isSelected ? 'semibold' : 'medium'}
                   color={color}
-                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                  maxFontSizeMultiplier={maxFontScale}
                 >
                   {isStacked ? segment.label : label}
                 </Text>
                 {isStacked && segment.count !== undefined && (
-                  <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                  <Text variant="badge" color={color} maxFontSizeMultiplier={maxFontScale}>
                     {formatNumber(segment.count)}
                   </Text>
                 )}

@@ -19,7 +19,7 @@ export function SelectField({ value, placeholder, onPress, ...fieldProps }: Sele
         {...FIELD_BOX_STYLE}
         borderColor={fieldProps.error ? '$danger' : '$border'}
       >
-        <Text variant="large" secondary={value === null} flex={1} numberOfLines={1}>
+        <Text variant="large" secondary={value === null} flex={1} paddingVertical="$sm" numberOfLines={2}>
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" />

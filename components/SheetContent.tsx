@@ -17,7 +17,7 @@ export function SheetHeader({ title, subtitle, leading, trailing }: SheetHeaderP
     <XStack alignItems="center" gap="$md" minHeight="$touch" paddingHorizontal="$lg" marginBottom="$sm">
       {leading}
       <YStack flex={1}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={subtitle ? 2 : 4}>
           {title}
         </Text>
         {subtitle && (
@@ -47,13 +47,13 @@ export function SheetContent({ footer, children, ...headerProps }: SheetContentP
           gap: SPACE.lg,
           paddingHorizontal: SPACE.lg,
           paddingTop: SPACE.xs,
-          paddingBottom: SPACE.lg,
+          paddingBottom: footer ? SPACE.xs : SPACE.lg,
         }}
       >
         {children}
       </ScrollView>
       {footer && (
-        <YStack gap="$sm" paddingHorizontal="$lg" paddingBottom="$md">
+        <YStack gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
           {footer}
         </YStack>
       )}

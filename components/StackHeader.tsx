@@ -60,7 +60,7 @@ export function StackHeader({ title, isFloating = false, scrolledTitle, children
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <View flex={1} pointerEvents="box-none">
         {typeof title === 'string' ? (
-          <Text role="heading" {...TITLE_STYLE}>
+          <Text role="heading" {...TITLE_STYLE} numberOfLines={2}>
             {title}
           </Text>
         ) : (

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Theme, useThemeName, XStack } from 'tamagui';
-import { DURATION_MS, SPACE } from '../constants/theme';
+import { DURATION_MS, MAX_CONTROL_FONT_SCALE, SPACE } from '../constants/theme';
 import { ToastStateContext, useToast } from '../hooks/useToast';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -57,7 +57,13 @@ export function ToastHost() {
             name={isError ? 'alert-circle' : 'checkmark-circle'}
             color={isError ? '$danger' : '$success'}
           />
-          <Text variant="label" flex={1} paddingVertical="$sm" numberOfLines={4}>
+          <Text
+            variant="label"
+            flex={1}
+            paddingVertical="$sm"
+            numberOfLines={4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {message}
           </Text>
           {action && (

@@ -29,6 +29,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <XStack
       role="tablist"
       onLayout={useToastOffset()}
+      paddingHorizontal="$xs"
       paddingBottom={Math.max(insets.bottom - SPACE.sm, SPACE.sm)}
       borderTopWidth={1}
       borderColor="$border"
@@ -77,6 +78,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               variant="badge"
               weight={isSelected ? 'semibold' : 'medium'}
               secondary={!isSelected}
+              letterSpacing={-0.2}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -3,6 +3,7 @@ import { View, XStack, YStack } from 'tamagui';
 import type { BoardBackground } from '../../api/generated';
 import { listChoices } from '../../utils/collectionLabels';
 import { BoardSurface } from '../BoardSurface';
+import { FieldLabel } from '../Field';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -21,9 +22,7 @@ interface BackgroundPickerProps {
 export function BackgroundPicker({ value, onChange }: BackgroundPickerProps) {
   return (
     <YStack gap="$xs">
-      <Text variant="caption" weight="semibold">
-        Background
-      </Text>
+      <FieldLabel label="Background" />
       <XStack role="radiogroup" aria-label="Background" gap="$xs">
         {BACKGROUND_CHOICES.map((choice) => {
           const isSelected = choice.value === value;

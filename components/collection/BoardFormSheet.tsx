@@ -64,7 +64,7 @@ function BoardForm({ board, onCreated, onDirtyChange, onDone }: BoardFormProps &
         control={control}
         name="name"
         label="Board name"
-        placeholder="Castles, Trip 2027, Traders…"
+        placeholder="Castles, Trip 2027…"
         autoFocus={!board}
         maxLength={LIMITS.boardNameLength}
         returnKeyType="done"

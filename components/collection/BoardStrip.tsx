@@ -2,13 +2,14 @@
 import { useState } from 'react';
 import { View, YStack } from 'tamagui';
 import { LIMITS } from '../../api/generatedLimits';
-import { SPACE } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACE } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { selectBoardCoverPin, selectBoardPinCount, selectBoards } from '../../store/collection/selectors';
 import type { Board, Pin } from '../../store/collection/types';
 import { useAppSelector } from '../../store/hooks';
 import { Badge } from '../Badge';
 import { BoardSurface } from '../BoardSurface';
+import { FieldLabel } from '../Field';
 import { Icon } from '../Icon';
 import { PinImage } from '../PinImage';
 import { ScrollRow } from '../ScrollRow';
@@ -21,7 +22,13 @@ const RING_STYLE = { padding: '$xxs', borderWidth: 2.5, borderRadius: '$card' } 
 
 function BoardName({ name }: { name: string }) {
   return (
-    <Text variant="small" weight="semibold" numberOfLines={1} marginHorizontal="$xs">
+    <Text
+      variant="small"
+      weight="semibold"
+      numberOfLines={2}
+      marginHorizontal="$xs"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
       {name}
     </Text>
   );
@@ -47,11 +54,12 @@ function BoardOption({ board, pin, isChosen, onPress }: BoardOptionProps) {
       label={remark ? `${board.name}, ${remark}` : board.name}
       isSelected={isSelected}
       disabled={hasPin || isFull}
+      dimsWhenDisabled={false}
       onPress={onPress}
       width={TILE_SIZE}
       gap="$xxs"
     >
-      <View {...RING_STYLE} borderColor={isSelected ? '$progress' : 'transparent'}>
+      <View {...RING_STYLE} borderColor={isSelected ? '$progress' : 'transparent'} opacity={remark ? 0.5 : 1}>
         <BoardSurface material={board.background} aspectRatio={1} padding="$md" borderRadius="$tile">
           {shownPin && <PinImage pin={shownPin} isBare />}
           {isSelected && (
@@ -63,7 +71,7 @@ function BoardOption({ board, pin, isChosen, onPress }: BoardOptionProps) {
       </View>
       <BoardName name={board.name} />
       {remark && (
-        <Text variant="small" marginHorizontal="$xs">
+        <Text variant="small" secondary marginHorizontal="$xs" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {remark}
         </Text>
       )}
@@ -93,7 +101,7 @@ export function BoardStrip({ pin, selectedIds, onChange }: BoardStripProps) {
 
   return (
     <YStack gap="$xs">
-      <Text weight="semibold">Boards</Text>
+      <FieldLabel label="Boards" />
       <View marginHorizontal={-SPACE.lg}>
         <ScrollRow gap="xxs" contentContainerStyle={{ paddingHorizontal: SPACE.md }}>
           {orderedBoards.map((board) => (

@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
 import { IconButton } from '../../components/IconButton';
+import { NameHeading } from '../../components/NameHeading';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ScreenProps } from '../../navigation/types';
 import { selectBoard, selectBoardPinIds } from '../../store/collection/selectors';
@@ -37,9 +37,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>) {
         <BoardMenu board={board} hasPins={hasPins} />
       </StackHeader>
       <YStack gap="$xxs" paddingHorizontal="$lg" paddingBottom="$md">
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {board.name}
-        </Text>
+        <NameHeading name={board.name} />
         <BoardCaption
           isPublic={board.isPublic}
           text={joinDetails(

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,15 +31,17 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
       return <ImportReview preview={preview} kind={kind} onChangeKind={setChosenKind} onImport={startRun} />;
     if (getErrorCode(previewError) === 'file_unreadable') {
       return (
-        <EmptyState
-          icon="document-text-outline"
-          pin="ghost"
-          material="plum"
-          title="We can’t read that file"
-          message={getErrorMessage(previewError)}
-        >
-          <Button label="Choose another file" variant="secondary" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        <ScrollBody isFullBleed>
+          <EmptyState
+            icon="document-text-outline"
+            pin="ghost"
+            material="plum"
+            title="We can’t read that file"
+            message={getErrorMessage(previewError)}
+          >
+            <Button label="Choose another file" variant="secondary" onPress={() => navigation.goBack()} />
+          </EmptyState>
+        </ScrollBody>
       );
     }
     return previewError ? <ErrorState error={previewError} onRetry={uploadFile} /> : <RowsSkeleton />;

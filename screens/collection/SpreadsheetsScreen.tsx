@@ -1,4 +1,5 @@
 // The way into and out of Lanyard for a collection: import a CSV file, or export one.
+import { View } from 'tamagui';
 import { AccountScreen } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,7 +23,7 @@ export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) 
       .then((file) => file && navigation.navigate('Import', { uri: file.uri, name: file.name }));
   return (
     <AccountScreen title="Import and export" guestState={GUEST_STATE}>
-      <ScrollBody>
+      <ScrollBody isFullBleed>
         <EmptyState
           icon="document-text-outline"
           pin="castle"
@@ -31,16 +32,23 @@ export function SpreadsheetsScreen({ navigation }: ScreenProps<'Spreadsheets'>) 
         >
           <Button label="Choose a file" icon="download-outline" onPress={chooseFile} />
         </EmptyState>
-        <RowGroup title="Export as CSV, always free">
-          <ExportRow
-            kind="owned"
-            icon="grid-outline"
-            label="Owned"
-            caption="With quantities, conditions and notes"
-          />
-          <ExportRow kind="wishlist" icon="star-outline" label="Wishlist" caption="With priorities" />
-          <ExportRow kind="boards" icon="albums-outline" label="Boards" caption="With their pins in order" />
-        </RowGroup>
+        <View paddingHorizontal="$lg">
+          <RowGroup title="Export as CSV, always free">
+            <ExportRow
+              kind="owned"
+              icon="grid-outline"
+              label="Owned"
+              caption="With quantities, conditions and notes"
+            />
+            <ExportRow kind="wishlist" icon="star-outline" label="Wishlist" caption="With priorities" />
+            <ExportRow
+              kind="boards"
+              icon="albums-outline"
+              label="Boards"
+              caption="With their pins in order"
+            />
+          </RowGroup>
+        </View>
       </ScrollBody>
     </AccountScreen>
   );

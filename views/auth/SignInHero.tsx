@@ -17,6 +17,8 @@ const PLACEMENTS = [
 ] as const;
 
 const MIN_HEIGHT = 220;
+/** Each pin's box is taller than its share of the board, so that a low board does not shrink it as much. */
+const HEIGHT_TO_SIZE_RATIO = 1.25;
 
 export function SignInHero() {
   const insets = useSafeAreaInsets();
@@ -39,9 +41,9 @@ export function SignInHero() {
             style={{
               position: 'absolute',
               left: `${left}%`,
-              top: `${top}%`,
+              top: `${top - (size * (HEIGHT_TO_SIZE_RATIO - 1)) / 2}%`,
               width: `${size}%`,
-              height: `${size}%`,
+              height: `${size * HEIGHT_TO_SIZE_RATIO}%`,
               transform: [{ rotate: `${degrees}deg` }],
             }}
           />

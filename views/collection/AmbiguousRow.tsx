@@ -6,6 +6,7 @@ import { PinTile } from '../../components/PinTile';
 import { ScrollRow } from '../../components/ScrollRow';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
+import { usePinTileWidth } from '../../hooks/usePinTileWidth';
 import { joinDetails } from '../../utils/format';
 
 interface AmbiguousRowProps {
@@ -16,6 +17,7 @@ interface AmbiguousRowProps {
 }
 
 export function AmbiguousRow({ row, candidates, chosenPinId, onChoose }: AmbiguousRowProps) {
+  const tileWidth = usePinTileWidth();
   return (
     <YStack role="radiogroup" aria-label={row.label} gap="$sm" paddingTop="$sm">
       <Text weight="semibold" numberOfLines={2}>
@@ -28,7 +30,7 @@ export function AmbiguousRow({ row, candidates, chosenPinId, onChoose }: Ambiguo
             key={pin.id}
             role="radio"
             pin={pin}
-            width={104}
+            width={tileWidth}
             caption={joinDetails(pin.set?.name, pin.releaseDate?.slice(0, 4))}
             isSelected={pin.id === chosenPinId}
             topRight={pin.id === chosenPinId && <Badge tone="selected" icon="checkmark" />}

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { GuestState } from '../../components/GuestState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { GridSkeleton } from '../../components/Skeleton';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { selectIsCollectionLoaded, selectPendingEditCount } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
@@ -21,12 +22,13 @@ export function CollectionGate({ children }: { children: ReactNode }) {
   const isGuest = useAppSelector(selectAccountId) === null;
   const hasSyncFailed = useAppSelector(selectHasSyncFailed);
   const refreshCollection = useCollectionRefresh();
+  const columnCount = usePinColumnCount();
   if (isReady) return children;
 
   if (!isGuest && !hasSyncFailed) {
     return (
       <View paddingTop="$lg">
-        <GridSkeleton rowCount={4} />
+        <GridSkeleton columnCount={columnCount} rowCount={4} />
       </View>
     );
   }

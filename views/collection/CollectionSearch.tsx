@@ -6,6 +6,7 @@ import { View, XStack } from 'tamagui';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { ScrollBody } from '../../components/ScrollBody';
 import { ScrollRow } from '../../components/ScrollRow';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -91,18 +92,26 @@ export function CollectionSearch({ onClose }: { onClose: () => void }) {
     <>
       <XStack alignItems="center" gap="$md" paddingHorizontal="$lg" paddingVertical="$sm">
         <View flex={1}>
-          <SearchField label="Search your collection" value={text} onChangeText={setText} autoFocus />
+          <SearchField
+            label="Search your collection"
+            placeholder="Search your pins"
+            value={text}
+            onChangeText={setText}
+            autoFocus
+          />
         </View>
         <Button label="Cancel" variant="link" onPress={onClose} />
       </XStack>
       {query ? (
         <SearchResults query={query} />
       ) : (
-        <EmptyState
-          icon="search"
-          title="Do I have this one?"
-          message="Type a name, set, character or catalog number. It works with no signal."
-        />
+        <ScrollBody isFullBleed>
+          <EmptyState
+            icon="search"
+            title="Do I have this one?"
+            message="Type a name, set, character or catalog number. It works with no signal."
+          />
+        </ScrollBody>
       )}
     </>
   );

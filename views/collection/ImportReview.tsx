@@ -85,6 +85,7 @@ export function ImportReview({ preview, kind, onChangeKind, onImport }: ImportRe
         </View>
       )}
       <Segments
+        isStacked
         segments={[
           { value: 'matched', label: 'Matched', count: matchedRows.length },
           { value: 'ambiguous', label: 'Choose', count: ambiguousRows.length },

@@ -43,10 +43,10 @@ function BoardPicture({ board }: { board: Board }) {
         ))}
       </XStack>
       <YStack paddingHorizontal="$xs">
-        <Text variant="heading" color={color}>
+        <Text variant="heading" color={color} allowFontScaling={false}>
           {board.name}
         </Text>
-        <Text variant="caption" weight="medium" color={color}>
+        <Text variant="caption" weight="medium" color={color} allowFontScaling={false}>
           {joinDetails(countText, `@${handle} on Lanyard`)}
         </Text>
       </YStack>

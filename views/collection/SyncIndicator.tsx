@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { XStack } from 'tamagui';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/theme';
 import { useToastOffset } from '../../hooks/useToast';
 import { selectPendingEditCount } from '../../store/collection/selectors';
 import { selectIsOnline } from '../../store/connectivity';
@@ -26,7 +27,7 @@ function StatusLine({ icon, message }: { icon: IconName; message: string }) {
       onLayout={useToastOffset()}
     >
       <Icon name={icon} size="small" color="$textSecondary" />
-      <Text variant="small" secondary flexShrink={1}>
+      <Text variant="small" secondary flexShrink={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {message}
       </Text>
     </XStack>

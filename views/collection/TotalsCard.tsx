@@ -4,6 +4,7 @@ import { useGetSellerSettingsQuery } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectSetOverview } from '../../store/collection/setProgress';
 import { selectCollectionTotals } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
@@ -46,6 +47,7 @@ export function TotalsCard() {
   const completeSetCount = useAppSelector((state) => selectSetOverview(state).completeSetCount);
   const valueLabel = useValueLabel();
   const isLargeText = useIsLargeText();
+  const showsUniqueCount = !useIsNarrowWindow() && unitCount !== pinCount;
   const unitLabel = unitCount === 1 ? 'pin' : 'pins';
   return (
     <Card
@@ -58,7 +60,7 @@ export function TotalsCard() {
     >
       <Total
         value={formatNumber(unitCount)}
-        label={unitCount === pinCount ? unitLabel : `${unitLabel}, ${formatNumber(pinCount)} unique`}
+        label={showsUniqueCount ? `${unitLabel}, ${formatNumber(pinCount)} unique` : unitLabel}
       />
       <Total
         value={formatNumber(completeSetCount)}

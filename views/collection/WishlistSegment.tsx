@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { XStack } from 'tamagui';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { NoFilterMatchState } from '../../components/NoFilterMatchState';
 import { PRIORITY_ICONS } from '../../components/collection/WishlistForm';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { PinImage } from '../../components/PinImage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinList } from '../../hooks/usePinList';
 import { usePinStatus } from '../../hooks/usePinStatus';
@@ -27,28 +29,33 @@ const WishRow = memo(function WishRow({ pinId }: { pinId: string }) {
   const { openAddToWishlist, openPinMenu } = usePinActions();
   const pin = useAppSelector((state) => selectCachedPin(state, pinId));
   const { ownedQuantity, wishPriority } = usePinStatus(pinId);
+  const isLargeText = useIsLargeText();
   if (!pin || !wishPriority) return null;
 
   const value =
     pin.marketValue && `About ${formatEstimate(pin.marketValue.medianCents, pin.marketValue.currency)}`;
+  const priorityProps = {
+    label: PRIORITY_LABELS[wishPriority],
+    accessibilityHint: `Changes the priority of ${pin.name}`,
+    onPress: () => openAddToWishlist(pin),
+  };
   return (
     <XStack alignItems="center" gap="$sm">
       <ListRow
         flex={1}
-        paddingVertical="$xs"
+        paddingVertical={6}
         label={pin.name}
-        caption={joinDetails(formatPinCaption(pin), ownedQuantity > 0 ? `You own ${ownedQuantity}` : value)}
+        caption={joinDetails(ownedQuantity > 0 ? `You own ${ownedQuantity}` : value, formatPinCaption(pin))}
         leading={<PinImage pin={pin} width="$thumbnail" />}
         trailing={null}
         onPress={() => navigation.navigate('PinDetail', { pinId })}
         onLongPress={() => openPinMenu(pin)}
       />
-      <Chip
-        label={PRIORITY_LABELS[wishPriority]}
-        accessibilityHint={`Changes the priority of ${pin.name}`}
-        opensSheet
-        onPress={() => openAddToWishlist(pin)}
-      />
+      {isLargeText ? (
+        <IconButton icon={PRIORITY_ICONS[wishPriority]} {...priorityProps} />
+      ) : (
+        <Chip opensSheet {...priorityProps} />
+      )}
     </XStack>
   );
 });

@@ -6,7 +6,7 @@ import { TouchableCard } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { ILLUSTRATIONS } from '../../constants/illustrations';
-import { SIZE } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SIZE } from '../../constants/theme';
 import { GROUP_LABELS } from '../../hooks/useGroupPages';
 
 const SHORTCUTS = [
@@ -33,7 +33,13 @@ export function BrowseShortcuts() {
             onPress={() => navigation.navigate('Browse', { kind })}
           >
             <Image source={ILLUSTRATIONS[pin]} style={{ width: SIZE.touch, height: SIZE.touch }} />
-            <Text variant="label" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              weight="semibold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {GROUP_LABELS[kind].plural}
             </Text>
           </TouchableCard>

@@ -1,11 +1,13 @@
 // A set, series or character in a list, with how much of it the collector owns.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from 'tamagui';
+import { View, YStack } from 'tamagui';
 import { TouchableCard } from '../../components/Card';
 import { PinStack } from '../../components/PinStack';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { GROUP_LABELS, type GroupKind, type PinGroup } from '../../hooks/useGroupPages';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectSetProgress } from '../../store/collection/setProgress';
 import { selectOwnedCount } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
@@ -27,6 +29,8 @@ interface GroupCardProps {
 
 export function GroupCard({ kind, group, showsKind = false, onOpen }: GroupCardProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowWindow() || isLargeText || showsKind;
   const ownedCount = useAppSelector((state) => selectOwnedCount(state, group.id));
   const count =
     ownedCount > 0
@@ -47,16 +51,23 @@ export function GroupCard({ kind, group, showsKind = false, onOpen }: GroupCardP
         navigation.dispatch(createOpenGroupAction(kind, group.id));
       }}
     >
-      <PinStack pins={group.previewPins} />
+      <PinStack pins={group.previewPins} slotCount={isLargeText ? 2 : undefined} />
       <YStack flex={1} gap="$sm">
-        <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
+        <View
+          {...(!isStacked && {
+            flexDirection: 'row',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            gap: '$sm',
+          })}
+        >
           <Text weight="semibold" numberOfLines={2} flexShrink={1}>
             {group.name}
           </Text>
           <Text variant="caption" secondary>
             {caption}
           </Text>
-        </XStack>
+        </View>
         <ProgressBar label={`${group.name} progress`} value={ownedCount} max={group.pinCount} />
       </YStack>
     </TouchableCard>

@@ -1,10 +1,12 @@
 // The title and progress at the top of a set, series or character.
-import { XStack, YStack } from 'tamagui';
+import { View, XStack, YStack } from 'tamagui';
 import { Badge } from '../../components/Badge';
+import { NameHeading } from '../../components/NameHeading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { GridSkeleton, Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { selectOwnedCount } from '../../store/collection/totals';
 import { useAppSelector } from '../../store/hooks';
 import { formatNumber } from '../../utils/format';
@@ -38,10 +40,15 @@ export function GroupHeader({ group, overline, onPressOverline }: GroupHeaderPro
       ) : (
         overlineText
       )}
-      <Text role="heading" variant="title">
-        {group.name}
-      </Text>
-      <XStack alignItems="center" justifyContent="space-between" marginTop="$md" marginBottom="$sm">
+      <NameHeading name={group.name} />
+      <XStack
+        alignItems="center"
+        justifyContent="space-between"
+        flexWrap="wrap"
+        columnGap="$sm"
+        marginTop="$md"
+        marginBottom="$sm"
+      >
         <Text weight="semibold">
           {formatNumber(ownedCount)} of {formatNumber(group.pinCount)} owned
         </Text>
@@ -50,7 +57,9 @@ export function GroupHeader({ group, overline, onPressOverline }: GroupHeaderPro
             {formatNumber(missingCount)} missing
           </Text>
         ) : (
-          <Badge tone="success" icon="trophy" label="Complete" />
+          <View>
+            <Badge tone="success" icon="trophy" label="Complete" />
+          </View>
         )}
       </XStack>
       <ProgressBar label={`${group.name} progress`} value={ownedCount} max={group.pinCount} />
@@ -59,6 +68,7 @@ export function GroupHeader({ group, overline, onPressOverline }: GroupHeaderPro
 }
 
 export function GroupSkeleton() {
+  const columnCount = usePinColumnCount();
   return (
     <>
       <Skeleton>
@@ -68,7 +78,7 @@ export function GroupSkeleton() {
           <SkeletonLine />
         </YStack>
       </Skeleton>
-      <GridSkeleton />
+      <GridSkeleton columnCount={columnCount} />
     </>
   );
 }

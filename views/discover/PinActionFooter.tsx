@@ -3,6 +3,7 @@ import { XStack } from 'tamagui';
 import type { Pin } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
@@ -12,7 +13,8 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
   const { openAddToCollection, openAddToWishlist, openMarkForTrade } = usePinActions();
   const wishedLabel = wishPriority === 'grail' ? 'Your grail' : 'On wishlist';
   const wishIcon = wishPriority ? 'star' : 'star-outline';
-  const hasIcons = !useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const hasIcons = !useIsNarrowWindow() && !isLargeText;
   return (
     <Footer>
       <XStack gap="$sm">

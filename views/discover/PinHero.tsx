@@ -14,7 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { resolveMediaUrl } from '../../utils/mediaUrl';
 
 const HERO_TO_WINDOW_HEIGHT_RATIO = 0.36;
-const PLACEHOLDER_SIZE = 150;
+const PLACEHOLDER_TO_HERO_HEIGHT_RATIO = 0.42;
 
 function useHeroHeight(): number {
   return useWindowDimensions().height * HERO_TO_WINDOW_HEIGHT_RATIO + useSafeAreaInsets().top;
@@ -52,8 +52,15 @@ export function PinHero({ pin }: { pin: Pin }) {
           )}
         />
       ) : (
-        <View height={height} paddingTop={paddingTop} alignItems="center" justifyContent="center" gap="$sm">
-          <PinImage pin={pin} isBare width={PLACEHOLDER_SIZE} />
+        <View
+          minHeight={height}
+          paddingTop={paddingTop}
+          paddingBottom="$lg"
+          alignItems="center"
+          justifyContent="center"
+          gap="$sm"
+        >
+          <PinImage pin={pin} isBare width={height * PLACEHOLDER_TO_HERO_HEIGHT_RATIO} />
           <Button
             compact
             variant="outline"

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from 'tamagui';
 import type { Pin } from '../../api/generated';
 import { Badge } from '../../components/Badge';
+import { NameHeading } from '../../components/NameHeading';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { formatReleaseDate, isComingSoon } from '../../utils/dates';
@@ -31,13 +32,11 @@ export function PinSummary({ pin }: { pin: Pin }) {
         {set.name}
       </Text>
     ),
-    externalId && externalId.length <= MAX_QUOTED_ID_LENGTH && `No. ${externalId}`,
+    externalId && externalId.length <= MAX_QUOTED_ID_LENGTH && `No.\u00a0${externalId}`,
   ].filter(Boolean);
   return (
     <YStack gap={6}>
-      <Text role="heading" variant="subtitle">
-        {pin.name}
-      </Text>
+      <NameHeading name={pin.name} variant="subtitle" />
       <XStack alignItems="center" flexWrap="wrap" gap={6}>
         {isComingSoon(releaseDate, now()) && <Badge tone="selected" label="Coming soon" />}
         {edition && <Badge tone={pin.editionType === 'open' ? 'muted' : 'warning'} label={edition} />}

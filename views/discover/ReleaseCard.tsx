@@ -56,10 +56,10 @@ export function ReleaseCard({ pin, index, width }: ReleaseCardProps) {
           <PinStatusBadge status={status} />
         </View>
       </BoardSurface>
-      <Text weight="semibold" numberOfLines={1} marginTop="$sm">
+      <Text weight="semibold" numberOfLines={2} marginTop="$sm">
         {pin.name}
       </Text>
-      <Text variant="caption" secondary numberOfLines={1}>
+      <Text variant="caption" secondary numberOfLines={2}>
         {caption}
       </Text>
     </Touchable>

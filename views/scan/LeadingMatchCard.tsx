@@ -8,6 +8,8 @@ import { PinImage } from '../../components/PinImage';
 import { describePinStatus } from '../../components/PinStatusBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
@@ -20,24 +22,28 @@ export interface MatchProps {
   onAdded?: () => void;
 }
 
+const NARROW_PICTURE_SIZE = 80;
+
 export function LeadingMatchCard({ match: { pin, score }, onAdded }: MatchProps) {
   const status = usePinStatus(pin.id);
   const openPin = useOpenPin();
   const { openAddToCollection, openAddToWishlist } = usePinActions();
   const statusLabel = describePinStatus(status);
   const statusColor = status.ownedQuantity > 0 ? '$success' : '$warning';
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const value = pin.marketValue;
   return (
     <Card padding={14} gap={14}>
       <Touchable
         label={joinDetails(pin.name, describeScore(score), statusLabel)}
-        flexDirection="row"
-        alignItems="center"
+        flexDirection={isLargeText ? 'column' : 'row'}
+        alignItems={isLargeText ? 'flex-start' : 'center'}
         gap={14}
         onPress={() => openPin(pin)}
       >
-        <PinImage pin={pin} width="$preview" />
-        <YStack flex={1} gap="$xxs">
+        <PinImage pin={pin} width={isNarrowWindow ? NARROW_PICTURE_SIZE : '$preview'} />
+        <YStack flexShrink={1} gap="$xxs">
           <ScoreBadge score={score} />
           <Text variant="large" weight="bold" numberOfLines={3} marginTop="$xxs">
             {pin.name}
@@ -76,7 +82,7 @@ export function LeadingMatchCard({ match: { pin, score }, onAdded }: MatchProps)
         <Button
           compact
           flexGrow={2}
-          icon="add"
+          icon={isNarrowWindow ? undefined : 'add'}
           label="Add to collection"
           onPress={() => openAddToCollection(pin, { onAdded })}
         />
