@@ -9,7 +9,7 @@ import { captureScreen } from '../support/screenshots';
 const CATALOG_PATHS = /^\/(pins|sets)/;
 
 async function scrollDown(page: Page, distance: number) {
-  await page.mouse.move(200, 500);
+  await page.mouse.move(160, 300);
   await page.mouse.wheel(0, distance);
 }
 
@@ -90,7 +90,9 @@ test('pin detail', async ({ openApp, api }) => {
   await captureScreen(guest, 'discover/photo-viewer', guest.getByRole('tab', { name: 'Photo 2' }));
   const page = await openApp({ as: 'maya', path: `/pins/${id}` });
   await captureScreen(page, 'discover/pin-owned', getHeading(page, 'In your collection'));
-  await scrollDown(page, 2000);
+  await page.getByRole('link', { name: /^Series/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'discover/pin-facts', getVisibleText(page, 'Release date'));
+  await scrollDown(page, 4000);
   await captureScreen(page, 'discover/pin-scrolled', getHeading(page, /^More from/));
 });
 

@@ -49,6 +49,8 @@ test('several matches', async ({ openApp, api }) => {
   );
   await tapButton(page, 'Take photo');
   await captureScreen(page, 'scan/matches-several', getHeading(page, 'Other matches'));
+  await getButton(page, /^Salted Pretzel/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'scan/matches-scrolled', getHeading(page, 'Other matches'));
 });
 
 test('no confident match', async ({ openApp }) => {
