@@ -1,6 +1,7 @@
 // Stores collectors' photos, re-encoded without metadata, and checks who may use them.
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Executor } from '../../db/database.ts';
 import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { isAnyId } from '../../db/queries.ts';
@@ -14,23 +15,32 @@ import { uploads } from './tables.ts';
 const IMAGE_EDGE = 1_600;
 const THUMBNAIL_EDGE = 480;
 
+/** Uploads wait here as compressed files, which are about a tenth of the size of their pixels. */
+const limitEncoding = pLimit(3);
+
+async function encodeUpload(content: Uint8Array) {
+  const pixels = (await decodeImage(content, IMAGE_EDGE))
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 });
+  const image = await pixels.toBuffer();
+  const thumbnail = await pixels
+    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'outside', withoutEnlargement: true })
+    .toBuffer();
+  return { image, thumbnail };
+}
+
 export async function storeUpload(
   { database, mediaStore, clock }: Dependencies,
   userId: string,
   content: Uint8Array,
 ): Promise<Upload> {
-  const image = (await decodeImage(content, IMAGE_EDGE))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 });
-  const thumbnail = image
-    .clone()
-    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'outside', withoutEnlargement: true });
+  const { image, thumbnail } = await limitEncoding(encodeUpload, content);
   const id = randomUUID();
   const { imageKey, thumbnailKey } = getUploadKeys(id);
   // The row comes first, so that every stored file can be found from its owner.
   await database.insert(uploads).values({ id, userId, createdAt: clock.now() });
-  await mediaStore.put(imageKey, await image.toBuffer());
-  await mediaStore.put(thumbnailKey, await thumbnail.toBuffer());
+  await mediaStore.put(imageKey, image);
+  await mediaStore.put(thumbnailKey, thumbnail);
   return { url: getMediaUrl(imageKey), thumbnailUrl: getMediaUrl(thumbnailKey) };
 }
 
