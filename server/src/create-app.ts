@@ -32,7 +32,7 @@ import { userRoutes } from './modules/users/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { scanRoutes } from './modules/scans/routes.ts';
 
-export type App = OpenAPIHono<AppEnvironment>;
+type App = OpenAPIHono<AppEnvironment>;
 
 const ROUTES_BY_TAG: Record<string, Route[]> = {
   health: healthRoutes,

@@ -23,7 +23,7 @@ import { startSocketServer } from '../modules/messages/socket-server.ts';
 import { createTestClient } from './test-client.ts';
 
 /** A clock that moves only when a test advances it. */
-export function createFakeClock(startTime = new Date()) {
+function createFakeClock(startTime = new Date()) {
   let time = startTime;
   return {
     now: () => time,

@@ -10,7 +10,7 @@ import { deleteScanImages } from '../scans/scan-images.ts';
 import { scans } from '../scans/tables.ts';
 
 /** Files go before their rows, so that a run which is interrupted can be repeated. */
-export async function deleteAccountFiles(dependencies: Dependencies, userId: string): Promise<void> {
+async function deleteAccountFiles(dependencies: Dependencies, userId: string): Promise<void> {
   const { database } = dependencies;
   await deleteScanImages(dependencies, eq(scans.userId, userId));
   await database.delete(scans).where(eq(scans.userId, userId));

@@ -14,7 +14,7 @@ export const collectorSummarySchema = z
   })
   .openapi('CollectorSummary', { description: 'A deleted account has an empty handle and country' });
 
-export type CollectorSummary = z.infer<typeof collectorSummarySchema>;
+type CollectorSummary = z.infer<typeof collectorSummarySchema>;
 
 /** A column for a select list. `userId` is a column of the enclosing query. */
 export function selectCollectorSummary(userId: SQLWrapper): SQL<CollectorSummary> {

@@ -12,7 +12,7 @@ export const handleSchema = z
   .max(LIMITS.handleMaxLength)
   .regex(new RegExp(LIMITS.handlePattern), 'may contain only a-z, 0-9 and _');
 
-export const profileSchema = z
+const profileSchema = z
   .object({
     handle: z.string(),
     displayName: z.string(),
