@@ -1,5 +1,5 @@
 // The row of text tabs under a screen's title. The selected one is a peach pill and scrolls into view.
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
 import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE, SPACE } from '../constants/theme';
@@ -37,9 +37,10 @@ export function Segments<Value extends string>({
   const scrollRef = useRef<ScrollView>(null);
   const offsetByValue = useRef(new Map<Value, number>());
 
-  useEffect(() => {
+  const scrollToSelected = useCallback(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, (offsetByValue.current.get(value) ?? 0) - LEADING_WIDTH) });
   }, [value]);
+  useEffect(scrollToSelected, [scrollToSelected]);
 
   return (
     <ScrollView
@@ -62,9 +63,10 @@ export function Segments<Value extends string>({
           <View
             key={segment.value}
             flexGrow={isStacked ? 1 : 0}
-            onLayout={({ nativeEvent }) =>
-              void offsetByValue.current.set(segment.value, nativeEvent.layout.x)
-            }
+            onLayout={({ nativeEvent }) => {
+              offsetByValue.current.set(segment.value, nativeEvent.layout.x);
+              if (isSelected) scrollToSelected();
+            }}
           >
             <Touchable
               role="tab"
