@@ -58,18 +58,22 @@ export function addToCart(buyer: ApiClient, listing: Listing, quantity = 1): Pro
   return buyer.send('PUT', `/cart/items/${listing.id}`, { quantity });
 }
 
-export async function createUnpaidOrder(buyer: ApiClient, listing: Listing): Promise<Order> {
+export async function createUnpaidOrder(
+  buyer: ApiClient,
+  listing: Listing,
+  address = ADDRESS,
+): Promise<Order> {
   await addToCart(buyer, listing);
   const group = (await buyer.get<Cart>('/cart')).groups.find(({ seller }) => seller.id === listing.seller.id);
   return buyer.post('/orders', {
     sellerId: listing.seller.id,
-    address: ADDRESS,
+    address,
     expectedTotalCents: group?.totalCents,
   });
 }
 
-export async function createPaidOrder(buyer: ApiClient, listing: Listing): Promise<Order> {
-  const order = await createUnpaidOrder(buyer, listing);
+export async function createPaidOrder(buyer: ApiClient, listing: Listing, address = ADDRESS): Promise<Order> {
+  const order = await createUnpaidOrder(buyer, listing, address);
   await fetch(String(order.paymentUrl), { method: 'POST', body: new URLSearchParams({ outcome: 'pay' }) });
   return order;
 }
