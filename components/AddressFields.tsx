@@ -1,8 +1,9 @@
 // The fields of a postal address, with the destination country's rules.
 import { Controller, useWatch, type Control } from 'react-hook-form';
-import { View, XStack } from 'tamagui';
+import { View } from 'tamagui';
 import type { Address } from '../api/generated';
 import { LIMITS } from '../api/generatedLimits';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { CountryField } from './CountryField';
 import { FormTextField } from './FormTextField';
 
@@ -28,6 +29,7 @@ function validatePostalCode(postalCode: string, { country }: Address) {
 
 export function AddressFields({ control }: { control: Control<Address> }) {
   const country = useWatch({ control, name: 'country' });
+  const isLargeText = useIsLargeText();
   const shared = {
     control,
     maxLength: LIMITS.addressLineLength,
@@ -68,8 +70,8 @@ export function AddressFields({ control }: { control: Control<Address> }) {
         textContentType="addressCity"
         rules={requireText('Enter the city.')}
       />
-      <XStack gap="$md">
-        <View flex={1}>
+      <View flexDirection={isLargeText ? 'column' : 'row'} gap="$md">
+        <View flex={isLargeText ? undefined : 1}>
           <FormTextField
             {...shared}
             name="region"
@@ -78,7 +80,7 @@ export function AddressFields({ control }: { control: Control<Address> }) {
             rules={{ validate: validateRegion }}
           />
         </View>
-        <View flex={1}>
+        <View flex={isLargeText ? undefined : 1}>
           <FormTextField
             {...shared}
             name="postalCode"
@@ -88,7 +90,7 @@ export function AddressFields({ control }: { control: Control<Address> }) {
             rules={{ validate: validatePostalCode }}
           />
         </View>
-      </XStack>
+      </View>
     </>
   );
 }

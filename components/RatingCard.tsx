@@ -1,11 +1,13 @@
 // Asks for my rating of the other side of a completed trade or order, and then shows it.
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 import {
   useGetOwnRatingQuery,
   useRatePartnerMutation,
   type CollectorSummary,
   type RatingSubjectType,
 } from '../api/generated';
+import { shortenName } from '../utils/collectorLabels';
+import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import { ConfirmedAction } from './ConfirmedAction';
 import { ErrorNotice, Notice } from './Notice';
@@ -25,7 +27,7 @@ interface RatingCardProps {
 export function RatingCard({ partner, ...subject }: RatingCardProps) {
   const { currentData: rating, error, refetch } = useGetOwnRatingQuery(subject);
   const [ratePartner, { isLoading }] = useRatePartnerMutation();
-  const name = partner.displayName;
+  const name = shortenName(partner.displayName);
   const isPartnerDeleted = partner.handle === '';
   if (isPartnerDeleted) return null;
   if (!rating) return <ErrorNotice error={error} onRetry={refetch} />;
@@ -48,13 +50,13 @@ export function RatingCard({ partner, ...subject }: RatingCardProps) {
           Your rating helps other collectors know who to trust.
         </Text>
       </YStack>
-      <XStack gap="$sm">
+      <ButtonRow>
         {CHOICES.map(({ isPositive, ...buttonProps }) => (
           <ConfirmedAction
             key={buttonProps.label}
             {...buttonProps}
             compact
-            flex={1}
+            flexGrow={1}
             disabled={isLoading}
             question={{
               title: `Give a ${buttonProps.label.toLowerCase()} rating?`,
@@ -65,7 +67,7 @@ export function RatingCard({ partner, ...subject }: RatingCardProps) {
             sendRequest={() => ratePartner({ ...subject, ratingInput: { isPositive } })}
           />
         ))}
-      </XStack>
+      </ButtonRow>
     </Card>
   );
 }

@@ -38,6 +38,11 @@ export function formatEstimate(cents: number, currency: string): string {
   return formatMoney(cents, currency, cents < 1000 && cents % 100 !== 0 ? 2 : 0);
 }
 
+/** Replaces the spaces of a short phrase with no-break spaces, so that it wraps as a whole. */
+export function preventWrapping(phrase: string): string {
+  return phrase.replace(/ /g, '\u00a0');
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -1,6 +1,7 @@
 // The collector's words for a trade's terms and status, and for a trade match.
 import type { TradeItem, TradeMatch, TradeMethod, TradeOffer, TradeStatus } from '../api/generated';
 import type { Tone } from '../constants/theme';
+import { shortenName } from './collectorLabels';
 import { formatEstimate, formatNumber } from './format';
 
 export type TradeUnits = Pick<TradeItem, 'pin' | 'condition' | 'quantity'>;
@@ -66,6 +67,6 @@ export function listPinNames(items: TradeUnits[]): string {
 }
 
 export function describeMatch({ collector, partnerPins, ownPins }: TradeMatch): string {
-  const theirs = `${collector.displayName} has ${formatNumber(partnerPins.count)} you want.`;
+  const theirs = `${shortenName(collector.displayName)} has ${formatNumber(partnerPins.count)} you want.`;
   return ownPins.count > 0 ? `${theirs} You have ${formatNumber(ownPins.count)} they want.` : theirs;
 }
