@@ -1,76 +1,91 @@
-// A labelled row of pin pictures that shrink to fit. The last slot counts the pins that do not; a single pin is named.
+// A labelled row of pin pictures in equal slots. The last slot counts the pins that do not fit; a single pin is named.
+import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
-import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE, SPACE } from '../../constants/theme';
 import { Badge } from '../Badge';
-import { Icon } from '../Icon';
 import { PinImage, type PinPicture } from '../PinImage';
 import { Text } from '../Text';
 
-interface PinStripProps {
+export interface PinStripContent {
   label: string;
   items: { pin: PinPicture; quantity?: number }[];
-  /** Where `items` is a preview of a longer list. */
-  totalCount?: number;
-  /** The default suits half of a card's width. */
-  slotCount?: number;
+  /** Exceeds the length of `items` where that is a preview of a longer list. */
+  totalCount: number;
 }
 
-const SLOT_STYLE = { flex: 1, maxWidth: 72, aspectRatio: 1, borderRadius: '$field' } as const;
+interface PinStripProps extends PinStripContent {
+  /** The default suits a card's full width. */
+  slotCount?: number;
+  /** Follows the slots, centred on them. */
+  trailing?: ReactNode;
+}
 
-export function PinStrip({ label, items, totalCount = items.length, slotCount = 3 }: PinStripProps) {
+const MAX_SLOT_WIDTH = 76;
+const TILE_STYLE = { aspectRatio: 1, borderRadius: '$field' } as const;
+
+export function PinStrip({ label, items, totalCount, slotCount = 5, trailing }: PinStripProps) {
   const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
-  const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
-  const isNarrowWindow = useIsNarrowWindow();
   const hiddenCount = totalCount - shownItems.length;
+  const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
+  const slotStyle = { width: `${100 / slotCount}%`, maxWidth: MAX_SLOT_WIDTH, paddingRight: '$xs' } as const;
   return (
-    <YStack flex={1} gap="$xs" justifyContent="space-between">
+    <YStack gap="$xs">
       <Text variant="caption" secondary>
         {label}
       </Text>
-      <XStack gap="$xs" alignItems="center">
-        {shownItems.map(({ pin, quantity = 1 }, index) => (
-          <PinImage key={index} pin={pin} {...SLOT_STYLE}>
-            {quantity > 1 && (
-              <View position="absolute" right="$xxs" bottom="$xxs">
-                <Badge label={`×${quantity}`} />
+      <XStack alignItems="center">
+        <XStack flex={1} alignItems="center" marginRight={-SPACE.xs}>
+          {shownItems.map(({ pin, quantity = 1 }, index) => (
+            <View key={index} {...slotStyle}>
+              <PinImage pin={pin} {...TILE_STYLE}>
+                {quantity > 1 && (
+                  <View position="absolute" right="$xxs" bottom="$xxs">
+                    <Badge label={`×${quantity}`} />
+                  </View>
+                )}
+              </PinImage>
+            </View>
+          ))}
+          {hiddenCount > 0 && (
+            <View {...slotStyle}>
+              <View
+                {...TILE_STYLE}
+                alignItems="center"
+                justifyContent="center"
+                backgroundColor="$surfaceMuted"
+              >
+                <Text
+                  variant="label"
+                  weight="semibold"
+                  secondary
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
+                  +{hiddenCount}
+                </Text>
               </View>
-            )}
-          </PinImage>
-        ))}
-        {hiddenCount > 0 && (
-          <View {...SLOT_STYLE} alignItems="center" justifyContent="center" backgroundColor="$surfaceMuted">
-            <Text variant="label" weight="semibold" secondary maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              +{hiddenCount}
-            </Text>
-          </View>
-        )}
-        {totalCount === 0 && (
-          <View {...SLOT_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border" />
-        )}
-        {caption && (
-          <View flex={1}>
-            <Text
-              variant={isNarrowWindow ? 'badge' : 'small'}
-              weight="medium"
-              secondary={totalCount === 0}
-              numberOfLines={3}
-              paddingLeft={isNarrowWindow ? 0 : '$xs'}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {caption}
-            </Text>
-          </View>
-        )}
+            </View>
+          )}
+          {totalCount === 0 && (
+            <View {...slotStyle}>
+              <View {...TILE_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border" />
+            </View>
+          )}
+          {caption && (
+            <View flex={1} paddingHorizontal="$xs">
+              <Text
+                variant={slotCount > 2 ? 'caption' : 'small'}
+                weight="medium"
+                secondary={totalCount === 0}
+                numberOfLines={slotCount > 2 ? 2 : 3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {caption}
+              </Text>
+            </View>
+          )}
+        </XStack>
+        {trailing}
       </XStack>
     </YStack>
-  );
-}
-
-export function SwapMark() {
-  return (
-    <View alignSelf="center" paddingTop="$xl">
-      <Icon name="swap-horizontal" />
-    </View>
   );
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { YStack } from 'tamagui';
 import { ALWAYS_REFETCH } from '../../api/cache';
 import { useListTradeMatchesQuery } from '../../api/generated';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { describeMatch } from '../../utils/tradeLabels';
 import { useSkipForGuest } from '../AccountScreen';
 import { TouchableCard } from '../Card';
@@ -11,12 +12,12 @@ import { PinStack } from '../PinStack';
 import { Text } from '../Text';
 
 const TITLE = 'You two could trade';
-const PREVIEW_PIN_COUNT = 2;
 
 export function TradeMatchBanner({ collectorId }: { collectorId: string }) {
   const navigation = useNavigation();
   const match = useListTradeMatchesQuery({ collectorId }, { ...ALWAYS_REFETCH, ...useSkipForGuest() })
     .currentData?.items[0];
+  const isStacked = useIsStackedLayout();
   if (!match) return null;
   const description = describeMatch(match);
   return (
@@ -32,7 +33,7 @@ export function TradeMatchBanner({ collectorId }: { collectorId: string }) {
     >
       <PinStack
         pins={[...match.partnerPins.previewPins, ...match.ownPins.previewPins]}
-        slotCount={PREVIEW_PIN_COUNT}
+        slotCount={isStacked ? 1 : 2}
       />
       <YStack flex={1}>
         <Text weight="semibold" color="$warning">

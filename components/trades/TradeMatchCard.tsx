@@ -1,19 +1,20 @@
 // One trade match: the collector, the pins that each of us has for the other, and the way to an offer.
 import { useNavigation } from '@react-navigation/native';
-import { View, XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 import type { MatchedPins, TradeMatch } from '../../api/generated';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { formatCollectorCaption } from '../../utils/collectorLabels';
 import { formatCount, formatNumber } from '../../utils/format';
 import { describeMatch } from '../../utils/tradeLabels';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { CollectorLine } from '../CollectorLine';
 import { Touchable } from '../Touchable';
-import { PinStrip, SwapMark } from './PinStrip';
+import { PinExchange } from './PinExchange';
+import { PinStrip } from './PinStrip';
 
-const toStripProps = ({ count, previewPins }: MatchedPins) => ({
+const toStripContent = (label: string, { count, previewPins }: MatchedPins) => ({
+  label,
   items: previewPins.map((pin) => ({ pin })),
   totalCount: count,
 });
@@ -23,6 +24,8 @@ export function TradeMatchCard({ match }: { match: TradeMatch }) {
   const openProfile = useOpenProfile();
   const { collector, rating, grailCount, partnerPins, ownPins } = match;
   const isMutual = ownPins.count > 0;
+  const given = toStripContent(`Wants ${formatNumber(ownPins.count)} of yours`, ownPins);
+  const received = toStripContent(`Has ${formatNumber(partnerPins.count)} you want`, partnerPins);
   return (
     <Card gap="$md" padding="$md" marginBottom="$sm">
       <Touchable label={`${describeMatch(match)} View profile`} onPress={() => openProfile(collector.id)}>
@@ -31,30 +34,13 @@ export function TradeMatchCard({ match }: { match: TradeMatch }) {
             collector={collector}
             caption={formatCollectorCaption(collector)}
             rating={rating}
-            trailing={
-              grailCount > 0 && (
-                <View>
-                  <Badge tone="warning" icon="star" label={formatCount(grailCount, 'grail')} />
-                </View>
-              )
+            badge={
+              grailCount > 0
+                ? { tone: 'warning', icon: 'star', label: formatCount(grailCount, 'grail') }
+                : undefined
             }
           />
-          <XStack gap="$sm">
-            {isMutual && (
-              <>
-                <PinStrip
-                  label={`Wants ${formatNumber(ownPins.count)} of yours`}
-                  {...toStripProps(ownPins)}
-                />
-                <SwapMark />
-              </>
-            )}
-            <PinStrip
-              label={`Has ${formatNumber(partnerPins.count)} you want`}
-              {...toStripProps(partnerPins)}
-              slotCount={isMutual ? undefined : 4}
-            />
-          </XStack>
+          {isMutual ? <PinExchange given={given} received={received} /> : <PinStrip {...received} />}
         </YStack>
       </Touchable>
       <Button

@@ -10,12 +10,14 @@ import { useRequestToast } from '../../hooks/useRequestToast';
 import { getCountryName } from '../../utils/countries';
 import { useSkipForGuest } from '../AccountScreen';
 import { Button } from '../Button';
+import { CardsSkeleton } from '../CardsSkeleton';
 import { Chip } from '../Chip';
 import { CountryFilterChip } from '../CountryFilterChip';
 import { EmptyState } from '../EmptyState';
 import { GuestState } from '../GuestState';
 import { Notice } from '../Notice';
 import { PagedList } from '../PagedList';
+import { ScrollBody } from '../ScrollBody';
 import { TradeMatchCard } from './TradeMatchCard';
 
 function ShareWishlistInvitation() {
@@ -30,7 +32,7 @@ function ShareWishlistInvitation() {
   return (
     <Notice
       icon="star-outline"
-      message="Share your wishlist, so that others can see what to offer you."
+      message="Share your wishlist to get offers."
       action={{ label: 'Share', onPress: shareWishlist }}
     />
   );
@@ -53,6 +55,7 @@ function MatchList() {
           <ShareWishlistInvitation />
         </YStack>
       }
+      skeleton={<CardsSkeleton />}
       renderItem={(match) => <TradeMatchCard match={match} />}
       empty={
         <EmptyState
@@ -75,12 +78,14 @@ function MatchList() {
 
 export function TradeMatchesSegment() {
   return useSkipForGuest().skip ? (
-    <GuestState
-      pin="ghost"
-      material="plum"
-      title="Find your next trade"
-      message="Sign in to see who has the pins on your wishlist."
-    />
+    <ScrollBody isFullBleed>
+      <GuestState
+        pin="ghost"
+        material="plum"
+        title="Find your next trade"
+        message="Sign in to see who has the pins on your wishlist."
+      />
+    </ScrollBody>
   ) : (
     <MatchList />
   );

@@ -27,8 +27,14 @@ export function TradeOfferCard({ offer }: { offer: TradeOffer }) {
         gap="$sm"
         onPress={openTrade}
       >
-        <XStack alignItems="center" gap="$sm">
-          <Text weight="semibold" flex={1}>
+        <XStack
+          alignItems="center"
+          justifyContent="space-between"
+          flexWrap="wrap"
+          columnGap="$sm"
+          rowGap="$xs"
+        >
+          <Text weight="semibold" flexShrink={1}>
             Trade offer{' '}
             <Text variant="caption" secondary>
               · {method}

@@ -1,8 +1,7 @@
 // What I give beside what I get, each with its market value.
-import { XStack } from 'tamagui';
 import { joinDetails } from '../../utils/format';
 import { formatTradeValue, listPinNames, type TradeSides, type TradeUnits } from '../../utils/tradeLabels';
-import { PinStrip, SwapMark } from './PinStrip';
+import { PinExchange } from './PinExchange';
 
 export const formatSideLabel = (name: string, items: TradeUnits[]) =>
   joinDetails(name, formatTradeValue(items));
@@ -12,12 +11,17 @@ export function describeTerms({ givenItems, receivedItems }: TradeSides): string
   return `${formatSideLabel('You give', givenItems)}: ${listPinNames(givenItems)}. ${formatSideLabel('You get', receivedItems)}: ${listPinNames(receivedItems)}`;
 }
 
+const toStripContent = (name: string, items: TradeUnits[]) => ({
+  label: formatSideLabel(name, items),
+  items,
+  totalCount: items.length,
+});
+
 export function TradeTerms({ givenItems, receivedItems }: TradeSides) {
   return (
-    <XStack gap="$sm">
-      <PinStrip label={formatSideLabel('You give', givenItems)} items={givenItems} />
-      <SwapMark />
-      <PinStrip label={formatSideLabel('You get', receivedItems)} items={receivedItems} />
-    </XStack>
+    <PinExchange
+      given={toStripContent('You give', givenItems)}
+      received={toStripContent('You get', receivedItems)}
+    />
   );
 }

@@ -6,6 +6,7 @@ import type { TradeList } from '../../api/generated';
 import { useTradePagesInfiniteQuery } from '../../api/tradePages';
 import { useSkipForGuest } from '../../components/AccountScreen';
 import { Button } from '../../components/Button';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Segments } from '../../components/Segments';
@@ -34,6 +35,7 @@ export function TradesScreen({ navigation }: ScreenProps<'Trades'>) {
       <PagedList
         key={list}
         query={{ ...query, data: query.currentData }}
+        skeleton={<CardsSkeleton />}
         renderItem={(trade) => <TradeRow trade={trade} />}
         empty={
           <EmptyState icon="swap-horizontal" pin="owl" material="green" {...EMPTY_STATES[list]}>

@@ -19,6 +19,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { describeTerms, TradeTerms } from '../../components/trades/TradeTerms';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useRefetchOnCollectionChange } from '../../hooks/useRefetchOnCollectionChange';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -50,7 +51,9 @@ export function OfferComposer({ partner, counteredOffer }: OfferComposerProps) {
   const { showToast } = useToast();
   const accountId = useAppSelector(selectAccountId);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasRoomForTerms = useWindowDimensions().height >= MIN_HEIGHT_FOR_TERMS && !isKeyboardVisible;
+  const isStacked = useIsStackedLayout();
+  const hasRoomForTerms =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_TERMS && !isKeyboardVisible && !isStacked;
   const review = useDisclosure();
   const [draft, setDraft] = useState(() => createDraft(accountId, counteredOffer));
   // Null until the first edit. Each edit makes a new one, so only a retry of the same terms repeats it.

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList, type PagedQuery } from '../../components/PagedList';
 import { PinTile } from '../../components/PinTile';
 import { Text } from '../../components/Text';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
 import { formatEstimate, joinDetails } from '../../utils/format';
 import type { TradeUnits } from '../../utils/tradeLabels';
@@ -72,7 +73,7 @@ export function TradablePinGrid({
   return (
     <PagedList
       query={query}
-      numColumns={3}
+      numColumns={usePinColumnCount()}
       extraData={selectedItems}
       renderItem={renderTile}
       empty={

@@ -1,20 +1,17 @@
 // A trade's pins, and its other side with both addresses.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
-import type { Address, Trade } from '../../api/generated';
-import { AddressText } from '../../components/AddressText';
+import { YStack } from 'tamagui';
+import type { Trade } from '../../api/generated';
+import { AddressSection } from '../../components/AddressSection';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CollectorLine } from '../../components/CollectorLine';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
+import { PartnerLink } from '../../components/PartnerLink';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatSideLabel } from '../../components/trades/TradeTerms';
 import { useOpenPin } from '../../hooks/useOpenPin';
-import { useOpenProfile } from '../../hooks/useOpenProfile';
-import { joinDetails } from '../../utils/format';
 import { getUnitsKey, splitTradeItems, TRADE_METHOD_LABELS } from '../../utils/tradeLabels';
 import { describeItem, SIDE_NAMES, TradeItemRow } from './TradeItemRow';
 import { ShipmentButton } from './TradeFooter';
@@ -47,48 +44,17 @@ export function TradePinsCard({ trade }: { trade: Trade }) {
   );
 }
 
-function AddressSection({
-  title,
-  address,
-  children,
-}: {
-  title: string;
-  address: Address;
-  children: ReactNode;
-}) {
-  return (
-    <>
-      <Divider />
-      <XStack alignItems="center" gap="$md">
-        <YStack flex={1} gap="$xxs">
-          <Text variant="caption" weight="semibold" secondary>
-            {title}
-          </Text>
-          <AddressText address={address} />
-        </YStack>
-        {children}
-      </XStack>
-    </>
-  );
-}
-
 export function TradePartnerCard({ trade }: { trade: Trade }) {
   const navigation = useNavigation();
-  const openProfile = useOpenProfile();
   const { ownSide, partnerSide } = trade;
-  const { collector } = partnerSide;
-  const caption = joinDetails(collector.handle && `@${collector.handle}`, TRADE_METHOD_LABELS[trade.method]);
   return (
     <Card gap="$md">
-      {collector.handle ? (
-        <Touchable label={`${collector.displayName}, view profile`} onPress={() => openProfile(collector.id)}>
-          <CollectorLine collector={collector} caption={caption} trailing={CHEVRON} />
-        </Touchable>
-      ) : (
-        <CollectorLine collector={collector} caption={caption} />
-      )}
+      <PartnerLink collector={partnerSide.collector} detail={TRADE_METHOD_LABELS[trade.method]} />
       {partnerSide.address && (
-        <AddressSection title="Send your pins to" address={partnerSide.address}>
+        <AddressSection
+          title={ownSide.sentAt ? 'Sent to' : 'Send your pins to'}
+          address={partnerSide.address}
+        >
           {ownSide.sentAt && <ShipmentButton trade={trade} label="Edit tracking" variant="link" />}
         </AddressSection>
       )}

@@ -4,14 +4,14 @@ import { XStack, YStack } from 'tamagui';
 import { PinImage } from '../../components/PinImage';
 import { Text } from '../../components/Text';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
-import { joinDetails } from '../../utils/format';
+import { joinDetails, preventWrapping } from '../../utils/format';
 import { formatTradeValue, type TradeUnits } from '../../utils/tradeLabels';
 
 export function describeItem(item: TradeUnits): string {
   return joinDetails(
     CONDITION_LABELS[item.condition],
     item.quantity > 1 && `Qty ${item.quantity}`,
-    formatTradeValue([item]) ?? 'No value data',
+    preventWrapping(formatTradeValue([item]) ?? 'No value data'),
   );
 }
 

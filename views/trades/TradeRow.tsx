@@ -1,8 +1,6 @@
 // One trade in the list of trades.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'tamagui';
 import type { Trade } from '../../api/generated';
-import { Badge } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
 import { CollectorLine } from '../../components/CollectorLine';
 import { describeTerms, TradeTerms } from '../../components/trades/TradeTerms';
@@ -39,11 +37,7 @@ export function TradeRow({ trade }: { trade: Trade }) {
       <CollectorLine
         collector={collector}
         caption={joinDetails(TRADE_METHOD_LABELS[trade.method], formatDay(trade.updatedAt, now()))}
-        trailing={
-          <View>
-            <Badge {...badge} />
-          </View>
-        }
+        badge={badge}
       />
       <TradeTerms {...sides} />
     </TouchableCard>
