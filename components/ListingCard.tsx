@@ -3,7 +3,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 import type { Listing } from '../api/generated';
+import { MAX_HEADING_FONT_SCALE } from '../constants/theme';
 import { useDestination } from '../hooks/useDestination';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePinStatus } from '../hooks/usePinStatus';
 import { useAppSelector } from '../store/hooks';
 import { selectAccountId } from '../store/session';
@@ -15,7 +17,13 @@ import { describePinStatus } from './PinStatusBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const ListingCard = memo(function ListingCard({ listing }: { listing: Listing }) {
+interface ListingCardProps {
+  listing: Listing;
+  /** Off in a list that holds only my own listings. */
+  showsOwnBadge?: boolean;
+}
+
+export const ListingCard = memo(function ListingCard({ listing, showsOwnBadge = true }: ListingCardProps) {
   const navigation = useNavigation();
   const status = usePinStatus(listing.pin.id);
   const isOwn = useAppSelector(selectAccountId) === listing.seller.id;
@@ -24,6 +32,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const shipping = formatShipping(listing, useDestination());
   const unavailability = describeUnavailability(listing);
   const relation = isOwn ? 'Your listing' : describePinStatus(status);
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isWished = !isOwn && status.ownedQuantity === 0;
 
   return (
@@ -46,7 +55,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
         </View>
         <YStack position="absolute" inset={0} padding="$sm" justifyContent="space-between">
           <View>
-            {relation && isOwn && <Badge tone="selected" label={relation} />}
+            {showsOwnBadge && isOwn && <Badge tone="selected" label={relation} />}
             {relation && !isOwn && (
               <Badge
                 tone={isWished ? 'warning' : 'success'}
@@ -70,17 +79,22 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
         marginTop={6}
         paddingRight="$xs"
       >
-        <Text variant="large" weight="bold" color={listing.kind === 'trade' ? '$info' : '$text'}>
+        <Text
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          variant="large"
+          weight="bold"
+          color={listing.kind === 'trade' ? '$info' : '$text'}
+        >
           {price}
         </Text>
         <Text variant="caption" secondary>
           {condition}
         </Text>
       </XStack>
-      <Text variant="label" weight="regular" numberOfLines={1}>
+      <Text variant="label" weight="regular" numberOfLines={lineCount}>
         {listing.pin.name}
       </Text>
-      <Text variant="caption" secondary numberOfLines={1}>
+      <Text variant="caption" secondary numberOfLines={lineCount}>
         {shipping}
       </Text>
     </Touchable>

@@ -17,8 +17,8 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
     <AccountScreen title="Cart">
       <QueryView query={query} skeleton={<RowsSkeleton rowCount={4} />}>
         {({ groups }) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <OfflineNotice detail="Checkout needs a connection." />
+          <ScrollBody isFullBleed={groups.length === 0} onRefresh={query.refetch}>
+            {groups.length > 0 && <OfflineNotice detail="Checkout needs a connection." />}
             {groups.map((group) => (
               <CartGroupCard key={group.seller.id} group={group} />
             ))}

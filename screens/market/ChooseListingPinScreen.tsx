@@ -8,6 +8,7 @@ import { List } from '../../components/List';
 import { PinTile } from '../../components/PinTile';
 import { SearchField } from '../../components/SearchField';
 import { GridSkeleton } from '../../components/Skeleton';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { usePinList } from '../../hooks/usePinList';
 import { usePinStatus } from '../../hooks/usePinStatus';
 import type { ScreenProps } from '../../navigation/types';
@@ -46,7 +47,7 @@ export function ChooseListingPinScreen({ navigation }: ScreenProps<'ChooseListin
       </View>
       <List
         data={pinIds}
-        numColumns={3}
+        numColumns={usePinColumnCount()}
         keyExtractor={(pinId) => pinId}
         renderItem={(pinId) => (
           <OwnedPinChoice pinId={pinId} onPress={() => navigation.replace('CreateListing', { pinId })} />

@@ -17,6 +17,7 @@ import { RowsSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton
 import { StackHeader } from '../../components/StackHeader';
 import { SIZE } from '../../constants/theme';
 import { useHeroScroll } from '../../hooks/useHeroScroll';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
@@ -35,6 +36,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const accountId = useAppSelector(selectAccountId);
   const topInset = useSafeAreaInsets().top;
   const { isHeroHidden, onHeroLayout, onScroll } = useHeroScroll();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasPhotos = query.currentData !== undefined;
 
   if (getErrorCode(query.error) === 'listing_removed') {
@@ -58,6 +60,12 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
     );
   }
 
+  // On the smallest phones a fourth header button would cover the pin, so Report follows the comments.
+  const renderReportButton = (variant: 'outline' | 'link') =>
+    query.currentData &&
+    query.currentData.seller.id !== accountId && (
+      <ReportButton variant={variant} targetType="listing" targetId={query.currentData.id} />
+    );
   const skeleton = (
     <YStack gap="$md">
       <Skeleton>
@@ -73,9 +81,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
         scrolledTitle={isHeroHidden ? query.currentData?.pin.name : undefined}
       >
         {query.currentData && <ShareListingButton listing={query.currentData} />}
-        {query.currentData && query.currentData.seller.id !== accountId && (
-          <ReportButton targetType="listing" targetId={query.currentData.id} />
-        )}
+        {!isNarrowWindow && renderReportButton('outline')}
         <CartButton />
       </StackHeader>
       <QueryView query={query} subject="listing" skeleton={skeleton}>
@@ -93,6 +99,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
               <YStack gap="$md" paddingHorizontal="$lg">
                 <ListingSummary listing={listing} />
                 <ListingComments listing={listing} />
+                {isNarrowWindow && renderReportButton('link')}
               </YStack>
             </ScrollBody>
             <StatusBarFade />

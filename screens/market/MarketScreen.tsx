@@ -6,6 +6,7 @@ import { useGetMarketSummaryQuery, type MarketSegment } from '../../api/generate
 import { GuestState } from '../../components/GuestState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
 import { TabHeader } from '../../components/TabHeader';
@@ -73,12 +74,14 @@ export function MarketScreen() {
         ]}
       />
       {segment === 'iso' && isGuest ? (
-        <GuestState
-          pin="owl"
-          material="green"
-          title="Let the pins find you"
-          message="Sign in and keep a wishlist. Listings of those pins appear here."
-        />
+        <ScrollBody isFullBleed>
+          <GuestState
+            pin="owl"
+            material="green"
+            title="Let the pins find you"
+            message="Sign in and keep a wishlist. Listings of those pins appear here."
+          />
+        </ScrollBody>
       ) : (
         <ListingGrid
           key={segment}

@@ -33,7 +33,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
       <PagedList
         query={{ ...query, data: query.currentData }}
         numColumns={2}
-        renderItem={(listing) => <ListingCard listing={listing} />}
+        renderItem={(listing) => <ListingCard listing={listing} showsOwnBadge={false} />}
         header={
           <YStack gap="$sm" paddingBottom="$sm">
             {settings?.canSell !== false && (

@@ -1,14 +1,14 @@
 // Order status: where one purchase or sale stands, and what can be done with it.
-import { YStack } from 'tamagui';
+import { View } from 'tamagui';
 import { AccountScreen } from '../../components/AccountScreen';
 import { MessageButton } from '../../components/MessageButton';
 import { Notice } from '../../components/Notice';
+import { PageTitle } from '../../components/PageTitle';
 import { QueryView } from '../../components/QueryView';
 import { RatingCard } from '../../components/RatingCard';
 import { ReportButton } from '../../components/ReportButton';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RowsSkeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
@@ -32,12 +32,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
           return (
             <>
               <ScrollBody onRefresh={query.refetch}>
-                <YStack gap="$xxs" aria-live="polite">
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                  <Text secondary>{message}</Text>
-                </YStack>
+                <View aria-live="polite">
+                  <PageTitle title={title} subtitle={message} />
+                </View>
                 {order.isHeld && !order.settledAt && (
                   <Notice
                     tone="warning"

@@ -38,13 +38,11 @@ const ACCOUNT_NOTICES = {
 
 function AmountCard({ label, amount, caption }: { label: string; amount: string; caption: string }) {
   return (
-    <Card flex={1} gap="$xxs">
+    <Card flexGrow={1} minWidth="45%" gap="$xxs">
       <Text variant="caption" weight="semibold">
         {label}
       </Text>
-      <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit>
-        {amount}
-      </Text>
+      <Text variant="subtitle">{amount}</Text>
       <Text variant="caption" secondary>
         {caption}
       </Text>
@@ -83,7 +81,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
         {({ accountStatus, currency, pendingCents, paidOutCents, feeBasisPoints }) => (
           <>
             <ScrollBody onRefresh={query.refetch}>
-              <XStack gap="$md">
+              <XStack gap="$md" flexWrap="wrap">
                 <AmountCard
                   label="Pending"
                   amount={formatPrice(pendingCents, currency)}

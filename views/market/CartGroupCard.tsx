@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { CollectorLine } from '../../components/CollectorLine';
 import { Notice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
+import { shortenName } from '../../utils/collectorLabels';
 import { getCountryName } from '../../utils/countries';
 import { CartItemRow } from './CartItemRow';
 import { Totals } from './lineItems';
@@ -36,7 +37,7 @@ export function CartGroupCard({ group }: { group: CartGroup }) {
         hasAvailableItems && (
           <SubmitButton
             compact
-            label={`Check out with ${seller.displayName}`}
+            label={`Check out with ${shortenName(seller.displayName)}`}
             onPress={() => navigation.navigate('Checkout', { sellerId: seller.id })}
           />
         )

@@ -1,8 +1,9 @@
 // One listing in the cart. A tap opens the sheet that changes its quantity or removes it.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 import { useRemoveCartItemMutation, useSetCartQuantityMutation, type CartItem } from '../../api/generated';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
@@ -44,12 +45,12 @@ function CartItemForm({
       subtitle={joinDetails(`${formatPrice(unitCents, listing.currency)} each`, `${maxQuantity} available`)}
       leading={<Thumbnail url={listing.thumbnailUrl} />}
       footer={
-        <XStack gap="$sm">
-          <SubmitButton label="Remove" variant="danger" flex={1} onPress={closeThen(onRemove)} />
+        <ButtonRow>
+          <SubmitButton label="Remove" variant="danger" flexGrow={1} onPress={closeThen(onRemove)} />
           {maxQuantity > 0 && (
-            <SubmitButton label="Save" flex={2} onPress={closeThen(() => onSave(quantity))} />
+            <SubmitButton label="Save" flexGrow={4} onPress={closeThen(() => onSave(quantity))} />
           )}
-        </XStack>
+        </ButtonRow>
       }
     >
       {maxQuantity > 0 && (

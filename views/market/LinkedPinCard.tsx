@@ -6,22 +6,22 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PinImage } from '../../components/PinImage';
 import { describePinStatus, PinStatusBadge } from '../../components/PinStatusBadge';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { usePinStatus } from '../../hooks/usePinStatus';
-import { joinDetails } from '../../utils/format';
+import { joinDetails, preventWrapping } from '../../utils/format';
 import { formatEdition } from '../../utils/pinLabels';
 
 export function LinkedPinCard({ pin }: { pin: Pin }) {
   const openPin = useOpenPin();
   const status = usePinStatus(pin.id);
-  const hasBadge = !useIsNarrowWindow();
+  const hasBadge = !useIsStackedLayout();
   return (
     <Card paddingVertical="$xs" paddingHorizontal="$md">
       <ListRow
         leading={<PinImage pin={pin} width="$thumbnail" />}
         label={pin.name}
-        caption={joinDetails(pin.set?.name, formatEdition(pin))}
+        caption={joinDetails(pin.set?.name, preventWrapping(formatEdition(pin) ?? ''))}
         accessibilityHint={describePinStatus(status)}
         trailing={
           <View flexDirection="row" alignItems="center" gap="$xs">

@@ -24,7 +24,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { SPACE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { useRequestToast } from '../../hooks/useRequestToast';
@@ -34,6 +34,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { formatTimeAgo } from '../../utils/dates';
 
+/** Aligns a comment's text with its author's name. */
+const BODY_INDENT = SIZE.chip + SPACE.md;
+
 function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string }) {
   const { now } = useServices();
   const isOwn = useAppSelector(selectAccountId) === comment.author.id;
@@ -42,41 +45,46 @@ function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string 
   const openProfile = useOpenProfile();
   const confirmation = useDisclosure();
   return (
-    <XStack gap="$md">
-      <Touchable
-        label={`Profile of ${comment.author.displayName}`}
-        alignSelf="flex-start"
-        hitSlop={SPACE.xs}
-        onPress={() => openProfile(comment.author.id)}
-      >
-        <Avatar collector={comment.author} size="small" />
-      </Touchable>
-      <YStack flex={1}>
-        <XStack alignItems="center" flexWrap="wrap" columnGap="$sm">
-          <Text variant="label" weight="semibold" numberOfLines={1} flexShrink={1}>
-            {comment.author.displayName}
-          </Text>
-          {comment.author.id === sellerId && (
-            <View>
-              <Badge tone="selected" label="Seller" />
-            </View>
-          )}
-          <Text variant="caption" secondary>
-            {formatTimeAgo(comment.createdAt, now())}
-          </Text>
-        </XStack>
-        <Text>{comment.body}</Text>
-      </YStack>
-      {isOwn && (
-        <IconButton
-          icon="trash-outline"
-          label="Delete my comment"
-          variant="plain"
-          disabled={isLoading}
-          onPress={confirmation.open}
-        />
-      )}
-      {!isOwn && <ReportButton variant="plain" targetType="comment" targetId={comment.id} />}
+    <YStack>
+      <XStack alignItems="center" gap="$sm">
+        <Touchable
+          label={`Profile of ${comment.author.displayName}`}
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap="$md"
+          minHeight="$touch"
+          onPress={() => openProfile(comment.author.id)}
+        >
+          <Avatar collector={comment.author} size="small" />
+          <YStack flex={1}>
+            <XStack alignItems="center" gap="$sm">
+              <Text variant="label" weight="semibold" numberOfLines={1} flexShrink={1}>
+                {comment.author.displayName}
+              </Text>
+              {comment.author.id === sellerId && (
+                <View>
+                  <Badge tone="selected" label="Seller" />
+                </View>
+              )}
+            </XStack>
+            <Text variant="caption" secondary>
+              {formatTimeAgo(comment.createdAt, now())}
+            </Text>
+          </YStack>
+        </Touchable>
+        {isOwn && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete my comment"
+            variant="plain"
+            disabled={isLoading}
+            onPress={confirmation.open}
+          />
+        )}
+        {!isOwn && <ReportButton variant="plain" targetType="comment" targetId={comment.id} />}
+      </XStack>
+      <Text paddingLeft={BODY_INDENT}>{comment.body}</Text>
       <ConfirmSheet
         {...confirmation.sheetProps}
         title="Delete your comment?"
@@ -84,24 +92,25 @@ function CommentRow({ comment, sellerId }: { comment: Comment; sellerId: string 
         confirmLabel="Delete"
         onConfirm={() => void reportRequest(deleteComment({ commentId: comment.id }))}
       />
-    </XStack>
+    </YStack>
   );
 }
 
-function CommentComposer({ listingId }: { listingId: string }) {
+function CommentComposer({ listing }: { listing: Listing }) {
+  const isSeller = useAppSelector(selectAccountId) === listing.seller.id;
   const requireAccount = useRequireAccount();
   const [text, setText] = useState('');
   const [createComment, { isLoading, error }] = useCreateCommentMutation();
 
   async function postComment() {
-    const result = await createComment({ listingId, commentInput: { body: text } });
+    const result = await createComment({ listingId: listing.id, commentInput: { body: text } });
     if (!result.error) setText('');
   }
 
   return (
     <TextField
       label="Add a comment"
-      placeholder="Ask the seller a question"
+      placeholder={isSeller ? 'Reply to buyers' : 'Ask the seller'}
       value={text}
       onChangeText={setText}
       maxLength={LIMITS.commentLength}
@@ -139,7 +148,7 @@ export function ListingComments({ listing }: { listing: Listing }) {
         <CommentRow key={comment.id} comment={comment} sellerId={listing.seller.id} />
       ))}
       <ErrorNotice error={query.error} onRetry={query.refetch} />
-      <CommentComposer listingId={listing.id} />
+      <CommentComposer listing={listing} />
     </YStack>
   );
 }

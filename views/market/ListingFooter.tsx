@@ -1,8 +1,8 @@
 // A listing's main action: Message seller and Add to cart for a buyer; Edit, Pause and Delete for its seller.
 import { useNavigation } from '@react-navigation/native';
-import { XStack } from 'tamagui';
 import { useSetCartQuantityMutation, type ListingDetail } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -13,6 +13,9 @@ import { playImpactHaptic } from '../../services/haptics';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { DeleteListingButton, PauseListingButton } from './listingStatusButtons';
+
+/** The narrow padding keeps both labels on one line at 320 points. */
+const BUTTON_STYLE = { flexGrow: 1, flexShrink: 1, paddingHorizontal: '$sm' } as const;
 
 function explainUnavailability({ status, availableQuantity }: ListingDetail): string | null {
   if (status === 'sold') return 'This one has been sold.';
@@ -39,12 +42,13 @@ function BuyerActions({ listing }: { listing: ListingDetail }) {
   const isTradeOnly = listing.kind === 'trade' && !explanation;
 
   function renderMainButton() {
-    if (isInCart) return <Button label="View in cart" flex={1} onPress={() => navigation.navigate('Cart')} />;
+    if (isInCart)
+      return <Button label="View in cart" {...BUTTON_STYLE} onPress={() => navigation.navigate('Cart')} />;
     if (explanation) {
       return (
         <Button
           label="Other listings"
-          flex={1}
+          {...BUTTON_STYLE}
           onPress={() => navigation.navigate('PinListings', { pinId: listing.pin.id })}
         />
       );
@@ -52,7 +56,7 @@ function BuyerActions({ listing }: { listing: ListingDetail }) {
     return (
       <SubmitButton
         label="Add to cart"
-        flex={1}
+        {...BUTTON_STYLE}
         isLoading={isLoading}
         onPress={() => requireAccount(() => void addToCart())}
       />
@@ -62,20 +66,17 @@ function BuyerActions({ listing }: { listing: ListingDetail }) {
   return (
     <>
       {explanation && !isInCart && <Notice tone="muted" message={explanation} />}
-      {isTradeOnly && (
-        <Notice icon="swap-horizontal" message="This pin is offered for trade, not for sale." />
-      )}
-      <XStack gap="$sm">
+      {isTradeOnly && <Notice icon="swap-horizontal" message="Offered for trade, not for sale." />}
+      <ButtonRow>
         <SubmitButton
           label="Message seller"
           variant={isTradeOnly ? 'primary' : 'secondary'}
-          flex={1}
-          paddingHorizontal="$sm"
-          isLoading={isStarting}
+          {...BUTTON_STYLE}
+          disabled={isStarting}
           onPress={() => startConversation(listing.seller.id, { type: 'listing', listing })}
         />
         {!isTradeOnly && renderMainButton()}
-      </XStack>
+      </ButtonRow>
     </>
   );
 }
@@ -88,12 +89,12 @@ function SellerActions({ listing }: { listing: ListingDetail }) {
       {listing.status === 'paused' && (
         <Notice tone="muted" icon="pause" message="Paused. It doesn’t show in the Market." />
       )}
-      <XStack gap="$sm">
+      <ButtonRow>
         <DeleteListingButton listingId={listing.id} onDeleted={() => navigation.goBack()} />
         {isSold ? (
           <Button
             label="See your sales"
-            flex={1}
+            {...BUTTON_STYLE}
             onPress={() => navigation.navigate('Orders', { role: 'seller' })}
           />
         ) : (
@@ -106,7 +107,7 @@ function SellerActions({ listing }: { listing: ListingDetail }) {
             />
           </>
         )}
-      </XStack>
+      </ButtonRow>
     </>
   );
 }

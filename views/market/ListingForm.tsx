@@ -31,7 +31,7 @@ import { PriceField } from './PriceField';
 import { ShippingRow } from './ShippingRow';
 import { useListingDraft } from './useListingDraft';
 
-const KIND_LABELS = { sale: 'For sale', trade: 'For trade', both: 'Sale or trade' };
+const KIND_LABELS = { sale: 'For sale', trade: 'For trade', both: 'Both' };
 
 interface ListingFormProps {
   pin: Pin;

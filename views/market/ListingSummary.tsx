@@ -10,7 +10,7 @@ import { useDestination } from '../../hooks/useDestination';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
 import { getCountryName } from '../../utils/countries';
-import { formatCount, formatEstimate, joinDetails } from '../../utils/format';
+import { formatCount, formatEstimate, joinDetails, preventWrapping } from '../../utils/format';
 import { describeUnavailability, formatListingPrice, formatShipping } from '../../utils/listingLabels';
 import { LinkedPinCard } from './LinkedPinCard';
 
@@ -38,8 +38,14 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
   const shipping = formatShipping(listing, useDestination());
   return (
     <>
-      <YStack gap="$xxs">
-        <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+      <YStack gap="$xs">
+        <XStack
+          alignItems="center"
+          justifyContent="space-between"
+          flexWrap="wrap"
+          columnGap="$md"
+          rowGap="$xxs"
+        >
           <Text variant="title">
             {formatListingPrice(listing)}
             {listing.kind === 'both' && (
@@ -53,7 +59,7 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
           </View>
         </XStack>
         <Text variant="label" weight="regular" secondary>
-          {joinDetails(CONDITION_LABELS[listing.condition], availability, shipping)}
+          {joinDetails(CONDITION_LABELS[listing.condition], availability, preventWrapping(shipping))}
         </Text>
       </YStack>
       <LinkedPinCard pin={listing.pin} />
@@ -70,7 +76,7 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
           caption={joinDetails(
             `@${seller.handle}`,
             sellerSaleCount > 0 && formatCount(sellerSaleCount, 'sale'),
-            getCountryName(seller.country),
+            preventWrapping(getCountryName(seller.country)),
           )}
         />
       </TouchableCard>

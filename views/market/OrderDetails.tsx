@@ -2,16 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { YStack } from 'tamagui';
 import { useGetPinQuery, type Order, type OrderItem } from '../../api/generated';
-import { AddressText } from '../../components/AddressText';
+import { AddressSection } from '../../components/AddressSection';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CollectorLine } from '../../components/CollectorLine';
-import { Divider } from '../../components/Divider';
-import { Text } from '../../components/Text';
+import { PartnerLink } from '../../components/PartnerLink';
 import { Touchable } from '../../components/Touchable';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
-import { formatPrice, joinDetails } from '../../utils/format';
+import { formatPrice } from '../../utils/format';
 import { AmountRow, LineItem, Totals } from './lineItems';
 
 function AddPurchaseButton({ item }: { item: OrderItem }) {
@@ -56,24 +54,8 @@ export function OrderDetails({ order }: { order: Order }) {
         )}
       </Card>
       <Card gap="$md">
-        <CollectorLine
-          collector={otherParty}
-          caption={joinDetails(
-            role === 'buyer' ? 'Seller' : 'Buyer',
-            otherParty.handle && `@${otherParty.handle}`,
-          )}
-        />
-        {order.address && (
-          <>
-            <Divider />
-            <YStack gap="$xxs">
-              <Text variant="caption" weight="semibold" secondary>
-                Ship to
-              </Text>
-              <AddressText address={order.address} />
-            </YStack>
-          </>
-        )}
+        <PartnerLink collector={otherParty} detail={role === 'buyer' ? 'Seller' : 'Buyer'} />
+        {order.address && <AddressSection title="Ship to" address={order.address} />}
       </Card>
     </>
   );

@@ -1,6 +1,5 @@
 // What the buyer or the seller can do with an order in its current status.
 import { useNavigation } from '@react-navigation/native';
-import { XStack } from 'tamagui';
 import {
   useCancelOrderMutation,
   useCompleteOrderMutation,
@@ -9,6 +8,7 @@ import {
   useShipOrderMutation,
   type Order,
 } from '../../api/generated';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmedAction } from '../../components/ConfirmedAction';
 import { Footer } from '../../components/Footer';
 import { Notice, OfflineNotice } from '../../components/Notice';
@@ -22,9 +22,9 @@ function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency
   const [cancelOrder, { isLoading }] = useCancelOrderMutation();
   const openProcessorPage = useProcessorPage();
   return (
-    <XStack gap="$sm">
+    <ButtonRow>
       <ConfirmedAction
-        flex={1}
+        flexGrow={1}
         label="Cancel order"
         variant="outline"
         isLoading={isLoading}
@@ -38,11 +38,12 @@ function PaymentActions({ order: { id: orderId, paymentUrl, totalCents, currency
       {paymentUrl && (
         <SubmitButton
           label={`Pay ${formatPrice(totalCents, currency)}`}
-          flex={1}
+          flexGrow={4}
+          flexShrink={1}
           onPress={() => void openProcessorPage(paymentUrl)}
         />
       )}
-    </XStack>
+    </ButtonRow>
   );
 }
 
@@ -50,20 +51,17 @@ function ArrivalAction({ order }: { order: Order }) {
   const [completeOrder, { isLoading }] = useCompleteOrderMutation();
   const message = `This completes the order and pays ${order.seller.displayName}. Check the pins first.`;
   return (
-    <XStack>
-      <ConfirmedAction
-        flex={1}
-        label="My pins arrived"
-        isLoading={isLoading}
-        question={{
-          title: 'Is everything as described?',
-          message,
-          confirmLabel: 'Yes, complete the order',
-          isDestructive: false,
-        }}
-        sendRequest={() => completeOrder({ orderId: order.id })}
-      />
-    </XStack>
+    <ConfirmedAction
+      label="My pins arrived"
+      isLoading={isLoading}
+      question={{
+        title: 'Is everything as described?',
+        message,
+        confirmLabel: 'Yes, complete the order',
+        isDestructive: false,
+      }}
+      sendRequest={() => completeOrder({ orderId: order.id })}
+    />
   );
 }
 
@@ -80,9 +78,9 @@ function SellerActions({ order }: { order: Order }) {
       {needsAccount && (
         <Notice tone="warning" icon="wallet-outline" message="Connect a payout account before you ship." />
       )}
-      <XStack gap="$sm">
+      <ButtonRow>
         <ConfirmedAction
-          flex={1}
+          flexGrow={1}
           label="Refund"
           variant="outline"
           isLoading={isLoading}
@@ -90,16 +88,22 @@ function SellerActions({ order }: { order: Order }) {
           sendRequest={() => refundOrder({ orderId: order.id })}
         />
         {needsAccount ? (
-          <SubmitButton label="Set up payouts" flex={2} onPress={() => navigation.navigate('Payouts')} />
+          <SubmitButton
+            label="Set up payouts"
+            flexGrow={4}
+            flexShrink={1}
+            onPress={() => navigation.navigate('Payouts')}
+          />
         ) : (
           <SubmitButton
             label={order.status === 'paid' ? 'Mark as shipped' : 'Edit tracking note'}
             variant={order.status === 'paid' ? 'primary' : 'secondary'}
-            flex={2}
+            flexGrow={4}
+            flexShrink={1}
             onPress={shipSheet.open}
           />
         )}
-      </XStack>
+      </ButtonRow>
       <TrackingNoteSheet
         {...shipSheet.sheetProps}
         recipientName={order.buyer.displayName}

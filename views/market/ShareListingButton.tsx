@@ -1,9 +1,10 @@
 // Shares a listing as a link or as the picture that its sheet previews.
 import { useRef, useState } from 'react';
 import { View as NativeView } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
+import { View, YStack } from 'tamagui';
 import type { ListingDetail } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { MediaImage } from '../../components/MediaImage';
 import { Notice } from '../../components/Notice';
@@ -11,19 +12,21 @@ import { Sheet } from '../../components/Sheet';
 import { SheetContent } from '../../components/SheetContent';
 import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
 import { joinDetails } from '../../utils/format';
 import { formatListingPrice } from '../../utils/listingLabels';
 
 function ListingPicture({ listing }: { listing: ListingDetail }) {
+  const isLargeText = useIsLargeText();
   return (
     <YStack backgroundColor="$surface" borderWidth={1} borderColor="$border">
       <View aspectRatio={1.2}>
         <MediaImage url={listing.photoUrls[0] ?? listing.thumbnailUrl} />
       </View>
-      <XStack alignItems="center" gap="$md" padding="$md">
-        <YStack flex={1}>
+      <View {...(!isLargeText && { flexDirection: 'row', alignItems: 'center' })} gap="$sm" padding="$md">
+        <YStack flex={isLargeText ? undefined : 1}>
           <Text weight="semibold" numberOfLines={2}>
             {listing.pin.name}
           </Text>
@@ -32,7 +35,7 @@ function ListingPicture({ listing }: { listing: ListingDetail }) {
           </Text>
         </YStack>
         <Text variant="heading">{listing.status === 'sold' ? 'Sold' : formatListingPrice(listing)}</Text>
-      </XStack>
+      </View>
     </YStack>
   );
 }
@@ -48,19 +51,19 @@ function ShareListingContent({ listing, onDone }: { listing: ListingDetail; onDo
       footer={
         <>
           {hasFailed && <Notice tone="danger" message="That couldn’t be shared. Please try again." />}
-          <XStack gap="$sm">
+          <ButtonRow>
             <Button
               label="Share picture"
               variant="secondary"
-              flex={1}
+              flexGrow={1}
               onPress={() => finishSharing(sharing.shareViewAsPicture(pictureRef, listing.pin.name))}
             />
             <Button
               label="Share link"
-              flex={1}
+              flexGrow={1}
               onPress={() => finishSharing(sharing.shareLink(listing.shareUrl, listing.pin.name))}
             />
-          </XStack>
+          </ButtonRow>
         </>
       }
     >

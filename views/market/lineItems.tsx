@@ -5,8 +5,9 @@ import type { OrderItem } from '../../api/generated';
 import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
-import { formatPrice, joinDetails } from '../../utils/format';
+import { formatPrice, joinDetails, preventWrapping } from '../../utils/format';
 
 interface LineItemProps {
   item: Pick<OrderItem, 'photoUrl' | 'pinName' | 'condition' | 'quantity' | 'unitCents'>;
@@ -22,6 +23,16 @@ export function LineItem({
   children,
 }: LineItemProps) {
   const isAvailable = quantity > 0;
+  const isStacked = useIsStackedLayout();
+  const amount = (
+    <Text
+      weight="semibold"
+      secondary={!isAvailable}
+      textDecorationLine={isAvailable ? 'none' : 'line-through'}
+    >
+      {formatPrice(unitCents * Math.max(quantity, 1), currency)}
+    </Text>
+  );
   return (
     <XStack alignItems="center" gap="$md">
       <Thumbnail url={photoUrl} />
@@ -30,17 +41,12 @@ export function LineItem({
           {pinName}
         </Text>
         <Text variant="caption" secondary>
-          {joinDetails(CONDITION_LABELS[condition], isAvailable && `Qty ${quantity}`)}
+          {joinDetails(CONDITION_LABELS[condition], isAvailable && preventWrapping(`Qty ${quantity}`))}
           {children}
         </Text>
+        {isStacked && amount}
       </YStack>
-      <Text
-        weight="semibold"
-        secondary={!isAvailable}
-        textDecorationLine={isAvailable ? 'none' : 'line-through'}
-      >
-        {formatPrice(unitCents * Math.max(quantity, 1), currency)}
-      </Text>
+      {!isStacked && amount}
     </XStack>
   );
 }
@@ -58,7 +64,7 @@ export function AmountRow({
     ? ({ variant: 'large', weight: 'bold' } as const)
     : ({ variant: 'label', weight: 'regular', secondary: true } as const);
   return (
-    <XStack justifyContent="space-between" gap="$md">
+    <XStack justifyContent="space-between" flexWrap="wrap" columnGap="$md">
       <Text {...style}>{label}</Text>
       <Text {...style}>{amount}</Text>
     </XStack>
