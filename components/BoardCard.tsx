@@ -2,6 +2,7 @@
 import { View, XStack } from 'tamagui';
 import type { Board } from '../api/generated';
 import { BOARD_COLORS } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { formatBoardCaption } from '../utils/collectionLabels';
 import { BoardSurface } from './BoardSurface';
 import { Icon } from './Icon';
@@ -21,11 +22,17 @@ interface BoardCardProps {
 const PIN_ROTATIONS = ['-6deg', '4deg', '3deg', '-4deg'];
 export const BOARD_PREVIEW_PIN_COUNT = PIN_ROTATIONS.length;
 
-export function BoardCaption({ isPublic, text }: { isPublic: boolean; text: string }) {
+interface BoardCaptionProps {
+  isPublic: boolean;
+  text: string;
+  numberOfLines?: number;
+}
+
+export function BoardCaption({ isPublic, text, numberOfLines }: BoardCaptionProps) {
   return (
     <XStack alignItems="center" gap="$xs">
       <Icon name={isPublic ? 'earth' : 'lock-closed'} size="tiny" color="$textSecondary" />
-      <Text variant="caption" secondary flexShrink={1}>
+      <Text variant="caption" secondary flexShrink={1} numberOfLines={numberOfLines}>
         {text}
       </Text>
     </XStack>
@@ -76,7 +83,7 @@ export function BoardCard({
       <Text weight="semibold" numberOfLines={1} marginTop="$sm">
         {board.name}
       </Text>
-      <BoardCaption isPublic={board.isPublic} text={caption} />
+      <BoardCaption isPublic={board.isPublic} text={caption} numberOfLines={useIsLargeText() ? 2 : 1} />
     </Touchable>
   );
 }

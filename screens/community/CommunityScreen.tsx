@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { TabHeader } from '../../components/TabHeader';
 import { TradeMatchesSegment } from '../../components/trades/TradeMatchesSegment';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useUnreadActivityCount, useUnreadMessageCount } from '../../hooks/useUnreadCounts';
 import type { TabParamList } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
@@ -18,7 +19,7 @@ import { PublicBoardsSegment } from '../../views/community/PublicBoardsSegment';
 
 const SEGMENTS = [
   { value: 'following', label: 'Following', Content: FeedSegment },
-  { value: 'matches', label: 'Trade matches', Content: TradeMatchesSegment },
+  { value: 'matches', label: 'Trade matches', shortLabel: 'Matches', Content: TradeMatchesSegment },
   { value: 'collectors', label: 'Collectors', Content: CollectorsSegment },
   { value: 'boards', label: 'Boards', Content: PublicBoardsSegment },
 ] as const;
@@ -31,6 +32,11 @@ export function CommunityScreen({
   const dispatch = useAppDispatch();
   const { value, Content } =
     SEGMENTS.find((segment) => segment.value === route.params?.segment) ?? SEGMENTS[0];
+  // The full labels would put the last segment entirely off screen, with no sign that the row scrolls.
+  const isStacked = useIsStackedLayout();
+  const segments = SEGMENTS.map((segment) =>
+    isStacked && 'shortLabel' in segment ? { ...segment, label: segment.shortLabel } : segment,
+  );
   useFocusEffect(useCallback(() => void dispatch(invalidateTags(['activity'])), [dispatch]));
   return (
     <Screen>
@@ -50,7 +56,7 @@ export function CommunityScreen({
       </TabHeader>
       <View paddingBottom="$xs">
         <Segments
-          segments={SEGMENTS}
+          segments={segments}
           value={value}
           onChange={(segment) => tabNavigation.setParams({ segment })}
         />

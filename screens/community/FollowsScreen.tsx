@@ -1,4 +1,5 @@
 // A collector's followers, and the collectors whom they follow.
+import { View } from 'tamagui';
 import { useFollowPagesInfiniteQuery } from '../../api/communityPages';
 import { useGetCollectorQuery } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,14 +17,16 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>) {
   return (
     <Screen>
       <StackHeader title={profile?.displayName} />
-      <Segments
-        segments={[
-          { value: 'followers', label: 'Followers', count: profile?.followerCount },
-          { value: 'following', label: 'Following', count: profile?.followingCount },
-        ]}
-        value={relation}
-        onChange={(value) => navigation.setParams({ relation: value })}
-      />
+      <View paddingBottom="$xs">
+        <Segments
+          segments={[
+            { value: 'followers', label: 'Followers', count: profile?.followerCount },
+            { value: 'following', label: 'Following', count: profile?.followingCount },
+          ]}
+          value={relation}
+          onChange={(value) => navigation.setParams({ relation: value })}
+        />
+      </View>
       <PagedList
         query={query}
         empty={

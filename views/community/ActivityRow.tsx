@@ -7,7 +7,9 @@ import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
+import { shortenName } from '../../utils/collectorLabels';
 import { formatTimeAgo } from '../../utils/dates';
 import { NOTIFICATION_CATEGORIES } from '../../utils/notificationLabels';
 
@@ -21,6 +23,7 @@ const SQUARE_STYLE = {
 export function ActivityRow({ activity }: { activity: Activity }) {
   const { actor, summary, preview, imageUrl, category, isRead } = activity;
   const { now } = useServices();
+  const isLargeText = useIsLargeText();
   const linkTo = useLinkTo();
   const timeAgo = formatTimeAgo(activity.createdAt, now());
   return (
@@ -42,8 +45,8 @@ export function ActivityRow({ activity }: { activity: Activity }) {
         </View>
       )}
       <YStack flex={1}>
-        <Text numberOfLines={3}>
-          {actor && <Text weight="semibold">{actor.displayName} </Text>}
+        <Text numberOfLines={isLargeText ? undefined : 4}>
+          {actor && <Text weight="semibold">{shortenName(actor.displayName)} </Text>}
           {summary}
         </Text>
         {preview && (
@@ -59,7 +62,7 @@ export function ActivityRow({ activity }: { activity: Activity }) {
           {isRead ? timeAgo : `New · ${timeAgo}`}
         </Text>
       </YStack>
-      {imageUrl && (
+      {imageUrl && !isLargeText && (
         <View {...SQUARE_STYLE} borderRadius="$small">
           <MediaImage url={imageUrl} />
         </View>

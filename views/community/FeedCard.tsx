@@ -11,12 +11,14 @@ import { describePinStatus, PinStatusBadge } from '../../components/PinStatusBad
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { usePinActions } from '../../hooks/usePinActions';
 import { usePinStatus } from '../../hooks/usePinStatus';
 import { useServices } from '../../hooks/useServices';
 import { CONDITION_LABELS } from '../../utils/collectionLabels';
+import { shortenName } from '../../utils/collectorLabels';
 import { getCountryName } from '../../utils/countries';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
@@ -68,6 +70,7 @@ function AddedPin({ pin, hasName }: { pin: Pin; hasName: boolean }) {
 function NewListing({ listing }: { listing: Listing }) {
   const navigation = useNavigation();
   const status = usePinStatus(listing.pin.id);
+  const isStacked = useIsStackedLayout();
   const price = formatListingPrice(listing);
   const origin = `${listing.kind === 'trade' ? 'From' : 'Ships from'} ${getCountryName(listing.seller.country)}`;
   return (
@@ -88,19 +91,19 @@ function NewListing({ listing }: { listing: Listing }) {
           <PinStatusBadge status={status} />
         </View>
       </View>
-      <XStack alignItems="center" gap="$md">
-        <YStack flex={1}>
-          <Text weight="semibold" numberOfLines={1}>
+      <View {...(!isStacked && { flexDirection: 'row', alignItems: 'center' })} columnGap="$md" rowGap="$xs">
+        <YStack flex={isStacked ? undefined : 1}>
+          <Text weight="semibold" numberOfLines={2}>
             {listing.pin.name}
           </Text>
-          <Text variant="caption" secondary numberOfLines={1}>
+          <Text variant="caption" secondary numberOfLines={2}>
             {joinDetails(CONDITION_LABELS[listing.condition], origin)}
           </Text>
         </YStack>
         <Text variant="heading" color={listing.kind === 'trade' ? '$info' : '$text'}>
           {price}
         </Text>
-      </XStack>
+      </View>
     </Touchable>
   );
 }
@@ -122,8 +125,8 @@ export function FeedCard({ item }: { item: FeedItem }) {
       >
         <Avatar collector={actor} size="small" />
         <YStack flex={1}>
-          <Text numberOfLines={2}>
-            <Text weight="semibold">{actor.displayName}</Text> {describeEvent(item)}
+          <Text>
+            <Text weight="semibold">{shortenName(actor.displayName)}</Text> {describeEvent(item)}
           </Text>
           <Text variant="caption" secondary>
             {time}

@@ -1,41 +1,19 @@
 // What the collectors I follow have added and listed. Without any, it suggests some to follow.
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 import { useFeedPagesInfiniteQuery } from '../../api/communityPages';
 import { useListCollectorsQuery } from '../../api/generated';
-import { Card } from '../../components/Card';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { GuestState } from '../../components/GuestState';
 import { PagedList } from '../../components/PagedList';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { useAppSelector } from '../../store/hooks';
 import { selectAccountId } from '../../store/session';
 import { FeedCard } from './FeedCard';
 import { FollowRow } from './FollowRow';
 
 const SUGGESTION_COUNT = 8;
-const SKELETON_INDEXES = [0, 1, 2];
-
-function FeedSkeleton() {
-  return (
-    <Skeleton>
-      {SKELETON_INDEXES.map((cardIndex) => (
-        <Card key={cardIndex} gap="$md" marginHorizontal="$lg" marginBottom="$md" padding="$md">
-          <XStack alignItems="center" gap="$md">
-            <SkeletonBlock width="$chip" height="$chip" borderRadius="$pill" />
-            <SkeletonLine width="50%" />
-          </XStack>
-          <XStack gap="$sm">
-            {SKELETON_INDEXES.map((tileIndex) => (
-              <SkeletonBlock key={tileIndex} flex={1} aspectRatio={1} />
-            ))}
-          </XStack>
-        </Card>
-      ))}
-    </Skeleton>
-  );
-}
 
 function Suggestions() {
   const collectors = useListCollectorsQuery({ limit: SUGGESTION_COUNT }).currentData?.items ?? [];
@@ -68,7 +46,7 @@ export function FeedSegment() {
   return (
     <PagedList
       query={query}
-      skeleton={<FeedSkeleton />}
+      skeleton={<CardsSkeleton />}
       getItemType={(item) => item.type}
       empty={
         <>

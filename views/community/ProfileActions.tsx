@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { XStack } from 'tamagui';
 import type { CollectorProfile } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { useStartConversation } from '../../hooks/useStartConversation';
 import { FollowButton } from './FollowButton';
@@ -38,10 +39,15 @@ export function OwnerActions({ profile, onPreview }: { profile: CollectorProfile
   const navigation = useNavigation();
   return (
     <>
-      <XStack gap="$sm">
-        <Button label="Edit profile" compact flex={1} onPress={() => navigation.navigate('EditProfile')} />
-        <Button label="View as others" variant="secondary" compact flex={1} onPress={onPreview} />
-      </XStack>
+      <ButtonRow>
+        <Button
+          label="Edit profile"
+          compact
+          flexGrow={1}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Button label="View as others" variant="secondary" compact flexGrow={1} onPress={onPreview} />
+      </ButtonRow>
       <Notice
         tone="muted"
         icon={profile.isCollectionShared ? 'earth-outline' : 'lock-closed-outline'}

@@ -1,11 +1,14 @@
 // A profile with its segments. The owner sees the same lists as everyone else.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { YStack } from 'tamagui';
 import type { CollectorProfile } from '../../api/generated';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { TradeMatchBanner } from '../../components/trades/TradeMatchBanner';
+import { shortenName } from '../../utils/collectorLabels';
 import { OwnerActions, VisitorActions } from './ProfileActions';
 import { ProfileBoards, ProfileListings, ProfilePins } from './ProfileLists';
 import { ProfileSummary } from './ProfileSummary';
@@ -17,6 +20,7 @@ const SEGMENTS = [
     icon: 'grid-outline',
     emptyTitle: 'No public boards',
     ownerHint: 'Make a board public in Collection to show it here.',
+    ownerTab: 'Collection',
   },
   {
     value: 'trade',
@@ -24,6 +28,7 @@ const SEGMENTS = [
     icon: 'swap-horizontal',
     emptyTitle: 'Nothing for trade',
     ownerHint: 'Mark a spare pin for trade to show it here.',
+    ownerTab: 'Collection',
   },
   {
     value: 'listings',
@@ -31,6 +36,7 @@ const SEGMENTS = [
     icon: 'pricetag-outline',
     emptyTitle: 'No listings',
     ownerHint: 'Pins that you list in the Market show here.',
+    ownerTab: 'Market',
   },
   {
     value: 'collection',
@@ -38,6 +44,7 @@ const SEGMENTS = [
     icon: 'albums-outline',
     emptyTitle: 'No shared pins',
     ownerHint: 'Pins that you own and haven’t hidden show here.',
+    ownerTab: 'Collection',
   },
   {
     value: 'wishlist',
@@ -45,10 +52,12 @@ const SEGMENTS = [
     icon: 'star-outline',
     emptyTitle: 'No wishes',
     ownerHint: 'Pins that you wish for show here.',
+    ownerTab: 'Discover',
   },
 ] as const;
 
 export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; isOwn: boolean }) {
+  const navigation = useNavigation();
   const [selectedValue, setSelectedValue] = useState<string>('boards');
   const [isPreview, setIsPreview] = useState(false);
   const segments = SEGMENTS.filter(
@@ -56,7 +65,7 @@ export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; 
       (value !== 'collection' || profile.isCollectionShared) &&
       (value !== 'wishlist' || profile.isWishlistShared),
   );
-  const { value, icon, emptyTitle, ownerHint } =
+  const { value, icon, emptyTitle, ownerHint, ownerTab } =
     segments.find((segment) => segment.value === selectedValue) ?? SEGMENTS[0];
   const isOwnerView = isOwn && !isPreview;
 
@@ -80,12 +89,7 @@ export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; 
           )}
           {!isOwn && <TradeMatchBanner collectorId={profile.id} />}
         </YStack>
-        <Segments
-          segments={segments}
-          value={value}
-          onChange={setSelectedValue}
-          isStacked={segments.length > 3}
-        />
+        <Segments segments={segments} value={value} onChange={setSelectedValue} />
       </YStack>
     ),
     empty: (
@@ -93,9 +97,17 @@ export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; 
         icon={icon}
         title={emptyTitle}
         message={
-          isOwnerView ? ownerHint : `Follow ${profile.displayName} to see when they share something new.`
+          isOwnerView ? ownerHint : `${shortenName(profile.displayName)} hasn’t shared anything here yet.`
         }
-      />
+      >
+        {isOwnerView && (
+          <Button
+            label={`Go to ${ownerTab}`}
+            variant="secondary"
+            onPress={() => navigation.navigate('Tabs', { screen: ownerTab }, { pop: true })}
+          />
+        )}
+      </EmptyState>
     ),
   };
   if (value === 'boards') return <ProfileBoards {...listProps} />;

@@ -7,6 +7,7 @@ import { useListingPagesInfiniteQuery } from '../../api/marketPages';
 import { CatalogPinTile } from '../../components/CatalogPinTile';
 import { ListingCard } from '../../components/ListingCard';
 import { PagedList } from '../../components/PagedList';
+import { usePinColumnCount } from '../../hooks/usePinColumnCount';
 import { CONDITION_LABELS, PRIORITY_LABELS } from '../../utils/collectionLabels';
 import { joinDetails } from '../../utils/format';
 import { formatPinCaption } from '../../utils/pinLabels';
@@ -55,7 +56,7 @@ export function ProfilePins({
     <PagedList
       {...listProps}
       query={useSharedPinPagesInfiniteQuery({ collectorId, list }, ALWAYS_REFETCH)}
-      numColumns={3}
+      numColumns={usePinColumnCount()}
       renderItem={(item) => <CatalogPinTile pin={item.pin} caption={describeSharedPin(item)} />}
     />
   );

@@ -1,14 +1,18 @@
 // The top of a profile: who the collector is, their follower counts and their bio.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from 'tamagui';
+import { View, XStack, YStack } from 'tamagui';
 import type { CollectorProfile } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { RatingLine } from '../../components/RatingLine';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCollectorCaption } from '../../utils/collectorLabels';
-import { formatNumber, joinDetails } from '../../utils/format';
+import { formatNumber, joinDetails, preventWrapping } from '../../utils/format';
+
+/** A longer name is set smaller, so that it shows in full. */
+const MAX_SUBTITLE_NAME_LENGTH = 24;
 
 function FollowCount({
   profile,
@@ -24,7 +28,7 @@ function FollowCount({
     <Touchable
       label={`${count} ${noun}`}
       minHeight="$touch"
-      marginVertical={-SPACE.md}
+      marginVertical={useIsLargeText() ? 0 : -SPACE.md}
       justifyContent="center"
       onPress={() => navigation.dispatch(StackActions.push('Follows', { collectorId: profile.id, relation }))}
     >
@@ -39,16 +43,28 @@ function FollowCount({
 }
 
 export function ProfileSummary({ profile, isOwn }: { profile: CollectorProfile; isOwn: boolean }) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <XStack alignItems="center" gap="$lg">
+      <View
+        {...(!isLargeText && { flexDirection: 'row', alignItems: 'center' })}
+        columnGap="$lg"
+        rowGap="$sm"
+      >
         <Avatar collector={profile} size="large" tone={isOwn ? 'selected' : undefined} />
-        <YStack flex={1} gap="$xs">
-          <Text role="heading" variant="subtitle" numberOfLines={2}>
+        <YStack flex={isLargeText ? undefined : 1} gap="$xs">
+          <Text
+            role="heading"
+            variant={profile.displayName.length > MAX_SUBTITLE_NAME_LENGTH ? 'large' : 'subtitle'}
+            weight="bold"
+          >
             {profile.displayName}
           </Text>
           <Text variant="caption" secondary>
-            {joinDetails(formatCollectorCaption(profile), profile.isFollower && 'Follows you')}
+            {joinDetails(
+              formatCollectorCaption(profile),
+              profile.isFollower && preventWrapping('Follows you'),
+            )}
           </Text>
           <RatingLine rating={profile.rating} />
           <XStack flexWrap="wrap" columnGap="$md">
@@ -56,7 +72,7 @@ export function ProfileSummary({ profile, isOwn }: { profile: CollectorProfile; 
             <FollowCount profile={profile} relation="following" />
           </XStack>
         </YStack>
-      </XStack>
+      </View>
       {profile.bio !== '' && <Text>{profile.bio}</Text>}
     </>
   );

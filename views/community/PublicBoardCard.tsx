@@ -18,7 +18,7 @@ export function PublicBoardCard({
       pinCount={board.pinCount}
       previewPins={board.pins}
       caption={
-        hasOwner ? joinDetails(board.owner.displayName, formatCount(board.pinCount, 'pin')) : undefined
+        hasOwner ? joinDetails(formatCount(board.pinCount, 'pin'), board.owner.displayName) : undefined
       }
       onPress={() => navigation.dispatch(StackActions.push('PublicBoard', { boardId: board.id }))}
     />

@@ -107,7 +107,7 @@ export function AttachmentMenu({
           <SearchSheet
             key={title}
             {...sheetProps}
-            title={title}
+            title={`Attach ${title.toLowerCase()}`}
             searchLabel={sellerId ? 'Search listings' : 'Search pins'}
             renderResults={(query) =>
               sellerId ? (

@@ -11,6 +11,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { SPACE } from '../../constants/theme';
 import type { ThreadRow } from '../../store/messages/threadRows';
+import { shortenName } from '../../utils/collectorLabels';
 import { MessageRow } from './MessageRow';
 import { useThread } from './useThread';
 
@@ -50,7 +51,7 @@ export function Thread({ conversation }: { conversation: Conversation }) {
       <EmptyState
         icon="chatbubble-outline"
         pin="popcorn"
-        title={`Say hello to ${conversation.peer.displayName}`}
+        title={`Say hello to ${shortenName(conversation.peer.displayName)}`}
         message="Ask about a pin, or suggest a trade."
       />
     </ScrollBody>
@@ -93,7 +94,7 @@ export function Thread({ conversation }: { conversation: Conversation }) {
     </>
   );
   return (
-    <View flex={1} position="relative">
+    <View flex={1} position="relative" borderTopWidth={1} borderColor="$border">
       <QueryView query={query} subject="conversation" skeleton={<ThreadSkeleton />}>
         {rows.length > 0 ? renderList : renderEmpty}
       </QueryView>
