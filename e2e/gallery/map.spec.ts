@@ -29,5 +29,5 @@ test('without an answer', async ({ openApp }) => {
   const loading = await openApp({ path: '/map', prepare: (page) => stallRequests(page, /^\/locations/) });
   await captureScreen(loading, 'map/loading', loading.getByRole('progressbar'));
   const offline = await openApp({ path: '/map', prepare: (page) => dropRequests(page, /^\/locations/) });
-  await captureScreen(offline, 'map/offline', getHeading(offline, 'You’re offline'));
+  await captureScreen(offline, 'map/offline', getVisibleText(offline, 'You’re offline'));
 });

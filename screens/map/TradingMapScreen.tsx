@@ -1,22 +1,22 @@
 // The trading map, over a list of the nearest spots or the details of the selected one.
 import { useMemo, useRef, useState } from 'react';
-import { useThemeName, View, YStack } from 'tamagui';
-import type { LocationType, TradingLocation } from '../../api/generated';
+import { View, YStack } from 'tamagui';
+import type { LocationType } from '../../api/generated';
 import { IconButton } from '../../components/IconButton';
+import { ErrorNotice } from '../../components/Notice';
 import { OptionSheet } from '../../components/OptionSheet';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import type { Region } from '../../utils/geography';
 import { LocationDetails } from '../../views/map/LocationDetails';
 import { LocationList } from '../../views/map/LocationList';
-import { LocationMarker } from '../../views/map/LocationMarker';
+import { LocationMap } from '../../views/map/LocationMap';
 import { LocationTypeChips } from '../../views/map/LocationTypeChips';
 import { RESORTS, type Resort } from '../../views/map/resorts';
 import { useTradingLocations } from '../../views/map/useTradingLocations';
@@ -27,36 +27,64 @@ const SELECTED_SPAN_DEGREES = 0.008;
 const RESORT_CHOICES = RESORTS.map((resort) => ({ value: resort, label: resort.name }));
 
 export function TradingMapScreen({ navigation, route }: ScreenProps<'TradingMap'>) {
-  const { Map } = useServices();
-  const themeName = useThemeName();
   const requireAccount = useRequireAccount();
+  const isLargeText = useIsLargeText();
   const areaSheet = useDisclosure();
   const query = useTradingLocations();
   const userLocation = useUserLocation();
   const [type, setType] = useState<LocationType | null>(null);
   const [chosenResort, setChosenResort] = useState<Resort | null>(null);
   const [selectedId, setSelectedId] = useState(route.params?.locationId ?? null);
+  const [zoomedRegion, setZoomedRegion] = useState<Region | null>(null);
   const visibleRegion = useRef<Region | null>(null);
 
   const { coordinate } = userLocation;
   const resort = chosenResort ?? (coordinate ? null : RESORTS[0]);
-  const locations = query.currentData?.filter((location) => type === null || location.type === type) ?? [];
+  const locations = useMemo(
+    () => query.currentData?.filter((location) => type === null || location.type === type) ?? [],
+    [query.currentData, type],
+  );
   const selected = query.currentData?.find(({ id }) => id === selectedId);
+  const areaRegion = useMemo<Region>(
+    () => resort?.region ?? { ...(coordinate ?? RESORTS[0].region), spanDegrees: NEARBY_SPAN_DEGREES },
+    [resort, coordinate],
+  );
   const focusRegion = useMemo<Region>(() => {
-    if (selected) return { lat: selected.lat, lng: selected.lng, spanDegrees: SELECTED_SPAN_DEGREES };
-    return resort?.region ?? { ...(coordinate ?? RESORTS[0].region), spanDegrees: NEARBY_SPAN_DEGREES };
-  }, [selected, resort, coordinate]);
+    if (!selected) return zoomedRegion ?? areaRegion;
+    const spanDegrees = Math.min(SELECTED_SPAN_DEGREES, zoomedRegion?.spanDegrees ?? Infinity);
+    return { lat: selected.lat, lng: selected.lng, spanDegrees };
+  }, [selected, zoomedRegion, areaRegion]);
 
-  function createMarker({ id, name, lat, lng, type: markerType }: TradingLocation) {
-    const isSelected = id === selectedId;
-    return {
-      id,
-      lat,
-      lng,
-      label: name,
-      isSelected,
-      content: <LocationMarker type={markerType} isSelected={isSelected} />,
-    };
+  function zoomTo(region: Region) {
+    setSelectedId(null);
+    setZoomedRegion(region);
+  }
+
+  function chooseResort(nextResort: Resort | null) {
+    setChosenResort(nextResort);
+    setZoomedRegion(null);
+  }
+
+  function renderList() {
+    if (query.currentData) {
+      return (
+        <LocationList
+          key={`${resort?.name}:${type}`}
+          locations={locations}
+          center={areaRegion}
+          userLocation={userLocation}
+          onSelect={({ id }) => setSelectedId(id)}
+          onRefresh={query.refetch}
+        />
+      );
+    }
+    if (!query.error || query.isFetching) return <RowsSkeleton />;
+    // The space under the map is too short for ErrorState's picture.
+    return (
+      <View paddingHorizontal="$lg" paddingTop="$sm">
+        <ErrorNotice error={query.error} onRetry={query.refetch} />
+      </View>
+    );
   }
 
   const suggestLocation = () =>
@@ -69,13 +97,14 @@ export function TradingMapScreen({ navigation, route }: ScreenProps<'TradingMap'
       <StackHeader title="Trading spots">
         <IconButton icon="add" label="Suggest a spot" onPress={suggestLocation} />
       </StackHeader>
-      <View flex={4} position="relative" overflow="hidden" borderRadius="$sheet">
-        <Map
+      <View flex={isLargeText ? 2 : 4} position="relative" overflow="hidden" borderRadius="$sheet">
+        <LocationMap
+          locations={locations}
+          selected={selected}
           focusRegion={focusRegion}
-          markers={locations.map(createMarker)}
           userCoordinate={coordinate}
-          themeName={themeName}
-          onSelectMarker={setSelectedId}
+          onSelect={setSelectedId}
+          onZoom={zoomTo}
           onRegionChange={(region) => (visibleRegion.current = region)}
         />
       </View>
@@ -90,18 +119,7 @@ export function TradingMapScreen({ navigation, route }: ScreenProps<'TradingMap'
               action={{ label: 'Change area', onPress: areaSheet.open }}
             />
             <LocationTypeChips value={type} onChange={setType} />
-            <QueryView query={query} skeleton={<RowsSkeleton />}>
-              {() => (
-                <LocationList
-                  key={`${resort?.name}:${type}`}
-                  locations={locations}
-                  center={focusRegion}
-                  userLocation={userLocation}
-                  onSelect={({ id }) => setSelectedId(id)}
-                  onRefresh={query.refetch}
-                />
-              )}
-            </QueryView>
+            {renderList()}
           </>
         )}
       </YStack>
@@ -110,7 +128,7 @@ export function TradingMapScreen({ navigation, route }: ScreenProps<'TradingMap'
         title="Jump to"
         choices={coordinate ? [{ value: null, label: 'Near me' }, ...RESORT_CHOICES] : RESORT_CHOICES}
         value={resort}
-        onChange={setChosenResort}
+        onChange={chooseResort}
       />
     </Screen>
   );

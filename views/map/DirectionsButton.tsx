@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import type { TradingLocation } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createDirectionsUrl } from '../../utils/geography';
 
@@ -15,7 +15,7 @@ export function DirectionsButton({
   isInRow?: boolean;
 }) {
   const openUrl = useOpenUrl();
-  const isIconOnly = useIsNarrowWindow() && isInRow;
+  const isIconOnly = useIsStackedLayout() && isInRow;
   const label = `Directions to ${location.name}`;
   const openDirections = () => openUrl(createDirectionsUrl(location, Platform.OS));
   if (isIconOnly)

@@ -3,13 +3,12 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from 'tamagui';
 import type { TradingLocation } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
-import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { LocationNotes } from '../../components/LocationNotes';
 import { ReportButton } from '../../components/ReportButton';
-import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SheetHeader } from '../../components/SheetContent';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useAppSelector } from '../../store/hooks';
@@ -17,20 +16,6 @@ import { selectCurrentUser } from '../../store/session';
 import type { Coordinate } from '../../utils/geography';
 import { describeLocation } from './describeLocation';
 import { DirectionsButton } from './DirectionsButton';
-
-function NoteRow({ icon, label, note }: { icon: IconName; label: string; note: string }) {
-  return (
-    <XStack gap="$md" paddingVertical="$md">
-      <Icon name={icon} color="$textSecondary" />
-      <YStack flex={1}>
-        <Text weight="semibold">{label}</Text>
-        <Text variant="label" weight="regular" secondary>
-          {note || 'Not known yet. Ask at the location.'}
-        </Text>
-      </YStack>
-    </XStack>
-  );
-}
 
 interface LocationDetailsProps {
   location: TradingLocation;
@@ -44,16 +29,21 @@ export function LocationDetails({ location, origin, onClose }: LocationDetailsPr
   useBackButton(useIsFocused(), onClose);
   return (
     <>
-      <SheetHeader
-        title={location.name}
-        subtitle={describeLocation(location, origin)}
-        trailing={<IconButton icon="close" label="Back to the list" onPress={onClose} />}
-      />
       <ScrollBody>
-        <RowGroup>
-          <NoteRow icon="time-outline" label="Trading hours" note={location.hoursNote} />
-          <NoteRow icon="swap-horizontal" label="Pins traded" note={location.pinsNote} />
-        </RowGroup>
+        <XStack alignItems="flex-start" gap="$md">
+          <YStack flex={1}>
+            <Text role="heading" variant="heading">
+              {location.name}
+            </Text>
+            <Text variant="caption" secondary>
+              {describeLocation(location, origin)}
+            </Text>
+          </YStack>
+          <IconButton icon="close" label="Back to the list" onPress={onClose} />
+        </XStack>
+        <Card>
+          <LocationNotes location={location} />
+        </Card>
         {isModerator && (
           <Button
             label="Edit this spot"

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
 import type { UserLocation } from './useUserLocation';
 
-const REASON = 'Your location sorts spots by distance. It never leaves your phone.';
+const REASON = 'See the nearest spots. Your location stays on your phone.';
 
 export function LocationPrompt({
   status,
@@ -20,7 +20,7 @@ export function LocationPrompt({
       return (
         <Notice
           icon="locate"
-          message={`Location is off. ${REASON}`}
+          message="Location is off, so spots show no distance."
           action={{ label: 'Settings', onPress: () => void systemSettings.open() }}
         />
       );
