@@ -121,7 +121,7 @@ test('trades', async ({ api, openApp }) => {
   const partner = await createCollector(api, SECOND_NAME, [pinName], ownPinNames);
   const own = await createCollector(api, FIRST_NAME, ownPinNames, [pinName]);
   const page = await openApp({ as: own.client, path: '/community?segment=matches' });
-  await captureScrolledTo(page, 'trades/long-match', getButton(page, /^Bartholomew.* has 1/));
+  await captureScrolledTo(page, 'trades/long-match', getButton(page, /^Bartholomew has 1/));
   const trade = await sendOffer(partner, own, 'postal');
   await page.goto('/trades');
   await captureScreen(page, 'trades/long-list', getButton(page, /^Trade with/));

@@ -26,6 +26,12 @@ test('the queues', async ({ openApp }) => {
   await captureScreen(page, 'moderation/reports-empty', getHeading(page, 'All clear'));
   await tapTab(page, 'Spots');
   await captureScreen(page, 'moderation/spots', getButton(page, 'Approve'));
+  await tapButton(page, /^See on the map/);
+  await captureScreen(page, 'moderation/edit-spot', getButton(page, 'Save'));
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Reject');
+  await captureScreen(page, 'moderation/reject-spot', getHeading(page, 'Reject this spot?'));
+  await tapButton(getSheet(page), 'Cancel');
   await tapTab(page, 'Log');
   await captureScreen(page, 'moderation/log', getButton(page, /^Lift/));
   await tapTab(page, 'Pins');

@@ -33,7 +33,7 @@ test('a guest', async ({ api, openApp }) => {
   await captureScreen(page, 'market/listing-guest', getButton(page, 'Add to cart'));
   for (const [name, path] of Object.entries(GUEST_PATHS)) {
     await page.goto(path);
-    await captureScreen(page, name, getButton(page, /^(Sign in|Try again)$/));
+    await captureScreen(page, name, getButton(page, 'Sign in'));
   }
 });
 
@@ -42,7 +42,7 @@ test('failed requests', async ({ openApp }) => {
   for (const [name, [path, requestPattern]] of Object.entries(FAILING_PATHS)) {
     await failRequests(page, requestPattern);
     await page.goto(path);
-    await captureScreen(page, name, getButton(page, 'Try again'));
+    await captureScreen(page, name, getButton(page, /^(Try again|Retry)$/));
   }
 });
 
@@ -63,5 +63,5 @@ test('a new collector', async ({ api, openApp }) => {
   await page.goto('/suggestions');
   await captureScreen(page, 'moderation/my-suggestions-empty', getButton(page, 'Suggest a pin'));
   await page.goto('/moderation');
-  await captureScreen(page, 'moderation/forbidden', getButton(page, /^(Go back|Try again)$/));
+  await captureScreen(page, 'moderation/forbidden', getButton(page, 'Go back'));
 });

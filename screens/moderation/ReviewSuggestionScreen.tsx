@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { XStack } from 'tamagui';
 import { useApproveSuggestionMutation, useRejectSuggestionMutation } from '../../api/generated';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footer } from '../../components/Footer';
 import { MediaImage } from '../../components/MediaImage';
 import { Screen } from '../../components/Screen';
@@ -11,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRequestToast } from '../../hooks/useRequestToast';
 import type { ScreenProps } from '../../navigation/types';
 import { LikelyDuplicates } from '../../views/moderation/LikelyDuplicates';
@@ -23,6 +25,7 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
   const [approveSuggestion, approval] = useApproveSuggestionMutation();
   const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
   const reportRequest = useRequestToast();
+  const confirmation = useDisclosure();
 
   async function finishReview(request: { unwrap: () => Promise<unknown> }, message: string) {
     if (await reportRequest(request, { message })) navigation.goBack();
@@ -82,7 +85,7 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
             variant="outline"
             label="Reject"
             isLoading={rejection.isLoading}
-            onPress={() => rejectAs()}
+            onPress={confirmation.open}
           />
           <Button
             flex={1}
@@ -92,6 +95,13 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
           />
         </XStack>
       </Footer>
+      <ConfirmSheet
+        {...confirmation.sheetProps}
+        title="Reject this suggestion?"
+        message="It stays out of the catalog. This can’t be undone."
+        confirmLabel="Reject suggestion"
+        onConfirm={() => rejectAs()}
+      />
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
 // The trading spots that collectors have suggested.
 import { useNavigation } from '@react-navigation/native';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 import { useReviewLocationMutation, type TradingLocation } from '../../api/generated';
 import { usePendingLocationPagesInfiniteQuery } from '../../api/moderationPages';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
+import { LocationNotes } from '../../components/LocationNotes';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRequestToast } from '../../hooks/useRequestToast';
-import { joinDetails } from '../../utils/format';
 import { LOCATION_TYPES } from '../../utils/locationLabels';
 import { EmptyQueueState } from './EmptyQueueState';
 
@@ -17,7 +20,8 @@ function PendingLocationCard({ location }: { location: TradingLocation }) {
   const navigation = useNavigation();
   const [reviewLocation] = useReviewLocationMutation();
   const reportRequest = useRequestToast();
-  const { id, name, type, lat, lng, hoursNote, pinsNote } = location;
+  const confirmation = useDisclosure();
+  const { id, name, type, lat, lng } = location;
 
   function submitReview(isApproved: boolean) {
     void reportRequest(reviewLocation({ locationId: id, locationReview: { isApproved } }), {
@@ -26,28 +30,33 @@ function PendingLocationCard({ location }: { location: TradingLocation }) {
   }
 
   return (
-    <Card role="group" aria-label={name} paddingTop="$sm" gap="$xs" marginBottom="$md">
+    <Card role="group" aria-label={name} gap="$md" marginBottom="$md">
+      <YStack gap="$xs">
+        <Badge tone="selected" icon={LOCATION_TYPES[type].icon} label={LOCATION_TYPES[type].label} />
+        <Text role="heading" variant="large" weight="semibold">
+          {name}
+        </Text>
+      </YStack>
+      <LocationNotes location={location} />
       <ListRow
-        icon={`${LOCATION_TYPES[type].icon}-outline`}
-        label={name}
-        caption={joinDetails(LOCATION_TYPES[type].label, `${lat.toFixed(4)}, ${lng.toFixed(4)}`)}
-        value="Edit"
+        label="See on the map, or edit"
+        caption={`${lat.toFixed(4)}, ${lng.toFixed(4)}`}
+        icon="map-outline"
+        paddingVertical={0}
+        minHeight="$touch"
         onPress={() => navigation.navigate('LocationForm', { location })}
       />
-      {hoursNote !== '' && (
-        <Text variant="label" weight="regular">
-          Hours: {hoursNote}
-        </Text>
-      )}
-      {pinsNote !== '' && (
-        <Text variant="label" weight="regular">
-          Pins: {pinsNote}
-        </Text>
-      )}
-      <XStack gap="$sm" marginTop="$sm">
-        <Button compact flex={1} variant="outline" label="Reject" onPress={() => submitReview(false)} />
+      <XStack gap="$sm">
+        <Button compact flex={1} variant="outline" label="Reject" onPress={confirmation.open} />
         <Button compact flex={1} label="Approve" onPress={() => submitReview(true)} />
       </XStack>
+      <ConfirmSheet
+        {...confirmation.sheetProps}
+        title="Reject this spot?"
+        message="It stays off the map. This can’t be undone."
+        confirmLabel="Reject spot"
+        onConfirm={() => submitReview(false)}
+      />
     </Card>
   );
 }

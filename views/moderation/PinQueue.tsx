@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { usePendingSuggestionPagesInfiniteQuery } from '../../api/moderationPages';
 import { PagedList } from '../../components/PagedList';
 import { useServices } from '../../hooks/useServices';
+import { shortenName } from '../../utils/collectorLabels';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { EmptyQueueState } from './EmptyQueueState';
@@ -18,7 +19,10 @@ export function PinQueue() {
       renderItem={(suggestion) => (
         <SuggestionRow
           suggestion={suggestion}
-          caption={joinDetails(suggestion.collector.displayName, formatTimeAgo(suggestion.createdAt, now()))}
+          caption={joinDetails(
+            shortenName(suggestion.collector.displayName),
+            formatTimeAgo(suggestion.createdAt, now()),
+          )}
           onPress={() => navigation.navigate('ReviewSuggestion', { suggestion })}
         />
       )}

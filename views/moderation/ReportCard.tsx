@@ -5,43 +5,59 @@ import type { Report, ReportDecision } from '../../api/generated';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
+import { shortenName } from '../../utils/collectorLabels';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { REPORT_TARGETS } from '../../utils/reportLabels';
 import { DECISIONS } from './decisions';
 
+const PREVIEW_STYLE = {
+  gap: '$sm',
+  padding: '$md',
+  borderRadius: '$field',
+  backgroundColor: '$surfaceMuted',
+} as const;
+
 function TargetPreview({ target }: { target: NonNullable<Report['target']> }) {
   const linkTo = useLinkTo();
   const { title, text, imageUrl, owner, path } = target;
-  return (
-    <XStack gap="$md" padding="$md" borderRadius="$field" backgroundColor="$surfaceMuted">
-      {imageUrl && <Thumbnail url={imageUrl} />}
-      <YStack flex={1}>
-        <Text weight="semibold">{title}</Text>
-        {owner && (
-          <Text variant="caption" secondary>
-            {joinDetails(owner.displayName, owner.handle && `@${owner.handle}`)}
+  const preview = (
+    <>
+      <XStack alignItems="center" gap="$md">
+        {imageUrl && <Thumbnail url={imageUrl} />}
+        <YStack flex={1}>
+          <Text weight="semibold" numberOfLines={3}>
+            {title}
           </Text>
-        )}
-        {text !== '' && (
-          <Text variant="label" weight="regular" marginTop="$xs">
-            {text}
-          </Text>
-        )}
-      </YStack>
-      {path && (
-        <Button
-          variant="link"
-          label="Open"
-          accessibilityLabel={`Open ${title}`}
-          alignSelf="flex-start"
-          onPress={() => linkTo(path)}
-        />
+          {owner && (
+            <Text variant="caption" secondary>
+              {joinDetails(shortenName(owner.displayName), owner.handle && `@${owner.handle}`)}
+            </Text>
+          )}
+        </YStack>
+        {path && <Icon name="chevron-forward" size="small" color="$textSecondary" />}
+      </XStack>
+      {text !== '' && (
+        <Text variant="label" weight="regular">
+          {text}
+        </Text>
       )}
-    </XStack>
+    </>
+  );
+  if (!path) return <YStack {...PREVIEW_STYLE}>{preview}</YStack>;
+  return (
+    <Touchable
+      {...PREVIEW_STYLE}
+      label={joinDetails(`Open ${title}`, owner?.displayName, text)}
+      onPress={() => linkTo(path)}
+    >
+      {preview}
+    </Touchable>
   );
 }
 
@@ -56,10 +72,10 @@ export function ReportCard({
   const { targetType, target, reporter, reason, createdAt, decisions } = report;
   return (
     <Card role="group" aria-label={`Report: ${reason}`} gap="$md" marginBottom="$md">
-      <XStack alignItems="center" gap="$sm">
+      <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$sm" rowGap="$xs">
         <Badge tone="warning" icon="flag" label={REPORT_TARGETS[targetType].name} />
-        <Text variant="caption" secondary flex={1} numberOfLines={1} textAlign="right">
-          {joinDetails(reporter?.displayName ?? 'Automatic', formatTimeAgo(createdAt, now()))}
+        <Text variant="caption" secondary flexShrink={1}>
+          {joinDetails(shortenName(reporter?.displayName ?? 'Automatic'), formatTimeAgo(createdAt, now()))}
         </Text>
       </XStack>
       <Text weight="medium">{reason}</Text>
