@@ -51,9 +51,17 @@ test('a marker at another resort opens its notes', async ({ openApp }) => {
   await expect(getVisibleText(page, 'reported as suspended')).toBeVisible();
 });
 
+test('a marker for several spots zooms in on them', async ({ openApp }) => {
+  const page = await openApp({ path: '/map', ...AT_MAGIC_KINGDOM });
+  await tapButton(page, /^Marker: 4 spots/);
+  await expect(getButton(page, 'Marker: Magic Kingdom')).toBeVisible();
+});
+
 test('the type filter applies to the markers', async ({ openApp }) => {
   const page = await openApp({ path: '/map' });
-  await getButton(page, 'Marker: Disney Springs').waitFor();
+  await getButton(page, /^Marker: \d+ spots/)
+    .first()
+    .waitFor();
   await page.getByRole('radio', { name: 'Parks' }).click();
   await expect(getButton(page, /^Marker: /)).toHaveCount(4);
 });

@@ -108,6 +108,25 @@ test('a problem with an order puts it on hold', async ({ openApp, api }) => {
   await expect(getVisibleText(page, 'A moderator is looking into this order')).toBeVisible();
 });
 
+test('a rejected spot leaves the queue once the moderator confirms', async ({ openApp, api }) => {
+  const name = 'Parking lot swap';
+  const collector = await api.signIn(createUniqueHandle());
+  await collector.post('/locations', {
+    name,
+    type: 'other',
+    lat: 28.4,
+    lng: -81.5,
+    hoursNote: '',
+    pinsNote: '',
+  });
+  const moderator = await openApp({ as: 'robin', path: '/moderation' });
+  await tapTab(moderator, 'Spots');
+  await tapButton(moderator.getByRole('group', { name }), 'Reject');
+  await tapButton(getSheet(moderator), 'Reject spot');
+  await getVisibleText(moderator, 'Spot rejected').waitFor();
+  await expect(moderator.getByRole('group', { name })).toBeHidden();
+});
+
 test('an approved spot appears on everyone’s map', async ({ openApp }) => {
   const moderator = await openApp({ as: 'robin', path: '/moderation' });
   await tapTab(moderator, 'Spots');
