@@ -80,7 +80,7 @@ export function BoardCard({
           );
         })}
       </BoardSurface>
-      <Text weight="semibold" numberOfLines={1} marginTop="$sm">
+      <Text weight="semibold" numberOfLines={2} marginTop="$sm">
         {board.name}
       </Text>
       <BoardCaption isPublic={board.isPublic} text={caption} numberOfLines={useIsLargeText() ? 2 : 1} />

@@ -17,6 +17,9 @@ import { describePinStatus } from './PinStatusBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Any larger, and half of the screen's width holds one word a line. */
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_HEADING_FONT_SCALE, paddingRight: '$xs' } as const;
+
 interface ListingCardProps {
   listing: Listing;
   /** Off in a list that holds only my own listings. */
@@ -75,26 +78,25 @@ export const ListingCard = memo(function ListingCard({ listing, showsOwnBadge = 
         alignItems="baseline"
         justifyContent="space-between"
         flexWrap="wrap"
-        columnGap="$sm"
+        columnGap="$xs"
         marginTop={6}
-        paddingRight="$xs"
       >
         <Text
-          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          {...TEXT_PROPS}
           variant="large"
           weight="bold"
           color={listing.kind === 'trade' ? '$info' : '$text'}
         >
           {price}
         </Text>
-        <Text variant="caption" secondary>
+        <Text {...TEXT_PROPS} variant="caption" secondary>
           {condition}
         </Text>
       </XStack>
-      <Text variant="label" weight="regular" numberOfLines={lineCount}>
+      <Text {...TEXT_PROPS} variant="label" weight="regular" numberOfLines={lineCount}>
         {listing.pin.name}
       </Text>
-      <Text variant="caption" secondary numberOfLines={lineCount}>
+      <Text {...TEXT_PROPS} variant="caption" secondary numberOfLines={lineCount}>
         {shipping}
       </Text>
     </Touchable>

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 function NoteRow({ icon, label, note }: { icon: IconName; label: string; note: string }) {
   return (
-    <XStack gap="$md">
+    <XStack alignItems="center" gap="$md">
       <Icon name={icon} color="$textSecondary" />
       <YStack flex={1}>
         <Text weight="semibold">{label}</Text>

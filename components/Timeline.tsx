@@ -1,5 +1,6 @@
 // The steps that an order or a trade has taken and has still to take.
 import { View, XStack, YStack } from 'tamagui';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,12 +12,14 @@ export interface TimelineStep {
 }
 
 const MARKER_SIZE = 26;
+const LARGE_TEXT_MARKER_SIZE = 36;
 
 function StepMarker({ state }: Pick<TimelineStep, 'state'>) {
+  const size = useIsLargeText() ? LARGE_TEXT_MARKER_SIZE : MARKER_SIZE;
   return (
     <View
-      width={MARKER_SIZE}
-      height={MARKER_SIZE}
+      width={size}
+      height={size}
       alignItems="center"
       justifyContent="center"
       borderRadius="$pill"

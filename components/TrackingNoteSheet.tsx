@@ -1,6 +1,7 @@
 // Marks a parcel as sent, or changes its tracking note.
 import { useEffect, useState } from 'react';
 import { LIMITS } from '../api/generatedLimits';
+import { shortenName } from '../utils/collectorLabels';
 import { FormSheet, type SheetFormProps } from './collection/FormSheet';
 import { ErrorNotice } from './Notice';
 import { SheetContent } from './SheetContent';
@@ -38,7 +39,7 @@ function TrackingNoteForm({
 
   return (
     <SheetContent
-      title={isSent ? 'Edit tracking note' : `Ship to ${recipientName}`}
+      title={isSent ? 'Edit tracking note' : `Ship to ${shortenName(recipientName)}`}
       footer={
         <>
           <ErrorNotice error={request.error} />
@@ -52,8 +53,8 @@ function TrackingNoteForm({
     >
       <TextField
         label="Tracking note (optional)"
-        hint={`${recipientName} sees this.`}
-        placeholder="Carrier and tracking number"
+        hint={`${shortenName(recipientName)} sees this.`}
+        placeholder="Carrier and number"
         autoCorrect={false}
         maxLength={LIMITS.trackingNoteLength}
         value={trackingNote}

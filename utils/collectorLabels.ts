@@ -22,8 +22,5 @@ export function shortenName(displayName: string): string {
 /** The share is rounded down, so 100% means that every rating is positive. Null without ratings. */
 export function formatRating({ count, positiveCount }: RatingSummary): string | null {
   if (count === 0) return null;
-  return joinDetails(
-    `${Math.floor((positiveCount * 100) / count)}% positive`,
-    preventWrapping(formatCount(count, 'rating')),
-  );
+  return joinDetails(`${Math.floor((positiveCount * 100) / count)}% positive`, formatCount(count, 'rating'));
 }

@@ -67,7 +67,7 @@ export function PinStrip({ label, items, totalCount, slotCount = 5, trailing }: 
           )}
           {totalCount === 0 && (
             <View {...slotStyle}>
-              <View {...TILE_STYLE} borderWidth={1.5} borderStyle="dashed" borderColor="$border" />
+              <View {...TILE_STYLE} borderWidth={1} borderStyle="dashed" borderColor="$textSecondary" />
             </View>
           )}
           {caption && (

@@ -76,6 +76,7 @@ export function LocationFormScreen({ navigation, route: { params } }: ScreenProp
           name="hoursNote"
           label="Trading hours"
           placeholder="Daily until 6 pm"
+          multiline
           maxLength={LIMITS.locationNoteLength}
         />
         <FormTextField
@@ -83,6 +84,7 @@ export function LocationFormScreen({ navigation, route: { params } }: ScreenProp
           name="pinsNote"
           label="Pins traded"
           placeholder="A board by the till"
+          multiline
           maxLength={LIMITS.locationNoteLength}
         />
       </ScrollBody>

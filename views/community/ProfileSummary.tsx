@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { View, XStack, YStack } from 'tamagui';
 import type { CollectorProfile } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
+import { NameHeading } from '../../components/NameHeading';
 import { RatingLine } from '../../components/RatingLine';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -10,9 +11,6 @@ import { SPACE } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCollectorCaption } from '../../utils/collectorLabels';
 import { formatNumber, joinDetails, preventWrapping } from '../../utils/format';
-
-/** A longer name is set smaller, so that it shows in full. */
-const MAX_SUBTITLE_NAME_LENGTH = 24;
 
 function FollowCount({
   profile,
@@ -53,13 +51,7 @@ export function ProfileSummary({ profile, isOwn }: { profile: CollectorProfile; 
       >
         <Avatar collector={profile} size="large" tone={isOwn ? 'selected' : undefined} />
         <YStack flex={isLargeText ? undefined : 1} gap="$xs">
-          <Text
-            role="heading"
-            variant={profile.displayName.length > MAX_SUBTITLE_NAME_LENGTH ? 'large' : 'subtitle'}
-            weight="bold"
-          >
-            {profile.displayName}
-          </Text>
+          <NameHeading name={profile.displayName} variant="subtitle" />
           <Text variant="caption" secondary>
             {joinDetails(
               formatCollectorCaption(profile),

@@ -5,6 +5,7 @@ import { View, YStack } from 'tamagui';
 import type { Pin, PublicBoard } from '../../api/generated';
 import { BoardFrame } from '../../components/BoardFrame';
 import { CollectorRow } from '../../components/CollectorRow';
+import { NameHeading } from '../../components/NameHeading';
 import { PinImage } from '../../components/PinImage';
 import { describePinStatus, PinStatusBadge } from '../../components/PinStatusBadge';
 import { Text } from '../../components/Text';
@@ -39,9 +40,7 @@ export function PublicBoardContent({ board }: { board: PublicBoard }) {
   const insets = useSafeAreaInsets();
   return (
     <YStack flex={1} gap="$xs" paddingHorizontal="$lg" paddingBottom={Math.max(insets.bottom, SPACE.lg)}>
-      <Text role="heading" variant="title" numberOfLines={2}>
-        {board.name}
-      </Text>
+      <NameHeading name={board.name} />
       <CollectorRow
         collector={board.owner}
         caption={joinDetails(`@${board.owner.handle}`, formatCount(board.pinCount, 'pin'))}

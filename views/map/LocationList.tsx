@@ -23,7 +23,7 @@ export function LocationList({ locations, center, userLocation, onSelect, onRefr
       keyExtractor={(location) => location.id}
       onRefresh={onRefresh}
       header={
-        <View paddingHorizontal="$lg" paddingTop="$xs">
+        <View paddingHorizontal="$lg" paddingVertical="$xs">
           <LocationPrompt status={userLocation.status} onRequest={userLocation.requestLocation} />
         </View>
       }

@@ -16,7 +16,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRequestToast } from '../../hooks/useRequestToast';
-import { formatPrice, joinDetails } from '../../utils/format';
+import { formatPrice, joinDetails, preventWrapping } from '../../utils/format';
 import { explainChanges, toLineItem } from './cartItems';
 import { LineItem } from './lineItems';
 
@@ -42,7 +42,10 @@ function CartItemForm({
   return (
     <SheetContent
       title={listing.pin.name}
-      subtitle={joinDetails(`${formatPrice(unitCents, listing.currency)} each`, `${maxQuantity} available`)}
+      subtitle={joinDetails(
+        `${formatPrice(unitCents, listing.currency)} each`,
+        preventWrapping(`${maxQuantity} available`),
+      )}
       leading={<Thumbnail url={listing.thumbnailUrl} />}
       footer={
         <ButtonRow>

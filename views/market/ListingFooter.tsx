@@ -20,9 +20,7 @@ const BUTTON_STYLE = { flexGrow: 1, flexShrink: 1, paddingHorizontal: '$sm' } as
 function explainUnavailability({ status, availableQuantity }: ListingDetail): string | null {
   if (status === 'sold') return 'This one has been sold.';
   if (status === 'paused') return 'The seller has paused this listing.';
-  return availableQuantity === 0
-    ? 'In someone’s checkout, or held for a trade. It comes back if that falls through.'
-    : null;
+  return availableQuantity === 0 ? 'Held for a checkout or a trade. It may come back.' : null;
 }
 
 function BuyerActions({ listing }: { listing: ListingDetail }) {

@@ -50,7 +50,7 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
             {formatListingPrice(listing)}
             {listing.kind === 'both' && (
               <Text variant="large" weight="medium" color="$info">
-                {'  or trade'}
+                {`  ${preventWrapping('or trade')}`}
               </Text>
             )}
           </Text>

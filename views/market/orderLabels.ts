@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type { Order, OrderStatus } from '../../api/generated';
 import type { TimelineStep } from '../../components/Timeline';
 import type { Tone } from '../../constants/theme';
+import { shortenName } from '../../utils/collectorLabels';
 import { formatDay } from '../../utils/dates';
 
 const STATUS_BADGES: Record<OrderStatus, { label: string; tone: Tone }> = {
@@ -24,7 +25,7 @@ const formatClockTime = (timestamp: string | null) => dayjs(timestamp).format('h
 
 export function describeOrder(order: Order, now: number): [title: string, message: string] {
   const isBuyer = order.role === 'buyer';
-  const name = (isBuyer ? order.seller : order.buyer).displayName;
+  const name = shortenName((isBuyer ? order.seller : order.buyer).displayName);
   switch (order.status) {
     case 'pending_payment':
       return [

@@ -1,12 +1,13 @@
 // Writes and sends a message. Without a connection, sending is disabled and the draft is kept.
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 import type { Conversation } from '../../api/generated';
 import { LIMITS } from '../../api/generatedLimits';
 import { IconButton } from '../../components/IconButton';
 import { Notice, OfflineNotice } from '../../components/Notice';
 import { TextInput } from '../../components/TextInput';
-import { SIZE } from '../../constants/theme';
+import { MAX_FONT_SCALE, SIZE } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/connectivity';
@@ -21,6 +22,8 @@ import {
 import { AttachmentMenu } from './AttachmentMenu';
 import { MessageCardView } from './MessageCardView';
 
+/** At the default text size. With the padding, one line is as high as the buttons beside it. */
+const LINE_HEIGHT = 22;
 const INPUT_STYLE = { maxHeight: 130, paddingTop: 11, paddingBottom: 11 };
 
 export function Composer({
@@ -33,6 +36,7 @@ export function Composer({
   const draft = useAppSelector((state) => selectDraft(state, conversationId));
   const isConnected = useAppSelector(selectIsConnected);
   const [contentHeight, setContentHeight] = useState(0);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isOnline = useAppSelector(selectIsOnline);
   // The debounce hides the brief reconnection on returning to the app.
   const isReconnecting = useDebouncedValue(!isConnected) && isOnline;
@@ -85,7 +89,7 @@ export function Composer({
             style={[
               INPUT_STYLE,
               draft.body === ''
-                ? { height: SIZE.touch }
+                ? { height: SIZE.touch + LINE_HEIGHT * (fontScale - 1) }
                 : { minHeight: Math.min(contentHeight, INPUT_STYLE.maxHeight) },
             ]}
             onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}

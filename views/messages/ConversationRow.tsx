@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { CountBadge } from '../../components/CountBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { selectDraft } from '../../store/messages/messagesSlice';
@@ -20,12 +21,18 @@ export function ConversationRow({
   const navigation = useNavigation();
   const { now } = useServices();
   const draft = useAppSelector((state) => selectDraft(state, id));
+  const isLargeText = useIsLargeText();
   if (!lastMessage) return null;
 
   const isUnread = unreadCount > 0;
   const latestText = `${lastMessage.senderId === peer.id ? '' : 'You: '}${summarizeMessage(lastMessage)}`;
   const preview = draft.body && !isUnread ? `Draft: ${draft.body}` : latestText;
   const time = formatTimeAgo(lastMessage.createdAt, now());
+  const timeText = (
+    <Text variant="small" secondary>
+      {time}
+    </Text>
+  );
   return (
     <Touchable
       label={[peer.displayName, isUnread && `${unreadCount} unread`, preview, time]
@@ -43,9 +50,7 @@ export function ConversationRow({
           <Text weight={isUnread ? 'bold' : 'semibold'} flex={1} numberOfLines={1}>
             {peer.displayName}
           </Text>
-          <Text variant="small" secondary>
-            {time}
-          </Text>
+          {!isLargeText && timeText}
         </XStack>
         <XStack alignItems="center" gap="$sm">
           <Text
@@ -53,12 +58,13 @@ export function ConversationRow({
             weight={isUnread ? 'medium' : 'regular'}
             secondary={!isUnread}
             flex={1}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
           >
             {preview}
           </Text>
           <CountBadge count={unreadCount} />
         </XStack>
+        {isLargeText && timeText}
       </YStack>
     </Touchable>
   );

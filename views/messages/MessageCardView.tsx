@@ -7,6 +7,7 @@ import { PinImage } from '../../components/PinImage';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { TradeOfferCard } from '../../components/trades/TradeOfferCard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenPin } from '../../hooks/useOpenPin';
 import { describeUnavailability, formatListingPrice } from '../../utils/listingLabels';
 import { getCardTitle, type MessageCard } from '../../utils/messageLabels';
@@ -25,7 +26,7 @@ function LinkCard({ picture, title, caption, onPress }: LinkCardProps) {
   return (
     <TouchableCard
       label={`${title}, ${caption}`}
-      width={CARD_WIDTH}
+      width={useIsLargeText() ? '100%' : CARD_WIDTH}
       maxWidth="84%"
       flexDirection="row"
       alignItems="center"
@@ -38,7 +39,7 @@ function LinkCard({ picture, title, caption, onPress }: LinkCardProps) {
         <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" secondary numberOfLines={1}>
+        <Text variant="caption" secondary numberOfLines={2}>
           {caption}
         </Text>
       </YStack>

@@ -86,7 +86,7 @@ export function Thread({ conversation }: { conversation: Conversation }) {
           icon="arrow-down"
           label="Jump to latest"
           position="absolute"
-          right="$lg"
+          alignSelf="center"
           bottom="$md"
           onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
         />

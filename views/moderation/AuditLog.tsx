@@ -42,6 +42,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
           compact
           variant="outline"
           label="Lift"
+          paddingHorizontal="$lg"
           accessibilityLabel={`Lift the suspension of ${subject.displayName}`}
           onPress={() =>
             void reportRequest(reinstateCollector({ userId: subject.id }), { message: 'Suspension lifted' })

@@ -1,6 +1,7 @@
 // Where a trade stands for its viewer: what they can do next, a headline, and the steps of its timeline.
 import type { Trade } from '../../api/generated';
 import type { TimelineStep } from '../../components/Timeline';
+import { shortenName } from '../../utils/collectorLabels';
 import { formatClockTime, formatDay } from '../../utils/dates';
 import { getTradeBadge, isTradeAgreed } from '../../utils/tradeLabels';
 
@@ -24,7 +25,7 @@ type Headline = [title: string, message: string];
 
 function describeAgreedTrade(trade: Trade): Headline {
   const { method, ownSide, partnerSide } = trade;
-  const name = partnerSide.collector.displayName;
+  const name = shortenName(partnerSide.collector.displayName);
   const [task] = listTradeTasks(trade);
   if (task === 'addAddress') return ['It’s a deal', `Add your address, so that ${name} can mail the pins.`];
   if (task === 'markSent') return ['Ready to send', `Mail your pins to ${name}, then mark them sent.`];
@@ -42,7 +43,7 @@ function describeAgreedTrade(trade: Trade): Headline {
 }
 
 export function describeTrade(trade: Trade, now: number): Headline {
-  const name = trade.partnerSide.collector.displayName;
+  const name = shortenName(trade.partnerSide.collector.displayName);
   const isProposer = trade.proposerId === trade.ownSide.collector.id;
   const [proposer, recipient] = isProposer ? ['You', name] : [name, 'You'];
   const dueDay = trade.dueAt && formatDay(trade.dueAt, now);
@@ -83,7 +84,7 @@ interface TradeEvent {
 }
 
 function listExchangeEvents({ method, ownSide, partnerSide }: Trade): TradeEvent[] {
-  const name = partnerSide.collector.displayName;
+  const name = shortenName(partnerSide.collector.displayName);
   const isPostal = method === 'postal';
   const caption = isPostal ? 'When the pins arrive' : 'After you swap';
   const receipts: TradeEvent[] = [
