@@ -20,6 +20,9 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A connection is worth keeping for its prepared statements. */
 const IDLE_TIMEOUT_MS = 300_000;
 
+// The driver encodes a statement's Date values, by default in local time with the offset cut to whole minutes.
+pg.defaults.parseInputDatesAsUTC = true;
+
 const ownersByTransaction = new WeakMap<Executor, Executor>();
 
 /** For a transaction, the long-lived executor of its connection, which keeps statements between transactions. */

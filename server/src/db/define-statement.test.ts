@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { searchTerms } from '../modules/catalog/tables.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import type { Executor } from './database.ts';
 import { defineStatement, type Placeholders } from './define-statement.ts';
+import { selectIsoTime } from './json-columns.ts';
 import { SINGLE_ROW } from './queries.ts';
 
 const { database } = await startTestServer();
@@ -57,4 +58,35 @@ test.each([
     return transaction.$count(sql`pg_prepared_statements`, sql`strpos(statement, ${marker}) > 0`);
   });
   expect(planCount).toBe(expectedCount);
+});
+
+// Until 1972 Liberia's offset from UTC was not a whole number of minutes.
+test.each(['America/Los_Angeles', 'Africa/Monrovia'])(
+  'a Date keeps its instant with TZ=%s',
+  async (timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const selectTime = defineStatement((executor, { time }: Placeholders<{ time: Date }>) =>
+      executor.select({ time: selectIsoTime(sql`${time}::timestamptz`) }).from(SINGLE_ROW),
+    );
+    expect(await selectTime(database, { time: new Date(1) })).toEqual([{ time: '1970-01-01T00:00:00.001Z' }]);
+  },
+);
+
+test('an array keeps quotes, backslashes and nulls', async () => {
+  const items = ['"', '\\', '{a,b}', 'NULL', '', null];
+  const selectItems = defineStatement((executor, values: Placeholders<{ items: typeof items }>) =>
+    executor.select({ items: sql`to_json(${values.items}::text[])` }).from(SINGLE_ROW),
+  );
+  expect(await selectItems(database, { items })).toEqual([{ items }]);
+});
+
+test('a statement that failed runs in the next transaction of its connection', async () => {
+  const selectQuotient = defineStatement((executor, { divisor }: Placeholders<{ divisor: number }>) =>
+    executor.select({ quotient: sql`6 / ${divisor}::integer` }).from(SINGLE_ROW),
+  );
+  const divideBy = (divisor: number) =>
+    database.transaction((transaction) => selectQuotient(transaction, { divisor }));
+  await expect(divideBy(0)).rejects.toMatchObject({ cause: { code: '22012' } });
+  expect(await divideBy(2)).toEqual([{ quotient: 3 }]);
 });
