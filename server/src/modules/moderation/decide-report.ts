@@ -39,21 +39,25 @@ const selectReport = defineStatement((executor, { reportId }: Placeholders<{ rep
   executor.select().from(reports).where(eq(reports.id, reportId)),
 );
 
-type Closure = Pick<typeof reports.$inferSelect, 'targetType' | 'targetId' | 'status'>;
+type StatusChange = Pick<typeof reports.$inferSelect, 'targetType' | 'targetId' | 'status'>;
 
-const closeReports = defineStatement((executor, { targetType, targetId, status }: Placeholders<Closure>) =>
-  executor
-    .update(reports)
-    .set({ status })
-    .where(
-      and(
-        eq(reports.targetType, targetType),
-        eq(reports.targetId, targetId),
-        sql`${reports.status} = 'open'`,
-      ),
-    )
-    .returning(),
+const closeReports = defineStatement(
+  (executor, { targetType, targetId, status }: Placeholders<StatusChange>) =>
+    executor
+      .update(reports)
+      .set({ status })
+      .where(
+        and(
+          eq(reports.targetType, targetType),
+          eq(reports.targetId, targetId),
+          sql`${reports.status} = 'open'`,
+        ),
+      )
+      .returning(),
 );
+
+const createDecidedError = (reportId: string) =>
+  new ApiError('already_decided', `Report ${reportId} is closed`);
 
 export function decideReport(
   { database, clock }: Dependencies,
@@ -64,18 +68,23 @@ export function decideReport(
   const now = clock.now();
   return database.transaction(async (transaction) => {
     const [report] = await selectReport(transaction, { reportId });
-    const { targetType, targetId } = requireFound(report, `Report ${reportId}`);
-    // Closing comes first: of two moderators who decide at once, the second finds the report closed.
-    const status = decision === 'dismiss' ? 'dismissed' : 'actioned';
-    const closedReports = await closeReports(transaction, { targetType, targetId, status });
-    if (!closedReports.some(({ id }) => id === reportId))
-      throw new ApiError('already_decided', `Report ${reportId} is closed`);
+    const { targetType, targetId, status } = requireFound(report, `Report ${reportId}`);
+    if (status !== 'open') throw createDecidedError(reportId);
 
     const [target] = await TARGET_HANDLERS[targetType].loadTargets(transaction, [targetId]);
     if (!listDecisions(target).includes(decision)) {
       throw new ApiError('invalid_transition', `decision ${decision} does not apply to this ${targetType}`);
     }
     if (target) await applyDecision(transaction, targetType, target, decision, now);
+
+    // Reports are locked after their target, as in `createReport` and `deleteAccount`.
+    // Of two moderators who decide at once, the second finds the report closed and rolls back.
+    const closedReports = await closeReports(transaction, {
+      targetType,
+      targetId,
+      status: decision === 'dismiss' ? 'dismissed' : 'actioned',
+    });
+    if (!closedReports.some(({ id }) => id === reportId)) throw createDecidedError(reportId);
     await recordAuditEntry(transaction, {
       moderatorId,
       action: decision,

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../clock.ts';
 import type { Page } from '../../http/pagination.ts';
 import { createCollector, type TestCollector } from '../../testing/fixtures.ts';
+import { interleaveRequests } from '../../testing/table-lock.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import type { Comment } from '../listings/schemas.ts';
 import type { TradingLocation } from '../locations/schemas.ts';
@@ -160,6 +161,15 @@ describe('a problem with a shipped order', () => {
     await decide('refund');
     await server.runDueJobs();
     expect(await order.getPaymentState()).toBe('refunded');
+  });
+
+  test('can be refunded while its buyer repeats the report', async () => {
+    const { order, decide } = await reportOrder();
+    const repeatReport = () =>
+      order.buyer.post('/reports', { targetType: 'order', targetId: order.id, reason: 'Still missing' });
+    expect(await interleaveRequests(server, 'orders', repeatReport, () => decide('refund'))).toEqual([
+      204, 204,
+    ]);
   });
 
   test('is filed automatically for a chargeback', async () => {
