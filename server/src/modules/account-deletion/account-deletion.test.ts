@@ -8,26 +8,10 @@ import type { Pin } from '../catalog/schemas.ts';
 import { getOrderRow } from '../orders/order-rows.ts';
 import { createMarketFixtures } from '../orders/testing/market-fixtures.ts';
 import { createActiveAccount } from './testing/create-active-account.ts';
+import { findTablesContaining } from './testing/find-tables.ts';
 
 const server = await startTestServer();
 const market = createMarketFixtures(server);
-
-/** Searches every row of every table as text. */
-async function findTablesContaining(text: string): Promise<string[]> {
-  const client = server.database.$client;
-  const { rows } = await client.query<{ name: string }>(
-    "select tablename as name from pg_tables where schemaname = 'public' order by 1",
-  );
-  const tableNames = [];
-  for (const { name } of rows) {
-    const { rowCount } = await client.query(
-      `select from ${name} as entry where strpos(entry::text, $1) > 0`,
-      [text],
-    );
-    if (rowCount) tableNames.push(name);
-  }
-  return tableNames;
-}
 
 async function findFilesNamed(ids: string[]): Promise<string[]> {
   const fileNames = await readdir(server.dependencies.config.MEDIA_DIRECTORY, { recursive: true });
@@ -42,17 +26,17 @@ async function postForm(path: string, fields: Record<string, string>) {
 
 describe('an account that has used every feature', async () => {
   const account = await createActiveAccount(server);
-  const tablesBeforeDeletion = await findTablesContaining(account.handle);
+  const tablesBeforeDeletion = await findTablesContaining(server, account.handle);
   await account.delete('/me');
   await server.runDueJobs();
 
   test('leaves its email, handle and words in no table', async () => {
     expect(tablesBeforeDeletion).toEqual(expect.arrayContaining(['boards', 'comments', 'messages', 'users']));
-    expect(await findTablesContaining(account.handle)).toEqual([]);
+    expect(await findTablesContaining(server, account.handle)).toEqual([]);
   });
 
   test('leaves its id only in emptied rows, moderation records and what its orders and trades need', async () => {
-    expect(await findTablesContaining(account.id)).toEqual([
+    expect(await findTablesContaining(server, account.id)).toEqual([
       'audit_entries',
       'comments',
       'conversation_members',
@@ -122,7 +106,7 @@ describe('a deleted seller’s shipped order', () => {
     await order.seller.delete('/me');
     await (await createCollector(server, { role: 'moderator' })).post(`${order.path}/refund`);
     expect((await order.load()).status).toBe('refunded');
-    expect(await findTablesContaining(order.seller.id)).not.toContain('owned_pins');
+    expect(await findTablesContaining(server, order.seller.id)).not.toContain('owned_pins');
   });
 
   test('is purged with its photo after 7 years', async () => {

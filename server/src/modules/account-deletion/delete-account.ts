@@ -3,7 +3,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
 import { deleteIdentities } from '../identities/delete-identities.ts';
 import { closeTradesOfAccount, listOpenTrades } from '../trades/close-trades.ts';
-import { eraseUser } from '../users/account-status.ts';
 import { closeOpenOrders, listOpenOrders } from './close-orders.ts';
 import { deleteAccountFilesJob } from './delete-files.ts';
 import { deleteAccountRows } from './delete-rows.ts';
@@ -24,7 +23,6 @@ export function deleteAccount({ database, clock }: Dependencies, userId: string)
     await closeTradesOfAccount(transaction, userId, now);
     await deleteIdentities(transaction, userId);
     await deleteAccountRows(transaction, userId, now);
-    await eraseUser(transaction, userId, now);
     await deleteAccountFilesJob.enqueue(transaction, { userId });
   });
 }

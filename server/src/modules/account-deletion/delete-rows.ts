@@ -1,6 +1,6 @@
 // Deletes or anonymizes everything that other modules store about an account.
 // This is the one file that writes to other modules' tables, so that the whole list can be read in one place.
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray, notExists, or } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { emailCodes, sessions } from '../auth/tables.ts';
 import { cartItems } from '../cart/tables.ts';
@@ -24,6 +24,7 @@ import { pinSuggestions } from '../pin-suggestions/tables.ts';
 import { ratings } from '../ratings/tables.ts';
 import { blocks, feedEvents, follows, sharingSettings } from '../social/tables.ts';
 import { syncMutations } from '../sync/tables.ts';
+import { eraseUser } from '../users/account-status.ts';
 import { users } from '../users/tables.ts';
 
 /** A row goes if this column holds the account's id. Board items and push tokens follow by cascade. */
@@ -45,8 +46,6 @@ const OWNER_COLUMNS = [
   blocks.blockedId,
   sharingSettings.userId,
   feedEvents.actorId,
-  notifications.userId,
-  notifications.actorId,
   notificationMutes.userId,
   pinSuggestions.userId,
   ratings.rateeId,
@@ -60,11 +59,16 @@ export async function deleteUnusedPayoutAccount(transaction: Transaction, userId
     .where(and(eq(payoutAccounts.userId, userId), notExists(selectSale)));
 }
 
-export async function deleteAccountRows(transaction: Transaction, userId: string, now: Date): Promise<void> {
+/** Repeating it with the same `deletedAt` changes only rows that were written in between. */
+export async function deleteAccountRows(
+  transaction: Transaction,
+  userId: string,
+  deletedAt: Date,
+): Promise<void> {
   const selectEmail = transaction.select({ email: users.email }).from(users).where(eq(users.id, userId));
   await transaction.delete(emailCodes).where(inArray(emailCodes.email, selectEmail));
-  await eraseComments(transaction, eq(comments.userId, userId), now);
-  await eraseMessages(transaction, eq(messages.senderId, userId), now);
+  await eraseComments(transaction, eq(comments.userId, userId), deletedAt);
+  await eraseMessages(transaction, eq(messages.senderId, userId), deletedAt);
   for (const column of OWNER_COLUMNS) await transaction.delete(column.table).where(eq(column, userId));
   await deleteUnusedPayoutAccount(transaction, userId);
   // A report stays in the queue, because its target may still need a decision.
@@ -78,4 +82,11 @@ export async function deleteAccountRows(transaction: Transaction, userId: string
     .delete(tradingLocations)
     .where(and(isSuggestedByUser, inArray(tradingLocations.status, ['pending', 'rejected'])));
   await transaction.update(tradingLocations).set({ suggestedBy: null }).where(isSuggestedByUser);
+
+  // Clearing the unique columns waits for every transaction that has inserted a reference to the account.
+  // One that sends a message also updates a notification, so notifications are locked afterwards.
+  await eraseUser(transaction, userId, deletedAt);
+  await transaction
+    .delete(notifications)
+    .where(or(eq(notifications.userId, userId), eq(notifications.actorId, userId)));
 }

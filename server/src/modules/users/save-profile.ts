@@ -1,7 +1,7 @@
 // Creates or replaces a collector's profile.
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { getOnlyRow, isUniqueViolation } from '../../db/queries.ts';
+import { isUniqueViolation } from '../../db/queries.ts';
 import { ApiError } from '../../http/errors.ts';
 import { requireOwnUploads } from '../media/uploads.ts';
 import { toCurrentUser } from './current-user.ts';
@@ -20,13 +20,16 @@ export async function saveProfile(
 ): Promise<CurrentUser> {
   if (isReservedHandle(profile.handle)) throw createHandleTakenError(profile.handle);
   if (profile.avatarUrl !== null) await requireOwnUploads(executor, userId, 'avatarUrl', [profile.avatarUrl]);
-  try {
-    return toCurrentUser(
-      getOnlyRow(await executor.update(users).set(profile).where(eq(users.id, userId)).returning()),
-    );
-  } catch (error) {
-    throw isUniqueViolation(error, 'users_handle_unique') ? createHandleTakenError(profile.handle) : error;
-  }
+  const [user] = await executor
+    .update(users)
+    .set(profile)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .returning()
+    .catch((error: unknown) => {
+      throw isUniqueViolation(error, 'users_handle_unique') ? createHandleTakenError(profile.handle) : error;
+    });
+  if (!user) throw new ApiError('unauthorized', `Account ${userId} was deleted during this request`);
+  return toCurrentUser(user);
 }
 
 /** Removes what a moderator found unfit: the photo, the bio and the display name, which becomes the handle. */
