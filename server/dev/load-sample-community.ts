@@ -12,7 +12,7 @@ import type { MessageInput } from '../src/modules/messages/schemas.ts';
 import { sendMessage } from '../src/modules/messages/send-message.ts';
 import { recordPinAdditions } from '../src/modules/social/feed-events.ts';
 import { followCollector } from '../src/modules/social/follows.ts';
-import { updateSharingSettings } from '../src/modules/social/privacy.ts';
+import { updateSharingSettings } from '../src/modules/social/sharing-settings.ts';
 import { feedEvents, follows } from '../src/modules/social/tables.ts';
 import { findOrCreateCollector } from './sample-collectors.ts';
 import { shiftClock } from './shift-clock.ts';

@@ -1,15 +1,13 @@
 // Sessions and pending sign-in codes. Both secrets are stored as hashes.
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
-import { users } from '../users/tables.ts';
+import { userIdColumn } from '../users/tables.ts';
 
 export const sessions = pgTable(
   'sessions',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userIdColumn(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: timestampColumn().notNull(),
   },

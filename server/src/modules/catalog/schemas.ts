@@ -74,7 +74,6 @@ export const pinQuerySchema = pinSetQuerySchema.extend({
 export type EditionType = z.infer<typeof editionTypeSchema>;
 export type MarketValue = z.infer<typeof marketValueSchema>;
 export type Pin = z.infer<typeof pinSchema>;
-export type PinPreview = z.infer<typeof pinPreviewSchema>;
 export type PinSet = z.infer<typeof pinSetSchema>;
 export type PinGroup = z.infer<typeof seriesSchema>;
 export type GroupQuery = z.infer<typeof groupQuerySchema>;

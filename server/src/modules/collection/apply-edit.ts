@@ -3,8 +3,8 @@ import type { CollectionWriter } from './collection-writer.ts';
 import { addBoardPins, removeBoardPins, reorderBoard } from './edit-board-items.ts';
 import { createBoard, deleteBoard, updateBoard } from './edit-board.ts';
 import { setNote, setPinsHidden } from './edit-pin-fields.ts';
-import { setWish } from './edit-wish.ts';
 import { editStock } from './edit-stock.ts';
+import { setWish } from './edit-wish.ts';
 import type { CollectionEdit } from './schemas.ts';
 
 /** Throws `EditRejectedError` if the edit cannot be applied. The pin that it names must exist. */

@@ -1,7 +1,7 @@
 // Accounts' Google and Apple identities, and the sign-in attempts that are under way.
-import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
-import { users } from '../users/tables.ts';
+import { userIdColumn } from '../users/tables.ts';
 
 export const identityProviderEnum = pgEnum('identity_provider', ['apple', 'google']);
 
@@ -10,9 +10,7 @@ export const identities = pgTable(
   {
     provider: identityProviderEnum().notNull(),
     subject: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userIdColumn(),
     encryptedRefreshToken: text(),
   },
   (table) => [

@@ -6,14 +6,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
 import { getNextStatus } from '../../state-machine.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
-import { ownedPins } from '../collection/tables.ts';
+import { getOwnedQuantity } from './listing-stock.ts';
 import { LISTING_TRANSITIONS, type ListingEvent } from './listing-transitions.ts';
 import { type ListingRow, listings } from './tables.ts';
-
-const selectOwnedQuantity = defineStatement(
-  (executor, { ownedPinId }: Placeholders<{ ownedPinId: string }>) =>
-    executor.select({ quantity: ownedPins.quantity }).from(ownedPins).where(eq(ownedPins.id, ownedPinId)),
-);
 
 const selectOwnListing = defineStatement(
   (executor, { sellerId, listingId }: Placeholders<{ sellerId: string; listingId: string }>) =>
@@ -22,11 +17,6 @@ const selectOwnListing = defineStatement(
       .from(listings)
       .where(and(eq(listings.id, listingId), eq(listings.sellerId, sellerId))),
 );
-
-export async function getOwnedQuantity(transaction: Transaction, ownedPinId: string): Promise<number> {
-  const [row] = await selectOwnedQuantity(transaction, { ownedPinId });
-  return row?.quantity ?? 0;
-}
 
 /** The seller's collection lock guards all of their listings. */
 export async function lockOwnListing(

@@ -53,6 +53,7 @@ export function createListingFilter(
 
 export type ListingFilter = ReturnType<typeof createListingFilter>;
 
+/** The filters whose best plan depends on their value. */
 export const SELECTIVE_FILTERS = [
   'condition',
   'minPriceCents',

@@ -1,6 +1,7 @@
 // Keeps a listing's quantities in step with its owned row. Callers hold the seller's collection lock.
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { ownedPins } from '../collection/tables.ts';
 import { LISTING_TRANSITIONS, OPEN_STATUSES } from './listing-transitions.ts';
@@ -10,6 +11,16 @@ import { listings } from './tables.ts';
 export const AVAILABLE_QUANTITY = sql<number>`(
   select least(listings.quantity - listings.reserved_quantity, owned.quantity - owned.reserved_quantity)
   from ${ownedPins} as owned where owned.id = listings.owned_pin_id)`;
+
+const selectOwnedQuantity = defineStatement(
+  (executor, { ownedPinId }: Placeholders<{ ownedPinId: string }>) =>
+    executor.select({ quantity: ownedPins.quantity }).from(ownedPins).where(eq(ownedPins.id, ownedPinId)),
+);
+
+export async function getOwnedQuantity(transaction: Transaction, ownedPinId: string): Promise<number> {
+  const [row] = await selectOwnedQuantity(transaction, { ownedPinId });
+  return row?.quantity ?? 0;
+}
 
 /** Lowers the row's listing to `ownedQuantity`. With no units left it is paused, and keeps its quantity for Undo. */
 export async function clampListing(

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import { sessions } from '../auth/tables.ts';
-import { users } from '../users/tables.ts';
+import { userIdColumn, users } from '../users/tables.ts';
 
 export const notificationCategoryEnum = pgEnum('notification_category', [
   'message',
@@ -18,15 +18,13 @@ export const pushPlatformEnum = pgEnum('push_platform', ['ios', 'android']);
 
 export type NotificationCategory = (typeof notificationCategoryEnum.enumValues)[number];
 
-const userIdColumn = () => uuid().references(() => users.id, { onDelete: 'cascade' });
-
 export const notifications = pgTable(
   'notifications',
   {
     id: idColumn(),
-    userId: userIdColumn().notNull(),
+    userId: userIdColumn(),
     category: notificationCategoryEnum().notNull(),
-    actorId: userIdColumn(),
+    actorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     summary: text().notNull(),
     preview: text(),
     path: text().notNull(),
@@ -47,7 +45,7 @@ export const notifications = pgTable(
 
 export const notificationMutes = pgTable(
   'notification_mutes',
-  { userId: userIdColumn().notNull(), category: notificationCategoryEnum().notNull() },
+  { userId: userIdColumn(), category: notificationCategoryEnum().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.category] })],
 );
 

@@ -41,7 +41,7 @@ export async function applyOrderEvent(
   if (order.status === ORDER_TRANSITIONS[event].to) return order;
   const status = getNextStatus(ORDER_TRANSITIONS, order.status, event);
   const { timeColumn, changeStock, settlement, changesMarketValue } = EVENT_EFFECTS[event];
-  const items = await listOrderItems(transaction, order.id);
+  const items = await listOrderItems(transaction, { orderIds: [order.id] });
 
   for (const item of items) await changeStock?.(transaction, { ...item, userId: order.sellerId }, now);
   if (event === 'pay')

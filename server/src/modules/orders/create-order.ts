@@ -83,8 +83,9 @@ async function reserveOrder(
     .where(and(eq(orders.buyerId, buyerId), eq(orders.status, 'pending_payment')));
   const previous = unpaidOrders.find((order) => order.sellerId === sellerId);
   if (previous) {
+    const previousItems = await listOrderItems(transaction, { orderIds: [previous.id] });
     const isSameOrder = isDeepStrictEqual(
-      [previous.totalCents, previous.address, listQuantities(await listOrderItems(transaction, previous.id))],
+      [previous.totalCents, previous.address, listQuantities(previousItems)],
       [amounts.totalCents, address, listQuantities(items)],
     );
     if (isSameOrder) return previous;
@@ -114,7 +115,7 @@ async function reserveOrder(
 
 /** Every parameter derives from the stored order, so that a retry is the same request to the processor. */
 async function openPayment(dependencies: Dependencies, order: OrderRow): Promise<void> {
-  const items = await listOrderItems(dependencies.database, order.id);
+  const items = await listOrderItems(dependencies.database, { orderIds: [order.id] });
   const lines = items.map(({ pinName, unitCents, quantity }) => ({ name: pinName, unitCents, quantity }));
   if (order.shippingCents > 0) lines.push({ name: 'Shipping', unitCents: order.shippingCents, quantity: 1 });
   const payment = await callProcessor(dependencies, (processor) =>

@@ -1,15 +1,15 @@
 // Reads orders as their buyer or seller may see them.
 import { and, eq, getTableColumns, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
-import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
-import { isAnyId } from '../../db/queries.ts';
+import type { Placeholders } from '../../db/define-statement.ts';
 import { requireFound } from '../../http/errors.ts';
 import { definePageStatement, FIRST_ROW, type Page, type PageQuery } from '../../http/pagination.ts';
 import { formatTime } from '../../http/schemas.ts';
 import { selectCollectorSummary } from '../users/collector-summary.ts';
+import { listOrderItems } from './order-rows.ts';
 import { getDueTime } from './order-transitions.ts';
 import type { Order, OrderQuery } from './schemas.ts';
-import { orderItems, type OrderRow, orders } from './tables.ts';
+import { type OrderRow, orders } from './tables.ts';
 
 /** A seller sees an order, and with it the address, only once it is paid. */
 function filterByRole(role: Order['role'], userId: SQL): SQL | undefined {
@@ -62,14 +62,6 @@ const selectOrderPage = definePageStatement(
       .limit(keyset.limit),
 );
 
-const selectItems = defineStatement((executor, { orderIds }: Placeholders<{ orderIds: string[] }>) =>
-  executor
-    .select()
-    .from(orderItems)
-    .where(isAnyId(orderItems.orderId, orderIds))
-    .orderBy(orderItems.pinName, orderItems.listingId),
-);
-
 async function selectOrders(
   executor: Executor,
   viewerId: string,
@@ -81,7 +73,7 @@ async function selectOrders(
     sellerId: role === 'buyer' ? undefined : viewerId,
     orderId,
   });
-  const itemRows = await selectItems(executor, { orderIds: rows.map((row) => row.id) });
+  const itemRows = await listOrderItems(executor, { orderIds: rows.map((row) => row.id) });
   return {
     items: rows.map((row) =>
       describeOrder({ ...row, items: itemRows.filter((item) => item.orderId === row.id) }, viewerId),

@@ -68,7 +68,7 @@ async function sendOrderEmail(
     label,
     formatMoney(cents, order.currency),
   ];
-  const items = await listOrderItems(database, orderId);
+  const items = await listOrderItems(database, { orderIds: [orderId] });
   const email = await renderEmail(recipient.email, {
     subject: `${content.heading} · Order ${order.number}`,
     heading: content.heading,

@@ -1,10 +1,11 @@
-// Reads, locks and updates one order's row.
+// Reads, locks and updates one order's row, and reads orders' items.
 import { eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
+import { getOnlyRow, isAnyId } from '../../db/queries.ts';
 import { requireFound } from '../../http/errors.ts';
 import { lockCollections } from '../collection/collection-writer.ts';
-import { type OrderItemRow, orderItems, type OrderRow, orders } from './tables.ts';
+import { orderItems, type OrderRow, orders } from './tables.ts';
 
 export async function findOrderRow(executor: Executor, orderId: string): Promise<OrderRow | undefined> {
   return (await executor.select().from(orders).where(eq(orders.id, orderId)))[0];
@@ -31,10 +32,11 @@ export async function updateOrder(
   return getOnlyRow(await executor.update(orders).set(values).where(eq(orders.id, orderId)).returning());
 }
 
-export function listOrderItems(executor: Executor, orderId: string): Promise<OrderItemRow[]> {
-  return executor
-    .select()
-    .from(orderItems)
-    .where(eq(orderItems.orderId, orderId))
-    .orderBy(orderItems.pinName, orderItems.listingId);
-}
+export const listOrderItems = defineStatement(
+  (executor, { orderIds }: Placeholders<{ orderIds: string[] }>) =>
+    executor
+      .select()
+      .from(orderItems)
+      .where(isAnyId(orderItems.orderId, orderIds))
+      .orderBy(orderItems.pinName, orderItems.listingId),
+);

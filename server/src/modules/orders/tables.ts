@@ -111,4 +111,3 @@ export const payoutAccounts = pgTable('payout_accounts', {
 });
 
 export type OrderRow = typeof orders.$inferSelect;
-export type OrderItemRow = typeof orderItems.$inferSelect;

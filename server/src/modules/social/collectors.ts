@@ -7,9 +7,9 @@ import { selectRatingSummary } from '../ratings/rating-summary.ts';
 import { users } from '../users/tables.ts';
 import type { CollectorProfile } from './schemas.ts';
 import { follows, sharingSettings } from './tables.ts';
-import { isVisibleCollector, isVisibleUser, type ViewerId } from './visibility.ts';
+import { isVisibleCollector, isVisibleUser } from './visibility.ts';
 
-type UserReference = SQLWrapper | string | undefined;
+type UserReference = SQLWrapper | undefined;
 
 export function isFollowing(followerId: UserReference, followeeId: UserReference): SQL<boolean> {
   if (!followerId || !followeeId) return sql`false`;
@@ -19,7 +19,7 @@ export function isFollowing(followerId: UserReference, followeeId: UserReference
 }
 
 /** The select list of a `Collector`, for a query that reads active `users`. */
-export function selectCollector(viewerId: ViewerId) {
+export function selectCollector(viewerId: SQL | undefined) {
   return {
     id: users.id,
     handle: sql<string>`${users.handle}`,

@@ -1,9 +1,7 @@
-// The one definition of which pins other collectors can see, and the settings that widen it.
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Executor } from '../../db/database.ts';
+// The one definition of which pins other collectors can see, and of a shared wishlist.
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boardItems, boards, ownedPins } from '../collection/tables.ts';
 import { listings } from '../listings/tables.ts';
-import type { SharingSettings } from './schemas.ts';
 import { sharingSettings } from './tables.ts';
 
 /** True while the collector owns the pin and it is for trade, listed, on a public board, or shared with the collection. */
@@ -24,24 +22,4 @@ export function isSharedPin(userId: SQLWrapper, pinId: SQLWrapper): SQL {
 export function isWishlistShared(userId: SQLWrapper): SQL {
   return sql`exists (
     select from ${sharingSettings} as sharing where sharing.user_id = ${sql`${userId}`} and sharing.is_wishlist_shared)`;
-}
-
-export async function getSharingSettings(executor: Executor, userId: string): Promise<SharingSettings> {
-  const [row] = await executor.select().from(sharingSettings).where(eq(sharingSettings.userId, userId));
-  return {
-    isCollectionShared: row?.isCollectionShared ?? false,
-    isWishlistShared: row?.isWishlistShared ?? false,
-  };
-}
-
-export async function updateSharingSettings(
-  executor: Executor,
-  userId: string,
-  changes: Partial<SharingSettings>,
-): Promise<void> {
-  const values = { userId, ...changes };
-  await executor
-    .insert(sharingSettings)
-    .values(values)
-    .onConflictDoUpdate({ target: sharingSettings.userId, set: values });
 }

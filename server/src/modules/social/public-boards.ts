@@ -87,16 +87,14 @@ async function loadBoards(
     items.flatMap(({ pinIds }) => pinIds.slice(0, maxPinCount)),
   );
   return {
-    items: items.map(({ id, name, background, owner, pinIds }) => {
-      return {
-        id,
-        name,
-        background,
-        owner,
-        pinCount: pinIds.length,
-        pins: pickPins(pinsById, pinIds.slice(0, maxPinCount)),
-      };
-    }),
+    items: items.map(({ id, name, background, owner, pinIds }) => ({
+      id,
+      name,
+      background,
+      owner,
+      pinCount: pinIds.length,
+      pins: pickPins(pinsById, pinIds.slice(0, maxPinCount)),
+    })),
     nextCursor,
   };
 }

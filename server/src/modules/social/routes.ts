@@ -8,10 +8,10 @@ import { getCollectorProfile } from './collectors.ts';
 import { findCollectors } from './find-collectors.ts';
 import { followCollector, listFollows, unfollowCollector } from './follows.ts';
 import { listFeed } from './list-feed.ts';
-import { getSharingSettings, updateSharingSettings } from './privacy.ts';
 import { getPublicBoard, listPublicBoards } from './public-boards.ts';
 import * as schemas from './schemas.ts';
 import { listSharedPins, listTraders } from './shared-pins.ts';
+import { getSharingSettings, updateSharingSettings } from './sharing-settings.ts';
 
 export const socialRoutes = [
   defineRoute({

@@ -8,7 +8,7 @@ import { users } from '../users/tables.ts';
 import { blocks } from './tables.ts';
 
 /** Undefined for a guest, whom nobody has blocked. */
-export type ViewerId = Operand<string> | undefined;
+type ViewerId = Operand<string> | undefined;
 
 export function isNotBlocked(userId: SQLWrapper, viewerId: ViewerId): SQL {
   if (!viewerId) return sql`true`;

@@ -2,14 +2,12 @@
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.ts';
 import type { RejectionCode } from '../collection/schemas.ts';
-import { users } from '../users/tables.ts';
+import { userIdColumn } from '../users/tables.ts';
 
 export const syncMutations = pgTable(
   'sync_mutations',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userIdColumn(),
     mutationId: uuid().notNull(),
     rejectionCode: text().$type<RejectionCode>(),
     receivedAt: timestampColumn().notNull(),

@@ -14,6 +14,8 @@ import type { TradablePin, TradablePinQuery } from './schemas.ts';
 import { selectTradableUnits } from './tradable-units.ts';
 
 const UNIT_ID = sql<string>`unit.pin_id || '/' || unit.condition`;
+/** A pin that is not wished for ranks after the three priorities. */
+const WISH_RANK = sql`coalesce(${rankPriority(sql`wish.priority`)}, 4)`;
 
 type Sides = { viewerId: string; giverId: string; receiverId: string; text?: string };
 
@@ -21,7 +23,7 @@ const selectTradablePage = definePageStatement(
   {
     direction: 'asc',
     keys: [
-      [sql`coalesce(${rankPriority(sql`wish.priority`)}, 4)`, 'integer'],
+      [WISH_RANK, 'integer'],
       [sql`pin.name`, 'text'],
       [UNIT_ID, 'text'],
     ],

@@ -103,4 +103,3 @@ export const tradeItems = pgTable(
 export type TradeRow = typeof trades.$inferSelect;
 export type TradeStatus = TradeRow['status'];
 export type TradeSideRow = typeof tradeSides.$inferSelect;
-export type TradeItemRow = typeof tradeItems.$inferSelect;

@@ -23,10 +23,8 @@ async function listUndeletedSideIds(transaction: Transaction, trade: TradeRow): 
 }
 
 export async function reserveTradeUnits(transaction: Transaction, trade: TradeRow, now: Date): Promise<void> {
-  for (const units of await requireTradableUnits(
-    transaction,
-    await listTradeItems(transaction, { tradeIds: [trade.id] }),
-  )) {
+  const items = await listTradeItems(transaction, { tradeIds: [trade.id] });
+  for (const units of await requireTradableUnits(transaction, items)) {
     await reserveUnits(transaction, units, now);
     if (!units.listingId) continue;
     await transaction

@@ -1,4 +1,4 @@
-// The public face of a collector, wherever another collector sees one.
+// A collector's public fields, for other modules' queries to select and filter by.
 import { z } from '@hono/zod-openapi';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { idSchema } from '../../http/schemas.ts';
