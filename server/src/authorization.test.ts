@@ -84,7 +84,7 @@ describe.each(routes.map((route) => [route.operationId, route] as const))('%s', 
   });
 
   test('as another collector', async () => {
-    const response = await callRoute(cases[operationId]?.stranger ?? (await createCollector(server)), route);
+    const response = await callRoute(cases[operationId]?.nonOwner ?? (await createCollector(server)), route);
     expectSafeResponse(response, route);
     const expectedStatus = route.access === 'moderator' ? 403 : cases[operationId]?.status;
     if (expectedStatus) expect(response.status).toBe(expectedStatus);

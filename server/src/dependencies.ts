@@ -21,6 +21,6 @@ export interface Dependencies {
   pushSenders: PushSenders;
   matcher: Matcher;
   identityProviders: IdentityProvider[];
-  /** Where a provider's answer may be sent: the app's own scheme, and in development Expo Go and the preview. */
+  /** Where a provider's response may be sent: the app's own scheme, and in development Expo Go and the preview. */
   appUrlPrefixes: string[];
 }

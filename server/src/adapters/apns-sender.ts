@@ -56,10 +56,10 @@ export function createApnsSender({ origin, teamId, keyId, privateKey, bundleId }
         throw error;
       })) as [IncomingHttpHeaders];
       const status = Number(responseHeaders[':status']);
-      const answer = await text(request);
+      const responseBody = await text(request);
       if (status === 200) return 'sent';
-      if (status === 410 || answer.includes('BadDeviceToken')) return 'unregistered';
-      throw new Error(`APNs answered ${status}: ${answer}`);
+      if (status === 410 || responseBody.includes('BadDeviceToken')) return 'unregistered';
+      throw new Error(`APNs returned status ${status}: ${responseBody}`);
     },
   };
 }

@@ -47,7 +47,7 @@ export function createAppleIdentity(credentials: AppleCredentials, origin = APPL
       body: new URLSearchParams({ ...fields, client_id: clientId, client_secret: clientSecret }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`Apple answered ${response.status} to POST ${path}`);
+    if (!response.ok) throw new Error(`Apple returned status ${response.status} to POST ${path}`);
     return response;
   }
 

@@ -38,7 +38,7 @@ export function createFcmSender(
       body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
       signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`Google's token endpoint answered ${response.status}`);
+    if (!response.ok) throw new Error(`Google's token endpoint returned status ${response.status}`);
     return z.object({ access_token: z.string() }).parse(await response.json()).access_token;
   });
 
@@ -52,10 +52,10 @@ export function createFcmSender(
         body: JSON.stringify({ message: { token: deviceToken, data, android: { priority: 'high' } } }),
         signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
       });
-      const answer = await response.text();
+      const responseBody = await response.text();
       if (response.ok) return 'sent';
-      if (answer.includes('UNREGISTERED')) return 'unregistered';
-      throw new Error(`FCM answered ${response.status}`);
+      if (responseBody.includes('UNREGISTERED')) return 'unregistered';
+      throw new Error(`FCM returned status ${response.status}`);
     },
   };
 }

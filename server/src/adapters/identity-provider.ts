@@ -12,7 +12,7 @@ export interface IdentityClaims {
 
 export interface IdentityProvider {
   id: IdentityProviderId;
-  /** The provider posts its answer to `redirectUrl`. */
+  /** The provider posts its response to `redirectUrl`. */
   createAuthorizationUrl(request: AuthorizationRequest): string;
   /** Resolves to null where the signature, issuer, audience or expiry is wrong. */
   verifyIdToken(idToken: string, now: Date): Promise<IdentityClaims | null>;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-/** The store failed or did not answer in time. */
+/** The store failed or timed out. */
 export class MediaStoreError extends Error {}
 
 export interface MediaStore {

@@ -23,11 +23,11 @@ const IDLE_TIMEOUT_MS = 300_000;
 // The driver encodes a statement's Date values, by default in local time with the offset cut to whole minutes.
 pg.defaults.parseInputDatesAsUTC = true;
 
-const ownersByTransaction = new WeakMap<Executor, Executor>();
+const executorsByTransaction = new WeakMap<Executor, Executor>();
 
 /** For a transaction, the long-lived executor of its connection, which keeps statements between transactions. */
-export function getConnectionOwner(executor: Executor): Executor {
-  return ownersByTransaction.get(executor) ?? executor;
+export function getConnectionExecutor(executor: Executor): Executor {
+  return executorsByTransaction.get(executor) ?? executor;
 }
 
 /** Drizzle's own `transaction` never returns a connection to the pool if `begin` fails on it. */
@@ -39,7 +39,7 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
       const database = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
       databasesByClient.set(client, database);
       return await database.transaction((transaction) => {
-        ownersByTransaction.set(transaction, database);
+        executorsByTransaction.set(transaction, database);
         return run(transaction);
       }, config);
     } finally {

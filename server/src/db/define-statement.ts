@@ -1,7 +1,7 @@
 // Prepared statements for the queries that requests run most: Drizzle builds each one's SQL once, not on every call.
 import { createHash } from 'node:crypto';
 import { type Query, type SQL, sql } from 'drizzle-orm';
-import { type Executor, getConnectionOwner } from './database.ts';
+import { type Executor, getConnectionExecutor } from './database.ts';
 
 /** Stands for `Values` while a query is built. The placeholder of an undefined value is undefined. */
 export type Placeholders<Values> = {
@@ -39,24 +39,24 @@ export function defineStatement<Values extends object, Result>(
   createQuery: (executor: Executor, placeholders: Placeholders<Values>) => QueryBuilder<Result>,
   { replanFor = [] }: StatementOptions = {},
 ): (executor: Executor, values: Values) => Promise<Result> {
-  const variantsByOwner = new WeakMap<Executor, Map<string, PreparedQuery<Result>>>();
+  const variantsByExecutor = new WeakMap<Executor, Map<string, PreparedQuery<Result>>>();
 
-  function prepareVariant(owner: Executor, names: string[]): PreparedQuery<Result> {
+  function prepareVariant(executor: Executor, names: string[]): PreparedQuery<Result> {
     const placeholders = Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`]));
-    const query = createQuery(owner, placeholders as Placeholders<Values>);
+    const query = createQuery(executor, placeholders as Placeholders<Values>);
     if (replanFor.some((name) => name in placeholders)) return query.prepare(UNNAMED_STATEMENT);
     return query.prepare(createHash('sha256').update(query.toSQL().sql).digest('base64url'));
   }
 
   return (executor, values) => {
-    const owner = getConnectionOwner(executor);
-    const variants = variantsByOwner.get(owner) ?? new Map<string, PreparedQuery<Result>>();
-    variantsByOwner.set(owner, variants);
+    const connectionExecutor = getConnectionExecutor(executor);
+    const variants = variantsByExecutor.get(connectionExecutor) ?? new Map<string, PreparedQuery<Result>>();
+    variantsByExecutor.set(connectionExecutor, variants);
 
     const valuesByName = values as Record<string, unknown>;
     const names = Object.keys(values).filter((name) => valuesByName[name] !== undefined);
     const variantKey = names.join();
-    const variant = variants.get(variantKey) ?? prepareVariant(owner, names);
+    const variant = variants.get(variantKey) ?? prepareVariant(connectionExecutor, names);
     if (variants.size >= MAX_VARIANT_COUNT) variants.clear();
     variants.set(variantKey, variant);
     return variant.execute(valuesByName);

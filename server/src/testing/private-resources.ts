@@ -1,4 +1,4 @@
-// One collector's resources, and what each route with a path parameter must answer to a stranger who names them.
+// One collector's resources, and what each route with a path parameter must return to another collector.
 import { createActiveAccount } from '../modules/account-deletion/testing/create-active-account.ts';
 import { createMessage } from '../modules/messages/testing/create-message.ts';
 import { ADDRESS, createMarketFixtures } from '../modules/orders/testing/market-fixtures.ts';
@@ -7,13 +7,13 @@ import { createCollector } from './fixtures.ts';
 import type { TestClient } from './test-client.ts';
 import type { TestServer } from './test-server.ts';
 
-export interface StrangerCase {
+export interface NonOwnerCase {
   /** The values of the path's parameters, in order. */
   values: string[];
   /** A valid body, so that only authorisation can refuse the request. */
   body?: object;
   /** Replaces the new collector, where a valid body needs rows of the caller's own. */
-  stranger?: TestClient;
+  nonOwner?: TestClient;
   status: number;
 }
 
@@ -45,14 +45,14 @@ export async function arrangePrivateResources(server: TestServer) {
     { type: 'setTradeQuantity', pinId, condition: 'new', tradeQuantity: 1 },
   ]);
 
-  const expectStatus = (status: number, id: string, body?: object): StrangerCase => ({
+  const expectStatus = (status: number, id: string, body?: object): NonOwnerCase => ({
     values: [id],
     body,
     status,
   });
-  const cases: Record<string, StrangerCase> = {
-    // Private: the answer is the same as for a resource that does not exist.
-    updateListing: { ...expectStatus(404, listing.id, otherListing.input), stranger: otherListing.seller },
+  const cases: Record<string, NonOwnerCase> = {
+    // Private: the response is the same as for a resource that does not exist.
+    updateListing: { ...expectStatus(404, listing.id, otherListing.input), nonOwner: otherListing.seller },
     setListingStatus: expectStatus(404, listing.id, { status: 'paused' }),
     deleteListing: expectStatus(404, listing.id),
     deleteComment: expectStatus(404, comment.id),
@@ -77,7 +77,7 @@ export async function arrangePrivateResources(server: TestServer) {
     sendMessage: expectStatus(404, conversationId, { body: 'Hello' }),
     markConversationRead: expectStatus(404, conversationId, { sequence: 1 }),
 
-    // Public: the walk checks that the answer holds nothing private.
+    // Public: the walk checks that the response holds nothing private.
     getHandleAvailability: expectStatus(200, owner.handle),
     getListing: expectStatus(200, listing.id),
     getListingPage: expectStatus(200, listing.id),

@@ -94,7 +94,7 @@ export async function loadPins(executor: Executor, pinIds: readonly string[]): P
   return pickPins(await loadPinsById(executor, pinIds), pinIds);
 }
 
-/** Adds `pin` to each row, in place: copying a row costs more than the rest of the work on it. */
+/** Mutates each row to add `pin`: copying a row costs more than the rest of the work on it. */
 export async function attachPins<Row extends { pinId: string }>(
   executor: Executor,
   rows: Row[],

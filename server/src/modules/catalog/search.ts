@@ -39,7 +39,7 @@ const splitWords = defineStatement((executor, { text }: Placeholders<{ text: str
     .from(sql`unnest(string_to_array(normalize_search_text(${text}), ' ')) as word`),
 );
 
-/** Swapping two letters is one slip, though Levenshtein distance counts two edits. */
+/** Swapping two letters is one typo, though Levenshtein distance counts two edits. */
 function listTranspositions(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },

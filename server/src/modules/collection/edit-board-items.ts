@@ -33,9 +33,9 @@ export async function addBoardPins(
     const item = itemsByPinId.get(pinId);
     const ownedPinId = ownedPinIds.get(pinId);
     if (!ownedPinId || (item && item.editedAt > editedAt)) return [];
-    // A later order has already placed a pin that this edit puts back.
-    const isPlaced = item && (!item.isRemoved || !isLatestEdit(board, 'order', editedAt));
-    const position = isPlaced ? item.position : nextPosition + index;
+    // A later order has already set the position of a pin that this edit restores.
+    const keepsPosition = item && (!item.isRemoved || !isLatestEdit(board, 'order', editedAt));
+    const position = keepsPosition ? item.position : nextPosition + index;
     return [{ boardId, pinId, ownedPinId, position, isRemoved: false, editedAt }];
   });
   const memberIds = new Set(

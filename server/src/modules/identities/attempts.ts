@@ -50,18 +50,20 @@ export async function startAttempt(dependencies: Dependencies, request: AttemptR
   return { authorizationUrl, state, nonce };
 }
 
-/** Returns the app's URL with the provider's answer in its fragment, or null for an unknown `state`. */
+/** Returns the app's URL with the provider's response in its fragment, or null for an unknown `state`. */
 export async function createReturnUrl(
   { database }: Dependencies,
-  answer: URLSearchParams,
+  responseFields: URLSearchParams,
 ): Promise<string | null> {
-  const state = idSchema.safeParse(answer.get('state')).data;
+  const state = idSchema.safeParse(responseFields.get('state')).data;
   const [attempt] = state
     ? await database.select().from(signInAttempts).where(eq(signInAttempts.id, state))
     : [];
   if (!attempt) return null;
   const url = new URL(attempt.returnUrl);
-  url.hash = new URLSearchParams([...answer].filter(([name]) => FORWARDED_FIELDS.includes(name))).toString();
+  url.hash = new URLSearchParams(
+    [...responseFields].filter(([name]) => FORWARDED_FIELDS.includes(name)),
+  ).toString();
   return url.href;
 }
 

@@ -36,7 +36,7 @@ async function verifyCredentials(dependencies: Dependencies, credentials: Social
     logger.error({ error, provider: provider.id }, 'The identity provider failed');
     throw new ApiError(
       'service_unavailable',
-      `The identity provider ${provider.id} did not answer as expected`,
+      `The identity provider ${provider.id} failed or returned an invalid response`,
     );
   };
 

@@ -1,4 +1,4 @@
-// Erases messages' content, for a moderator's removal or an account's deletion. Their places in the thread remain.
+// Erases messages' content, for a moderator's removal or an account's deletion. Their sequence numbers remain.
 import { and, isNull, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
 import { messages } from './tables.ts';

@@ -17,7 +17,7 @@ export interface NewMessage {
 
 type MessageFilter = { id: string; card?: never } | { id?: never; card: CardReference };
 
-const selectAudiences = defineStatement(
+const selectRecipients = defineStatement(
   (executor, { id, card }: Placeholders<{ id?: string; card?: CardReference }>) =>
     executor
       .select({
@@ -32,7 +32,7 @@ const selectAudiences = defineStatement(
 
 /** Sends the matching messages to their members' sockets, as after a change of their text or card. */
 export async function announceMessages(executor: Executor, filter: MessageFilter): Promise<void> {
-  for (const { messageId, firstUserId, secondUserId } of await selectAudiences(executor, filter)) {
+  for (const { messageId, firstUserId, secondUserId } of await selectRecipients(executor, filter)) {
     await publishEvent(executor, { type: 'message', messageId, userIds: [firstUserId, secondUserId] });
   }
 }

@@ -1,4 +1,4 @@
-// One collector's open socket: answers its frames in order, and ends it when the device stops responding.
+// One collector's open socket: responds to its frames in order, and ends it when the device stops responding.
 import pLimit from 'p-limit';
 import type { WebSocket } from 'ws';
 import type { Dependencies } from '../../dependencies.ts';
@@ -25,7 +25,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-async function answerFrame(
+async function handleFrame(
   dependencies: Dependencies,
   userId: string,
   content: unknown,
@@ -51,11 +51,11 @@ async function answerFrame(
 export function serveConnection(dependencies: Dependencies, socket: WebSocket, token: string): void {
   const queue = pLimit(1);
 
-  function enqueueAnswer(answer: (userId: string) => Promise<ServerFrame> | ServerFrame): void {
+  function enqueueResponse(createResponse: (userId: string) => Promise<ServerFrame> | ServerFrame): void {
     queue(async () => {
       if (socket.readyState !== socket.OPEN) return;
       const user = await findSessionUser(dependencies.database, token);
-      if (user) sendFrame(socket, await answer(user.id));
+      if (user) sendFrame(socket, await createResponse(user.id));
       else socket.close(CLOSE_CODES.sessionRevoked);
     }).catch((error: unknown) => {
       dependencies.logger.warn({ error }, 'Socket session check failed');
@@ -77,7 +77,7 @@ export function serveConnection(dependencies: Dependencies, socket: WebSocket, t
   socket.on('error', (error) => dependencies.logger.info({ error }, 'Socket failed'));
   socket.on('message', (data: Buffer) => {
     if (queue.pendingCount >= MAX_QUEUED_FRAME_COUNT) return socket.close(CLOSE_CODES.policyViolation);
-    enqueueAnswer((userId) => answerFrame(dependencies, userId, parseJson(data.toString())));
+    enqueueResponse((userId) => handleFrame(dependencies, userId, parseJson(data.toString())));
   });
-  enqueueAnswer(() => ({ type: 'ready' }));
+  enqueueResponse(() => ({ type: 'ready' }));
 }

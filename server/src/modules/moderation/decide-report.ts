@@ -19,9 +19,9 @@ async function applyDecision(
   decision: ReportDecision,
   now: Date,
 ): Promise<void> {
-  // Suspending also takes the target's first remedy: it removes the content, or refunds the order.
-  const remedy = decision === 'suspend' ? target.decisions[0] : decision;
-  if (remedy) await TARGET_HANDLERS[targetType].effects[remedy]?.(transaction, target, now);
+  // Suspending also applies the target's first decision: it removes the content, or refunds the order.
+  const targetDecision = decision === 'suspend' ? target.decisions[0] : decision;
+  if (targetDecision) await TARGET_HANDLERS[targetType].effects[targetDecision]?.(transaction, target, now);
   if (!target.ownerId) return;
   if (decision === 'suspend') await suspendCollector(transaction, target.ownerId, now);
   if (decision === 'remove') {

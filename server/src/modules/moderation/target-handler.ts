@@ -9,7 +9,7 @@ export interface Target {
   imageUrl: string | null;
   /** An app link that a moderator can open. */
   path: string | null;
-  /** The collector who answers for it, and whom "suspend" applies to. */
+  /** The collector who is responsible for it, and whom "suspend" applies to. */
   ownerId: string | null;
   /** For a private target, the only collectors who may report it. */
   reporterIds?: string[];

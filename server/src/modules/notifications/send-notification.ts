@@ -39,12 +39,12 @@ function shortenPreview(preview: string): string {
     : preview;
 }
 
-/** With `blockingId`, recipients who have a block with that collector are skipped. */
-type Delivery = NotificationEvent & { blockingId?: string; now: Date };
+/** With `blockCheckUserId`, recipients who have a block with that collector are skipped. */
+type Delivery = NotificationEvent & { blockCheckUserId?: string; now: Date };
 
 /** Returns one row for each device that should receive a push notification. */
 const storeNotifications = defineStatement((executor, delivery: Placeholders<Delivery>) => {
-  const { recipientIds, actorId, blockingId } = delivery;
+  const { recipientIds, actorId, blockCheckUserId } = delivery;
   const castValue = (value: SQL | undefined, column: PgColumn) =>
     sql`${value ?? sql`null`}::${sql.raw(column.getSQLType())}`.as(column.name);
   const newRows = executor
@@ -67,7 +67,7 @@ const storeNotifications = defineStatement((executor, delivery: Placeholders<Del
         isAnyId(users.id, recipientIds),
         isNull(users.deletedAt),
         actorId && ne(users.id, actorId),
-        isNotBlocked(users.id, blockingId),
+        isNotBlocked(users.id, blockCheckUserId),
       ),
     )
     .orderBy(users.id);
@@ -112,7 +112,7 @@ export async function sendNotification(
   const targets = await storeNotifications(executor, {
     ...event,
     preview: event.preview && shortenPreview(event.preview),
-    blockingId: SOCIAL_CATEGORIES.includes(event.category) ? event.actorId : undefined,
+    blockCheckUserId: SOCIAL_CATEGORIES.includes(event.category) ? event.actorId : undefined,
     now,
   });
   for (const target of targets) await sendPushJob.enqueue(executor, target);

@@ -58,11 +58,11 @@ async function findUsableVocabulary(database: Database, imageCount: number): Pro
     .where(eq(matcherVocabularies.featureVersion, FEATURE_VERSION))
     .orderBy(desc(matcherVocabularies.id))
     .limit(1);
-  const isOutgrown =
+  const needsRetraining =
     latest &&
     latest.trainingImageCount < REPRESENTATIVE_IMAGE_COUNT &&
     imageCount >= 2 * latest.trainingImageCount;
-  return isOutgrown ? undefined : latest;
+  return needsRetraining ? undefined : latest;
 }
 
 /** Returns undefined if the catalog's images have too little detail to train on. */

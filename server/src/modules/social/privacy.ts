@@ -13,10 +13,10 @@ export function isSharedPin(userId: SQLWrapper, pinId: SQLWrapper): SQL {
       or (not owned.is_hidden and (select is_collection_shared from ${sharingSettings} where user_id = owned.user_id))
       or (select true from ${listings} as listing where listing.owned_pin_id = owned.id and listing.status = 'active')
       or (
-        select true from ${ownedPins} as placed
-        join ${boardItems} as item on item.owned_pin_id = placed.id and not item.is_removed
+        select true from ${ownedPins} as board_owned
+        join ${boardItems} as item on item.owned_pin_id = board_owned.id and not item.is_removed
         join ${boards} as board on board.id = item.board_id and board.is_public and board.deleted_at is null
-        where placed.user_id = owned.user_id and placed.pin_id = owned.pin_id limit 1)))`;
+        where board_owned.user_id = owned.user_id and board_owned.pin_id = owned.pin_id limit 1)))`;
 }
 
 export function isWishlistShared(userId: SQLWrapper): SQL {

@@ -52,11 +52,11 @@ async function findCandidates(
 function chooseMatch(byId: Candidate[], byNumber: Candidate[], byName: Candidate[]): RowMatch {
   // A number counts only if the name agrees: an "ID" column often holds the collector's own numbering.
   const inSet = byName.filter(({ agreesOnSet }) => agreesOnSet);
-  const certain =
+  const exactMatch =
     byId[0] ??
     byNumber.find(({ agreesOnName }) => agreesOnName) ??
     (inSet.length === 1 ? inSet[0] : undefined);
-  if (certain) return { pinId: certain.pinId, candidateIds: [] };
+  if (exactMatch) return { pinId: exactMatch.pinId, candidateIds: [] };
   const candidates = [...byNumber, ...(inSet.length > 0 ? inSet : byName)];
   return { pinId: null, candidateIds: candidates.map(({ pinId }) => pinId) };
 }

@@ -37,7 +37,7 @@ const CONDITIONS = {
 };
 const PRIORITIES = { normal: ['normal', 'medium', 'low'], high: ['high'], grail: ['grail', 'holygrail'] };
 const BACKGROUNDS = { cork: ['cork'], navy: ['navy'], green: ['green'], plum: ['plum'] };
-const ANSWERS = { no: ['no', 'n', 'false', '0'], yes: ['yes', 'y', 'true', 'x', '1'] };
+const BOOLEANS = { no: ['no', 'n', 'false', '0'], yes: ['yes', 'y', 'true', 'x', '1'] };
 
 function parseChoice<Value extends string>(
   column: string,
@@ -59,17 +59,17 @@ function parseText(column: string, text: string, maxLength: number): string {
 }
 
 function parseCopy(cells: Cells): RowValues['copy'] {
-  const isQuantityUnstated = isBlank(cells.quantity) || ANSWERS.yes.includes(cells.quantity.toLowerCase());
+  const isQuantityUnstated = isBlank(cells.quantity) || BOOLEANS.yes.includes(cells.quantity.toLowerCase());
   const quantity = isQuantityUnstated ? 1 : parseCount(cells.quantity, 1, LIMITS.ownedQuantity);
   const tradeQuantity = /^\d/.test(cells.for_trade)
     ? parseCount(cells.for_trade, 0, quantity)
-    : Number(parseChoice('for-trade value', cells.for_trade, ANSWERS) === 'yes');
+    : Number(parseChoice('for-trade value', cells.for_trade, BOOLEANS) === 'yes');
   return {
     condition: parseChoice('condition', cells.condition, CONDITIONS),
     quantity,
     tradeQuantity,
     note: parseText('note', cells.note, LIMITS.ownedNoteLength),
-    isHidden: parseChoice('hidden value', cells.hidden, ANSWERS) === 'yes',
+    isHidden: parseChoice('hidden value', cells.hidden, BOOLEANS) === 'yes',
   };
 }
 
@@ -78,7 +78,7 @@ function parseBoard(cells: Cells): RowValues['board'] {
   return {
     name: parseText('board name', cells.board, LIMITS.boardNameLength),
     number: isBlank(cells.board_number) ? 1 : parseCount(cells.board_number, 1, LIMITS.boardCount),
-    isPublic: parseChoice('public value', cells.public, ANSWERS) === 'yes',
+    isPublic: parseChoice('public value', cells.public, BOOLEANS) === 'yes',
     background: parseChoice('background', cells.background, BACKGROUNDS),
   };
 }

@@ -1,4 +1,4 @@
-// The outcome of every mutation received, so that a repeated mutation changes nothing and gets the same answer.
+// The outcome of every mutation received, so that a repeated mutation changes nothing and gets the same result.
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.ts';
 import type { RejectionCode } from '../collection/schemas.ts';

@@ -135,11 +135,11 @@ test('accepting an offer while its last unit is being bought lets exactly one su
 
 test('a third collector can neither read nor change a trade', async () => {
   const { path, applyAction } = await createTrade('in_progress');
-  const stranger = await createSyncClient(server);
+  const otherCollector = await createSyncClient(server);
   const responses = [
-    await stranger.get(path),
-    await applyAction(stranger, 'cancel'),
-    await stranger.post(`${path}/receipt`),
+    await otherCollector.get(path),
+    await applyAction(otherCollector, 'cancel'),
+    await otherCollector.post(`${path}/receipt`),
   ];
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
 });

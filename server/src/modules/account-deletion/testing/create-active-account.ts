@@ -20,7 +20,10 @@ export async function createActiveAccount(server: TestServer) {
   const market = createMarketFixtures(server);
   const account = await market.createSeller();
   const { id, handle } = account;
-  const [friend, stranger] = [await createCollector(server), await createCollector(server)];
+  const [followedCollector, blockedCollector] = [
+    await createCollector(server),
+    await createCollector(server),
+  ];
   const moderator = await createCollector(server, { role: 'moderator' });
   const photo = await createImage().jpeg().toBuffer();
   const avatarUrl = (await requireSuccess(account.upload<Upload>('/media', photo))).url;
@@ -62,10 +65,10 @@ export async function createActiveAccount(server: TestServer) {
     await requireSuccess(side.put(`/ratings/trade/${completedTrade.id}`, { isPositive: true }));
   }
 
-  await requireSuccess(account.put(`/me/following/${friend.id}`));
-  await requireSuccess(friend.put(`/me/following/${id}`));
-  await requireSuccess(account.put(`/me/blocks/${stranger.id}`));
-  await createMessage(account, friend, handle);
+  await requireSuccess(account.put(`/me/following/${followedCollector.id}`));
+  await requireSuccess(followedCollector.put(`/me/following/${id}`));
+  await requireSuccess(account.put(`/me/blocks/${blockedCollector.id}`));
+  await createMessage(account, followedCollector, handle);
 
   await requireSuccess(
     account.post('/locations', { name: handle, type: 'event', lat: 0, lng: 0, hoursNote: '', pinsNote: '' }),
