@@ -32,24 +32,34 @@ test('a rate limit admits exactly its count of concurrent calls', async () => {
   expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(5);
 });
 
+const selectPinPage = definePageStatement(orderByTime('desc', pins.createdAt, pins.id), (executor, keyset) =>
+  executor
+    .select({ id: pins.id, sortKey: keyset.sortKey })
+    .from(pins)
+    .where(keyset.where)
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit),
+);
+
 test('keyset pages cover rows with equal timestamps exactly once', async () => {
   const createdPins = await Promise.all(Array.from({ length: 5 }, () => createPin(server)));
-  const selectPage = definePageStatement(orderByTime('desc', pins.createdAt, pins.id), (executor, keyset) =>
-    executor
-      .select({ id: pins.id, sortKey: keyset.sortKey })
-      .from(pins)
-      .where(keyset.where)
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit),
-  );
   const listedIds: string[] = [];
   let cursor: string | undefined;
   do {
-    const page = await selectPage(server.database, { limit: 2, cursor }, {});
+    const page = await selectPinPage(server.database, { limit: 2, cursor }, {});
     listedIds.push(...page.items.map((item) => item.id));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   expect(listedIds.toSorted()).toEqual(createdPins.map((pin) => pin.id).toSorted());
+});
+
+test('a cursor in the format of release 1.0.0 continues its list', async () => {
+  const createdAt = new Date('2020-01-01T00:00:00.123Z');
+  const olderPin = await createPin(server, { createdAt: new Date('2019-01-01') });
+  const { id } = await createPin(server, { createdAt });
+  const cursor = Buffer.from(`["2020-01-01T00:00:00.123+00:00","${id}"]`).toString('base64url');
+  const { items } = await selectPinPage(server.database, { limit: 2, cursor }, {});
+  expect(items).toMatchObject([{ id: olderPin.id }]);
 });
 
 test('running the due jobs deletes expired rate limits', async () => {

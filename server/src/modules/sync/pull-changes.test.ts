@@ -122,6 +122,18 @@ test('a cursor from before a restore causes a full pull, even when its revision 
   });
 });
 
+test('a cursor in the format of release 1.0.0 is accepted', async () => {
+  await client.push([changeQuantity((await createPin(server)).id, 1)]);
+  const [stored] = await server.database
+    .select()
+    .from(collectionRevisions)
+    .where(eq(collectionRevisions.userId, client.id));
+  expect(await client.pull(`1.1.${stored?.token}`)).toMatchObject({
+    isReset: false,
+    changes: { entries: [] },
+  });
+});
+
 test('a malformed cursor causes a full pull', async () => {
   expect(await client.pull('99999999999999999999.x')).toMatchObject({ isReset: true });
 });

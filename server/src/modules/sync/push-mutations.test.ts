@@ -68,6 +68,15 @@ describe('edit-time order', () => {
     expect(await client.getEntry(pinId)).toMatchObject({ wish: null });
   });
 
+  test.each([0, Number.MAX_SAFE_INTEGER])(
+    'editedAt %i is stored exactly, or as now if later',
+    async (editedAt) => {
+      await client.pushMutations([{ id: randomUUID(), editedAt, edit: changeQuantity(pinId, 1) }]);
+      const addedAt = Math.min(editedAt, server.clock.now().getTime());
+      expect(await client.getRow(pinId)).toMatchObject({ addedAt });
+    },
+  );
+
   test('an edit dated in the future loses to the next edit', async () => {
     await client.push([{ type: 'setWish', pinId, priority: 'high' }], -DAY_MS);
     server.clock.advance(1);
