@@ -1,6 +1,7 @@
 import { getButton, getHeading, getVisibleText, tapButton } from '../support/actions';
 import { createUniqueHandle } from '../support/apiClient';
 import { expect, test } from '../support/fixtures';
+import { createListing } from '../support/market';
 import { failRequests, restoreRequests } from '../support/network';
 
 test('search finds a pin despite a typo and the word order', async ({ openApp }) => {
@@ -59,4 +60,12 @@ test('a failed catalog request recovers with Try again', async ({ openApp }) => 
   await restoreRequests(page);
   await tapButton(page, 'Try again');
   await expect(getHeading(page, 'New releases')).toBeVisible();
+});
+
+test('pin detail shows the price of the cheapest listing', async ({ openApp, api }) => {
+  await createListing(api, 'Town Square Clock', { priceCents: 350 });
+  await createListing(api, 'Town Square Clock', { priceCents: 900 });
+  const { id } = await api.findPin('Town Square Clock');
+  const page = await openApp({ path: `/pins/${id}` });
+  await expect(getButton(page, 'See listings, From $3.50')).toBeVisible();
 });

@@ -72,7 +72,7 @@ test('listing', async ({ api, openApp }) => {
   await page.goto(`/listings/${(await findListing(api, 'Fuji Morning')).id}`);
   await captureScreen(page, 'market/listing-trade-only', getHeading(page, 'Comments'));
   await page.goto(`/pins/${(await api.findPin('Midnight Castle 2027')).id}`);
-  await tapButton(page, 'See listings');
+  await tapButton(page, /^See listings/);
   await captureScreen(page, 'market/pin-listings', getButton(page, /^Midnight Castle 2027, \$/));
   await page.goto(`/listings/${randomUUID()}`);
   await captureScreen(page, 'market/listing-not-found', getButton(page, 'Go back'));
