@@ -7,6 +7,8 @@ import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
 const CORNER_RADIUS = 36;
 /** Wide enough that the border shades everything outside the frame. */
 const SHADE_WIDTH = 700;
+/** Dark enough that white text keeps a contrast of 4.5 when the camera points at a white table. */
+const SHADE_OPACITY = 0.9;
 
 export function FramingGuide({ size, title, caption }: { size: number; title: string; caption: string }) {
   return (
@@ -23,7 +25,7 @@ export function FramingGuide({ size, title, caption }: { size: number; title: st
         borderWidth={SHADE_WIDTH}
         borderRadius={SHADE_WIDTH + CORNER_RADIUS}
         borderColor="$scrim"
-        opacity={0.75}
+        opacity={SHADE_OPACITY}
       />
       <View
         position="absolute"
@@ -44,7 +46,7 @@ export function FramingGuide({ size, title, caption }: { size: number; title: st
         <Text weight="semibold" color="$onScrim" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text variant="caption" color="$onScrim" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {caption}
         </Text>
       </YStack>
