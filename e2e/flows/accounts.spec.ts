@@ -185,3 +185,11 @@ test('a test login signs in with one tap', async ({ openApp }) => {
   await tapButton(page, 'Sign in as maya');
   await expect(getHeading(page, 'Almost complete')).toBeVisible();
 });
+
+for (const path of ['/spreadsheets', '/suggestions', '/settings']) {
+  test(`a guest who opens ${path} by link is led to sign-in`, async ({ openApp }) => {
+    const page = await openApp({ path });
+    await tapButton(page, /^Sign in/);
+    await expect(getButton(page, 'Continue with email')).toBeVisible();
+  });
+}

@@ -181,3 +181,8 @@ test('a connection that stalls behaves like offline, and the edit arrives afterw
   await expect(page.getByText(/waiting to sync/)).toHaveCount(0);
   expect((await pullCollection(client)).entries.filter((entry) => entry.rows[0]?.quantity)).toHaveLength(2);
 });
+
+test('an empty collection shows its value in the market’s currency', async ({ openApp }) => {
+  const page = await openApp({ as: createUniqueHandle(), path: '/collection' });
+  await expect(page.getByLabel('$0 est. value')).toBeVisible();
+});
