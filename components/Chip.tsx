@@ -1,6 +1,7 @@
 // A pill for a filter or one choice among a few. It is 36 high inside a 44-point touch target.
 import { XStack } from 'tamagui';
 import { MAX_CONTROL_FONT_SCALE } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -18,15 +19,16 @@ const MAX_CHIP_WIDTH = 260;
 
 export function Chip({ icon, opensSheet = false, ...touchableProps }: ChipProps) {
   const { label, isSelected } = touchableProps;
+  const isNarrowWindow = useIsNarrowWindow();
   const color = isSelected ? '$onSelected' : '$text';
   return (
-    <Touchable minHeight="$touch" justifyContent="center" {...touchableProps}>
+    <Touchable minHeight="$touch" minWidth="$touch" justifyContent="center" {...touchableProps}>
       <XStack
         alignItems="center"
         gap="$xs"
         minHeight="$chip"
         maxWidth={MAX_CHIP_WIDTH}
-        paddingHorizontal={14}
+        paddingHorizontal={isNarrowWindow ? 9 : 14}
         borderRadius="$pill"
         borderWidth={1}
         borderColor={isSelected ? '$selected' : '$border'}
@@ -34,7 +36,8 @@ export function Chip({ icon, opensSheet = false, ...touchableProps }: ChipProps)
       >
         {icon && <Icon name={icon} size="small" color={color} />}
         <Text
-          variant="label"
+          variant={isNarrowWindow ? 'caption' : 'label'}
+          weight="medium"
           color={color}
           numberOfLines={1}
           flexShrink={1}

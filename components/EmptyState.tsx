@@ -37,6 +37,7 @@ const COMPACT_LAYOUT = {
   padding: '$lg',
 } as const;
 const MIN_REGULAR_HEIGHT = 720;
+const MAX_TEXT_WIDTH = 300;
 
 export function EmptyState({
   title,
@@ -81,7 +82,7 @@ export function EmptyState({
           style={{ width: slotSize, height: slotSize, transform: [{ rotate: '10deg' }] }}
         />
       </BoardSurface>
-      <YStack gap="$xs">
+      <YStack gap="$xs" maxWidth={MAX_TEXT_WIDTH * fontScale}>
         <Text role="heading" variant="heading" centered>
           {title}
         </Text>

@@ -1,5 +1,5 @@
 // The layout inside a Sheet: a header, a body that scrolls when it must, and a footer for the main action.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 import { SPACE } from '../constants/theme';
@@ -37,12 +37,18 @@ interface SheetContentProps extends SheetHeaderProps {
 }
 
 export function SheetContent({ footer, children, ...headerProps }: SheetContentProps) {
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line above the footer shows that the body continues under it.
+  const isOverflowing = bodyHeight > 0 && contentHeight - bodyHeight > SPACE.xs;
   return (
     <>
       <SheetHeader {...headerProps} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={{
           gap: SPACE.lg,
           paddingHorizontal: SPACE.lg,
@@ -53,7 +59,13 @@ export function SheetContent({ footer, children, ...headerProps }: SheetContentP
         {children}
       </ScrollView>
       {footer && (
-        <YStack gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
+        <YStack
+          gap="$sm"
+          paddingHorizontal="$lg"
+          paddingVertical="$md"
+          borderTopWidth={1}
+          borderColor={isOverflowing ? '$border' : 'transparent'}
+        >
           {footer}
         </YStack>
       )}

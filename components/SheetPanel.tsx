@@ -27,6 +27,7 @@ export function SheetPanel({ isOpen, isTall, onClose, children }: SheetPanelProp
   const { height: windowHeight } = useWindowDimensions();
   const scrimColor = useColor('$scrim');
   const backgroundColor = useColor('$background');
+  const borderColor = useColor('$border');
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -78,7 +79,7 @@ export function SheetPanel({ isOpen, isTall, onClose, children }: SheetPanelProp
         <Animated.View
           style={[
             styles.panel,
-            { backgroundColor, paddingBottom: insets.bottom, flexGrow: isTall ? 1 : 0 },
+            { backgroundColor, borderColor, paddingBottom: insets.bottom, flexGrow: isTall ? 1 : 0 },
             slideStyle,
           ]}
         >
@@ -94,5 +95,11 @@ export function SheetPanel({ isOpen, isTall, onClose, children }: SheetPanelProp
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
-  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  panel: {
+    flexShrink: 1,
+    // In the dark theme only the border separates the panel from the scrim.
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
 });

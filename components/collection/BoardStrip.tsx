@@ -25,7 +25,7 @@ function BoardName({ name }: { name: string }) {
     <Text
       variant="small"
       weight="semibold"
-      numberOfLines={2}
+      numberOfLines={1}
       marginHorizontal="$xs"
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >

@@ -5,6 +5,8 @@ import { XStack, YStack } from 'tamagui';
 import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { useGetHandleAvailabilityQuery, type Profile } from '../../api/generated';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useAppSelector } from '../../store/hooks';
+import { selectProfile } from '../../store/session';
 import { findHandleProblem, HANDLE_HINT, normalizeHandle } from '../../utils/handles';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
@@ -14,7 +16,6 @@ export function HandleField({ control }: { control: Control<Profile> }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-    formState,
   } = useController({
     control,
     name: 'handle',
@@ -24,7 +25,7 @@ export function HandleField({ control }: { control: Control<Profile> }) {
   const checkedHandle = useDebouncedValue(handle);
   const isCheckable = checkedHandle === handle && !findHandleProblem(handle);
   const { currentData: availability } = useGetHandleAvailabilityQuery(isCheckable ? { handle } : skipToken);
-  const isCurrentHandle = handle === formState.defaultValues?.handle;
+  const isCurrentHandle = handle === useAppSelector(selectProfile)?.handle;
   const isTaken = availability?.isAvailable === false;
   const error = fieldState.error?.message ?? (isTaken ? ERROR_MESSAGES.handle_taken : undefined);
 

@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <ListRow
               icon="person-outline"
               label="Sign in"
-              caption="Collect, scan and trade. It’s free."
+              caption="Collect, scan and trade"
               onPress={() => navigation.navigate('Auth')}
             />
           </RowGroup>

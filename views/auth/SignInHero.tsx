@@ -29,6 +29,7 @@ export function SignInHero() {
       flexGrow={1}
       minHeight={MIN_HEIGHT}
       paddingTop={insets.top}
+      paddingBottom="$sm"
       borderBottomLeftRadius="$sheet"
       borderBottomRightRadius="$sheet"
     >

@@ -128,6 +128,13 @@ export function ImportReview({ preview, kind, onChangeKind, onImport }: ImportRe
         <List
           {...listProps}
           data={ambiguousRows}
+          header={
+            ambiguousRows.length > 0 && (
+              <Text variant="caption" secondary paddingHorizontal="$lg" paddingTop="$xs">
+                Tap the pin that each row means. A row without a choice is left out.
+              </Text>
+            )
+          }
           renderItem={(row) => (
             <AmbiguousRow
               row={row}

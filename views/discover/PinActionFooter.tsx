@@ -21,6 +21,7 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
         <Button
           compact
           flex={1}
+          paddingHorizontal="$xs"
           variant="secondary"
           icon={hasIcons ? wishIcon : undefined}
           label={wishPriority ? wishedLabel : 'Add to wishlist'}
@@ -29,6 +30,7 @@ export function PinActionFooter({ pin }: { pin: Pin }) {
         <Button
           compact
           flex={1}
+          paddingHorizontal="$xs"
           variant="secondary"
           icon={hasIcons ? 'swap-horizontal' : undefined}
           label={tradeQuantity > 0 ? `${tradeQuantity} for trade` : 'Mark for trade'}
