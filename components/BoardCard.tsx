@@ -1,7 +1,7 @@
 // A board in a two-column grid: its first pins on its background, its name, visibility and size.
 import { View, XStack } from 'tamagui';
 import type { Board } from '../api/generated';
-import { BOARD_COLORS } from '../constants/theme';
+import { BOARD_COLORS, MAX_CONTROL_FONT_SCALE } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { formatBoardCaption } from '../utils/collectionLabels';
 import { BoardSurface } from './BoardSurface';
@@ -32,7 +32,13 @@ export function BoardCaption({ isPublic, text, numberOfLines }: BoardCaptionProp
   return (
     <XStack alignItems="center" gap="$xs">
       <Icon name={isPublic ? 'earth' : 'lock-closed'} size="tiny" color="$textSecondary" />
-      <Text variant="caption" secondary flexShrink={1} numberOfLines={numberOfLines}>
+      <Text
+        variant="caption"
+        secondary
+        flexShrink={1}
+        numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {text}
       </Text>
     </XStack>
@@ -80,7 +86,12 @@ export function BoardCard({
           );
         })}
       </BoardSurface>
-      <Text weight="semibold" numberOfLines={2} marginTop="$sm">
+      <Text
+        weight="semibold"
+        numberOfLines={2}
+        marginTop="$sm"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {board.name}
       </Text>
       <BoardCaption isPublic={board.isPublic} text={caption} numberOfLines={useIsLargeText() ? 2 : 1} />
