@@ -15,6 +15,12 @@ describe('createClusters', () => {
     ]);
   });
 
+  it('gives the same clusters for any input order', () => {
+    expect(createClusters([STORE_IN_PARK, PARK], 0.125)).toEqual(
+      createClusters([PARK, STORE_IN_PARK], 0.125),
+    );
+  });
+
   it('separates them at a narrow span', () => {
     expect(listGroups([PARK, STORE_IN_PARK], 0.008)).toEqual([[PARK], [STORE_IN_PARK]]);
   });

@@ -19,7 +19,8 @@ export function createClusters<Item extends Coordinate>(
   const radiusMeters =
     spanDegrees > MAX_UNCLUSTERED_SPAN_DEGREES ? spanDegrees * METERS_PER_DEGREE * RADIUS_TO_SPAN_RATIO : 0;
   const clusters: Cluster<Item>[] = [];
-  for (const item of items) {
+  // The result depends on the order, so sorting keeps it the same for any order of `items`.
+  for (const item of [...items].sort((first, second) => second.lat - first.lat)) {
     const cluster = clusters.find((candidate) => computeDistanceMeters(candidate, item) < radiusMeters);
     if (cluster) cluster.items.push(item);
     else clusters.push({ lat: item.lat, lng: item.lng, items: [item] });
