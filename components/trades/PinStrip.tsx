@@ -1,4 +1,4 @@
-// A labelled row of pin pictures in equal slots. The last slot counts the pins that do not fit; a single pin is named.
+// A labelled row of pin pictures in equal slots. The last slot counts the pins that do not fit; a few pins are named.
 import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE, SPACE } from '../../constants/theme';
@@ -26,7 +26,8 @@ const TILE_STYLE = { aspectRatio: 1, borderRadius: '$field' } as const;
 export function PinStrip({ label, items, totalCount, slotCount = 5, trailing }: PinStripProps) {
   const shownItems = items.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
   const hiddenCount = totalCount - shownItems.length;
-  const caption = totalCount <= 1 && (items[0]?.pin.name ?? 'Nothing yet');
+  const hasRoomForNames = totalCount <= slotCount / 2;
+  const caption = hasRoomForNames && (items.map(({ pin }) => pin.name).join(', ') || 'Nothing yet');
   const slotStyle = { width: `${100 / slotCount}%`, maxWidth: MAX_SLOT_WIDTH, paddingRight: '$xs' } as const;
   return (
     <YStack gap="$xs">

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { TradeMatchBanner } from '../../components/trades/TradeMatchBanner';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { shortenName } from '../../utils/collectorLabels';
 import { OwnerActions, VisitorActions } from './ProfileActions';
 import { ProfileBoards, ProfileListings, ProfilePins } from './ProfileLists';
@@ -58,6 +59,7 @@ const SEGMENTS = [
 
 export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; isOwn: boolean }) {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const [selectedValue, setSelectedValue] = useState<string>('boards');
   const [isPreview, setIsPreview] = useState(false);
   const segments = SEGMENTS.filter(
@@ -89,7 +91,12 @@ export function ProfileContent({ profile, isOwn }: { profile: CollectorProfile; 
           )}
           {!isOwn && <TradeMatchBanner collectorId={profile.id} />}
         </YStack>
-        <Segments segments={segments} value={value} onChange={setSelectedValue} />
+        <Segments
+          segments={segments}
+          value={value}
+          onChange={setSelectedValue}
+          isStacked={isNarrowWindow && segments.length === SEGMENTS.length}
+        />
       </YStack>
     ),
     empty: (

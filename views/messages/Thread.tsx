@@ -1,8 +1,10 @@
 // A conversation's messages in an inverted list, which loads earlier ones as it scrolls.
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { View } from 'tamagui';
 import type { Conversation } from '../../api/generated';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ErrorNotice } from '../../components/Notice';
@@ -38,6 +40,7 @@ export function ThreadSkeleton() {
 }
 
 export function Thread({ conversation }: { conversation: Conversation }) {
+  const navigation = useNavigation();
   const { query, rows } = useThread(conversation);
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -53,7 +56,15 @@ export function Thread({ conversation }: { conversation: Conversation }) {
         pin="popcorn"
         title={`Say hello to ${shortenName(conversation.peer.displayName)}`}
         message="Ask about a pin, or suggest a trade."
-      />
+      >
+        {conversation.canSend && (
+          <Button
+            label="Offer a trade"
+            variant="secondary"
+            onPress={() => navigation.navigate('TradeOffer', { collectorId: conversation.peer.id })}
+          />
+        )}
+      </EmptyState>
     </ScrollBody>
   );
   const renderList = () => (

@@ -3,6 +3,7 @@ import type { Trade } from '../../api/generated';
 import type { TimelineStep } from '../../components/Timeline';
 import { shortenName } from '../../utils/collectorLabels';
 import { formatClockTime, formatDay } from '../../utils/dates';
+import { preventWrapping } from '../../utils/format';
 import { getTradeBadge, isTradeAgreed } from '../../utils/tradeLabels';
 
 export type TradeTask = 'addAddress' | 'markSent' | 'confirmReceipt';
@@ -46,7 +47,7 @@ export function describeTrade(trade: Trade, now: number): Headline {
   const name = shortenName(trade.partnerSide.collector.displayName);
   const isProposer = trade.proposerId === trade.ownSide.collector.id;
   const [proposer, recipient] = isProposer ? ['You', name] : [name, 'You'];
-  const dueDay = trade.dueAt && formatDay(trade.dueAt, now);
+  const dueDay = trade.dueAt && preventWrapping(formatDay(trade.dueAt, now));
   switch (trade.status) {
     case 'offered':
       return isProposer
