@@ -136,3 +136,18 @@ test('an approved spot appears on everyone’s map', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Events' }).click();
   await expect(getButton(page, 'Lakeside swap meet, Event')).toBeVisible();
 });
+
+test('a suggestion is rejected as a duplicate once the moderator confirms', async ({ openApp }) => {
+  const moderator = await openApp({ as: 'robin', path: '/moderation' });
+  await tapTab(moderator, 'Pins');
+  await tapButton(moderator, /^Blue sailboat/);
+  await getButton(moderator, /^Reject as a duplicate/)
+    .first()
+    .click();
+  await getSheet(moderator)
+    .getByText(/already in the catalog as/)
+    .waitFor();
+  await tapButton(getSheet(moderator), 'Reject suggestion');
+  await getVisibleText(moderator, 'Suggestion rejected').waitFor();
+  await expect(getButton(moderator, /^Blue sailboat/)).toBeHidden();
+});

@@ -1,7 +1,8 @@
 // A moderator compares a suggestion with its likely duplicates, corrects it, and approves or rejects it.
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { XStack } from 'tamagui';
-import { useApproveSuggestionMutation, useRejectSuggestionMutation } from '../../api/generated';
+import { useApproveSuggestionMutation, useRejectSuggestionMutation, type Pin } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footer } from '../../components/Footer';
@@ -26,6 +27,7 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
   const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
   const reportRequest = useRequestToast();
   const confirmation = useDisclosure();
+  const [duplicatePin, setDuplicatePin] = useState<Pin>();
 
   async function finishReview(request: { unwrap: () => Promise<unknown> }, message: string) {
     if (await reportRequest(request, { message })) navigation.goBack();
@@ -37,11 +39,16 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
       'Added to the catalog',
     ),
   );
-  const rejectAs = (duplicatePinId?: string) =>
+  const confirmRejection = () =>
     void finishReview(
-      rejectSuggestion({ suggestionId, pinRejection: { duplicatePinId } }),
+      rejectSuggestion({ suggestionId, pinRejection: { duplicatePinId: duplicatePin?.id } }),
       'Suggestion rejected',
     );
+
+  function askToReject(duplicate?: Pin) {
+    setDuplicatePin(duplicate);
+    confirmation.open();
+  }
 
   return (
     <Screen>
@@ -67,10 +74,7 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
           From {collector.displayName}
           {pin && `, for ${pin.name}`}
         </Text>
-        <LikelyDuplicates
-          suggestionId={suggestionId}
-          onChoose={details ? ({ id }) => rejectAs(id) : undefined}
-        />
+        <LikelyDuplicates suggestionId={suggestionId} onChoose={details ? askToReject : undefined} />
         {details && (
           <>
             <SectionHeader title="Details" />
@@ -85,7 +89,7 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
             variant="outline"
             label="Reject"
             isLoading={rejection.isLoading}
-            onPress={confirmation.open}
+            onPress={() => askToReject()}
           />
           <Button
             flex={1}
@@ -98,9 +102,9 @@ export function ReviewSuggestionScreen({ navigation, route }: ScreenProps<'Revie
       <ConfirmSheet
         {...confirmation.sheetProps}
         title="Reject this suggestion?"
-        message="It stays out of the catalog. This can’t be undone."
+        message={`${duplicatePin ? `We’ll tell them it’s already in the catalog as ${duplicatePin.name}.` : 'It stays out of the catalog.'} This can’t be undone.`}
         confirmLabel="Reject suggestion"
-        onConfirm={() => rejectAs()}
+        onConfirm={confirmRejection}
       />
     </Screen>
   );

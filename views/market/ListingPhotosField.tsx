@@ -11,7 +11,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { SPACE } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACE } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { DraftPhoto, ListingDraft } from './listingDraft';
 import { useDraftPhotos } from './useDraftPhotos';
@@ -60,7 +60,7 @@ function PhotoTile({ photo, index, progress, onPress }: PhotoTileProps) {
               <ProgressBar label="Upload" value={percent} max={100} />
             </View>
           )}
-          <Text variant="badge" color="$onScrim" centered>
+          <Text variant="badge" color="$onScrim" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {status}
           </Text>
         </YStack>
@@ -114,7 +114,7 @@ export function ListingPhotosField({ form }: { form: UseFormReturn<ListingDraft>
               onPress={sourceSheet.open}
             >
               <Icon name="camera-outline" size="large" />
-              <Text variant="small" weight="medium" centered>
+              <Text variant="small" weight="medium" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {addLabel}
               </Text>
             </Touchable>
