@@ -193,3 +193,11 @@ for (const path of ['/spreadsheets', '/suggestions', '/settings']) {
     await expect(getButton(page, 'Continue with email')).toBeVisible();
   });
 }
+
+test('a guest reaches About through Sign-in', async ({ openApp }) => {
+  const page = await openApp({ isGuest: true });
+  await tapButton(page, 'Sign in');
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'About');
+  await expect(getHeading(page, 'About')).toBeVisible();
+});

@@ -1,8 +1,10 @@
 // The first screen: the ways to sign in, or to browse as a guest.
+import { StackActions } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
@@ -44,7 +46,15 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
             />
             <SocialSignInButtons />
             {isGuest ? (
-              <Button label="Not now" variant="link" onPress={() => navigation.goBack()} />
+              <ButtonRow>
+                <Button flexGrow={1} label="Not now" variant="link" onPress={() => navigation.goBack()} />
+                <Button
+                  flexGrow={1}
+                  label="Settings"
+                  variant="link"
+                  onPress={() => navigation.getParent()?.dispatch(StackActions.replace('Settings'))}
+                />
+              </ButtonRow>
             ) : (
               <Button label="Browse as a guest" variant="link" onPress={() => dispatch(browseAsGuest())} />
             )}
