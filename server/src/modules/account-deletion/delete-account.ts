@@ -12,7 +12,7 @@ export function deleteAccount({ database, clock }: Dependencies, userId: string)
   return database.transaction(async (transaction) => {
     // Every collection that will change is locked in one statement, in the order that checkout uses.
     const openOrders = await listOpenOrders(transaction, userId);
-    const openTrades = await listOpenTrades(transaction, userId);
+    const openTrades = await listOpenTrades(transaction, { userId });
     await lockCollections(transaction, [
       userId,
       ...openOrders.flatMap(({ buyerId, sellerId }) => [buyerId, sellerId]),

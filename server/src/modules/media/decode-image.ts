@@ -1,10 +1,14 @@
 // The one place where untrusted image bytes are checked and decoded.
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
 
 // Each image is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
+
+/** Bounds how many requests hold pixels. The others wait with their compressed file, which is far smaller. */
+export const limitImageWork = pLimit(3);
 
 const SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
 

@@ -1,22 +1,18 @@
 // Stores collectors' photos, re-encoded without metadata, and checks who may use them.
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { Executor } from '../../db/database.ts';
 import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { isAnyId } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createValidationError } from '../../http/errors.ts';
-import { decodeImage } from './decode-image.ts';
+import { decodeImage, limitImageWork } from './decode-image.ts';
 import { getMediaUrl, getUploadKeys, parseUploadId } from './media-urls.ts';
 import type { Upload } from './schemas.ts';
 import { uploads } from './tables.ts';
 
 const IMAGE_EDGE = 1_600;
 const THUMBNAIL_EDGE = 480;
-
-/** Uploads wait here as compressed files, which are about a tenth of the size of their pixels. */
-const limitEncoding = pLimit(3);
 
 async function encodeUpload(content: Uint8Array) {
   const pixels = (await decodeImage(content, IMAGE_EDGE))
@@ -34,7 +30,7 @@ export async function storeUpload(
   userId: string,
   content: Uint8Array,
 ): Promise<Upload> {
-  const { image, thumbnail } = await limitEncoding(encodeUpload, content);
+  const { image, thumbnail } = await limitImageWork(encodeUpload, content);
   const id = randomUUID();
   const { imageKey, thumbnailKey } = getUploadKeys(id);
   // The row comes first, so that every stored file can be found from its owner.

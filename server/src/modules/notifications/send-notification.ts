@@ -118,23 +118,32 @@ export async function sendNotification(
   for (const target of targets) await sendPushJob.enqueue(executor, target);
 }
 
+const deleteGroup = defineStatement((executor, { groupKey }: Placeholders<{ groupKey: string }>) =>
+  executor.delete(notifications).where(eq(notifications.groupKey, groupKey)),
+);
+
 /** Removes the entries of an event that no longer stands, such as a deleted comment. */
 export async function withdrawNotifications(executor: Executor, groupKey: string): Promise<void> {
-  await executor.delete(notifications).where(eq(notifications.groupKey, groupKey));
+  await deleteGroup(executor, { groupKey });
 }
+
+const deleteSocialEntries = defineStatement(
+  (executor, { userId, actorId }: Placeholders<{ userId: string; actorId: string }>) =>
+    executor
+      .delete(notifications)
+      .where(
+        and(
+          eq(notifications.userId, userId),
+          eq(notifications.actorId, actorId),
+          inArray(notifications.category, SOCIAL_CATEGORIES),
+        ),
+      ),
+);
 
 export async function withdrawSocialNotifications(
   executor: Executor,
   userId: string,
   actorId: string,
 ): Promise<void> {
-  await executor
-    .delete(notifications)
-    .where(
-      and(
-        eq(notifications.userId, userId),
-        eq(notifications.actorId, actorId),
-        inArray(notifications.category, SOCIAL_CATEGORIES),
-      ),
-    );
+  await deleteSocialEntries(executor, { userId, actorId });
 }

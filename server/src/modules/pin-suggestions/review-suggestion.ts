@@ -13,6 +13,7 @@ import { attachPins, getPin } from '../catalog/load-pins.ts';
 import { lockCatalog } from '../catalog/pin-revisions.ts';
 import { type PinDraft, savePins } from '../catalog/save-pins.ts';
 import { pins } from '../catalog/tables.ts';
+import { limitImageWork } from '../media/decode-image.ts';
 import { getUploadKeys, parseUploadId } from '../media/media-urls.ts';
 import { recordAuditEntry } from '../moderation/audit-log.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
@@ -122,7 +123,8 @@ export async function approveSuggestion(
 ): Promise<void> {
   const { database, clock } = dependencies;
   const suggestion = await getSuggestion(database, suggestionId);
-  const image = await storeCatalogImage(dependencies, await readPhoto(dependencies, suggestion));
+  const photo = await readPhoto(dependencies, suggestion);
+  const image = await limitImageWork(() => storeCatalogImage(dependencies, photo));
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
     const draft = await createDraft(transaction, suggestion, editedDetails ?? suggestion.details, image);

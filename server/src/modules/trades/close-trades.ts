@@ -1,17 +1,18 @@
 // What a block and an account deletion do to open trades.
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { defineStatement, type Placeholders } from '../../db/define-statement.ts';
 import { applyTradeEvent, escalateTrade } from './apply-trade-event.ts';
-import { type TradeRow, trades, tradeSides } from './tables.ts';
+import { trades, tradeSides } from './tables.ts';
 import { isTradeOf, lockTrade } from './trade-rows.ts';
 import { ACTIVE_STATUSES, canApplyEvent } from './trade-transitions.ts';
 
-export function listOpenTrades(transaction: Transaction, userId: string): Promise<TradeRow[]> {
-  return transaction
+export const listOpenTrades = defineStatement((executor, { userId }: Placeholders<{ userId: string }>) =>
+  executor
     .select()
     .from(trades)
-    .where(and(isTradeOf(userId), inArray(trades.status, ACTIVE_STATUSES)));
-}
+    .where(and(isTradeOf(userId), inArray(trades.status, ACTIVE_STATUSES))),
+);
 
 /** The caller has locked both collections. A trade in which pins have been sent or received is left to finish. */
 export async function abortProposedTrades(
@@ -20,7 +21,7 @@ export async function abortProposedTrades(
   recipientId: string,
   now: Date,
 ): Promise<void> {
-  for (const trade of await listOpenTrades(transaction, proposerId)) {
+  for (const trade of await listOpenTrades(transaction, { userId: proposerId })) {
     if (trade.recipientId === recipientId && canApplyEvent(trade, 'abort')) {
       await applyTradeEvent(transaction, trade, 'abort', now);
     }
@@ -33,7 +34,7 @@ export async function closeTradesOfAccount(
   userId: string,
   now: Date,
 ): Promise<void> {
-  for (const { id } of await listOpenTrades(transaction, userId)) {
+  for (const { id } of await listOpenTrades(transaction, { userId })) {
     const trade = await lockTrade(transaction, id);
     if (canApplyEvent(trade, 'abort')) await applyTradeEvent(transaction, trade, 'abort', now);
     if (canApplyEvent(trade, 'escalate'))
