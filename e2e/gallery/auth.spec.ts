@@ -61,3 +61,9 @@ test('expired session', async ({ openApp, api }) => {
   const page = await openApp({ as: maya });
   await captureScreen(page, 'auth/session-expired', getVisibleText(page, 'You were signed out'));
 });
+
+test('sign-in for a guest', async ({ openApp }) => {
+  const page = await openApp({ isGuest: true });
+  await tapButton(page, 'Sign in');
+  await captureScreen(page, 'auth/sign-in-guest', getButton(page, 'Not now'));
+});
